@@ -82,3 +82,11 @@ export const spacing = { page: 16, mapEdge: 12, small: 8, medium: 12, large: 24 
 export const sizes = { touchTarget: 44, button: 48, tabBar: 56 };
 
 export const mapShadow = { boxShadow: `0 2px 8px ${mapColors.shadow}` };
+
+/** Status looks on dark surfaces. `icon` is an Ionicons name. */
+export const toneStyles = {
+  info: { color: colors.link, surface: colors.selected, icon: 'information-circle' },
+  success: { color: colors.success, surface: colors.successSurface, icon: 'checkmark-circle' },
+  warning: { color: colors.warning, surface: colors.warningSurface, icon: 'alert-circle' },
+  error: { color: colors.error, surface: colors.errorSurface, icon: 'alert-circle' },
+};

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText.js';
+import { toneStyles } from './theme.js';
+
+/** `tone` is a key of `toneStyles`. */
+export default function Badge({ label, tone }) {
+  const { color, surface } = toneStyles[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: surface }]}>
+      <AppText variant="badge" color={color}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: 8, paddingVertical: 3, borderRadius: 8 },
+});

@@ -1,0 +1,50 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+
+import { useDialogStore } from './dialogs/dialogStore.js';
+import { colors, mapColors, sizes } from './theme.js';
+
+function roundToPercent(value) {
+  return Math.round(value * 100) / 100;
+}
+
+/** `onChange` receives each value from 0 to 1 during a drag, and `onCommit` the last one. */
+export default function OpacitySlider({
+  label,
+  value,
+  isOnMap = false,
+  onChange,
+  onCommit,
+  style,
+}) {
+  const { reportError } = useDialogStore();
+
+  async function handleSlidingComplete(finalValue) {
+    try {
+      await onCommit(roundToPercent(finalValue));
+    } catch (error) {
+      reportError(error);
+    }
+  }
+
+  return (
+    <Slider
+      accessibilityLabel={label}
+      value={value}
+      minimumValue={0}
+      maximumValue={1}
+      step={0.01}
+      tapToSeek
+      minimumTrackTintColor={colors.primary}
+      maximumTrackTintColor={isOnMap ? mapColors.track : colors.track}
+      thumbTintColor={isOnMap ? colors.primary : colors.text}
+      onValueChange={(nextValue) => onChange(roundToPercent(nextValue))}
+      onSlidingComplete={handleSlidingComplete}
+      style={[styles.slider, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: sizes.touchTarget },
+});

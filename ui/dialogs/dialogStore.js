@@ -1,0 +1,86 @@
+import { createContext, useContext } from 'react';
+import { createStore } from 'zustand/vanilla';
+
+import { RefusalError } from '../../formats/RefusalError.js';
+import { CancellationError } from '../../formats/taskControl.js';
+
+/**
+ * @typedef {object} Layer
+ * @property {number} id
+ * @property {'dialog' | 'sheet' | 'error'} kind
+ * @property {(props: { close(result?: unknown): void }) => import('react').ReactNode} [render]
+ * @property {{ title: string, message?: string }} [errorText] For the kind 'error'.
+ * @property {boolean} isDismissible Whether Back and the backdrop close it.
+ * @property {boolean} isClosing True while a sheet animates out.
+ * @property {(result?: unknown) => void} close
+ */
+
+export const SHEET_ANIMATION_MS = 200;
+
+export const DialogStoreContext = createContext(null);
+
+export function useDialogStore() {
+  return useContext(DialogStoreContext);
+}
+
+function describeError(error) {
+  if (error instanceof RefusalError) return { title: error.message, message: error.detail };
+  console.warn('An action failed with an unexpected error.', error);
+  return { title: 'That didn’t work', message: `Please try again.\n\n${error.message}` };
+}
+
+/** The open dialogs, sheets and toast of one app instance. They outlive the screen that opened them. */
+export function createDialogStore() {
+  const store = createStore(() => ({ layers: [], toast: null, screenHostCount: 0 }));
+  let nextId = 1;
+
+  function updateLayers(update) {
+    store.setState(({ layers }) => ({ layers: update(layers) }));
+  }
+
+  /** Resolves to the value passed to `close`, or to null when the layer is dismissed. */
+  function openLayer({ isDismissible = true, ...content }) {
+    const id = nextId++;
+    const removeLayer = () => updateLayers((layers) => layers.filter((layer) => layer.id !== id));
+    const markClosing = (layer) => (layer.id === id ? { ...layer, isClosing: true } : layer);
+    let resolveResult;
+    const result = new Promise((resolve) => {
+      resolveResult = resolve;
+    });
+
+    function close(value = null) {
+      if (content.kind === 'sheet') {
+        updateLayers((layers) => layers.map(markClosing));
+        setTimeout(removeLayer, SHEET_ANIMATION_MS);
+      } else {
+        removeLayer();
+      }
+      resolveResult(value);
+    }
+
+    updateLayers((layers) => [
+      ...layers,
+      { ...content, id, isDismissible, isClosing: false, close },
+    ]);
+    return { result, close };
+  }
+
+  /** Shows any failure except a cancellation. */
+  async function reportError(error) {
+    if (error instanceof CancellationError) return;
+    await openLayer({ kind: 'error', errorText: describeError(error) }).result;
+  }
+
+  function setToast(toast) {
+    store.setState({ toast: toast && { ...toast, id: nextId++ } });
+  }
+
+  function registerScreenHost() {
+    const addToCount = (change) =>
+      store.setState(({ screenHostCount }) => ({ screenHostCount: screenHostCount + change }));
+    addToCount(1);
+    return () => addToCount(-1);
+  }
+
+  return { store, openLayer, reportError, setToast, registerScreenHost };
+}
