@@ -28,6 +28,7 @@ function createPlatformProject(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/test/support/mockNativeModules.js',
       '<rootDir>/test/support/loadTextDecoder.js',
+      '<rootDir>/test/support/configureQueries.js',
     ],
     transformIgnorePatterns,
   };
@@ -44,6 +45,21 @@ export default {
       testMatch: ['<rootDir>/test/e2e/**/*.test.js'],
       globalSetup: '<rootDir>/test/e2e/support/startServer.js',
       globalTeardown: '<rootDir>/test/e2e/support/stopServer.js',
+      setupFilesAfterEnv: ['<rootDir>/test/e2e/support/closeAppsAfterTests.js'],
+      // Only module syntax is transformed: a function passed to page.evaluate must reach the
+      // browser without references to Babel's helpers.
+      transform: {
+        '\\.js$': [
+          'babel-jest',
+          {
+            configFile: false,
+            plugins: [
+              '@babel/plugin-transform-modules-commonjs',
+              '@babel/plugin-transform-dynamic-import',
+            ],
+          },
+        ],
+      },
       transformIgnorePatterns,
     },
   ],

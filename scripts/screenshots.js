@@ -1,0 +1,76 @@
+// Usage: npm run screenshots -- [name filter...] [--size 430x932] [--text-scale 1.3]
+// Each module in screenshots/ exports scenes: `{ name: async ({ openApp }) => app }`.
+import { readdirSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { closeApps, closeBrowser, openApp } from '../test/e2e/support/openApp.js';
+import { startPreviewServer } from './previewServer.js';
+
+const SCENES_URL = new URL('./screenshots/', import.meta.url);
+const SETTLE_MS = 900;
+
+const { values: options, positionals: nameFilters } = parseArgs({
+  allowPositionals: true,
+  options: {
+    size: { type: 'string', multiple: true, default: ['390x844', '320x568'] },
+    'text-scale': { type: 'string' },
+  },
+});
+
+async function loadScenes() {
+  const scenes = [];
+  for (const fileName of readdirSync(SCENES_URL).filter((name) => name.endsWith('Scenes.js'))) {
+    scenes.push(...Object.entries((await import(new URL(fileName, SCENES_URL))).default));
+  }
+  return scenes.filter(
+    ([name]) => nameFilters.length === 0 || nameFilters.some((filter) => name.includes(filter)),
+  );
+}
+
+// Runs in the page. It imitates the system's text size, which a browser does not apply.
+function scaleText(factor) {
+  const textElements = [...document.querySelectorAll('[dir="auto"], input, textarea')].filter(
+    (element) => getComputedStyle(element).fontFamily.includes('Inter'),
+  );
+  const styles = textElements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      fontSize: `${parseFloat(fontSize) * factor}px`,
+      lineHeight: `${parseFloat(lineHeight) * factor}px`,
+    };
+  });
+  textElements.forEach((element, index) => Object.assign(element.style, styles[index]));
+}
+
+async function captureScene(name, prepareScene, size) {
+  const [width, height] = size.split('x').map(Number);
+  const textScale = options['text-scale'];
+  const { page } = await prepareScene({
+    openApp: (appOptions) =>
+      openApp({ viewport: { width, height }, deviceScaleFactor: 2, ...appOptions }),
+  });
+  await page.waitForTimeout(SETTLE_MS);
+  if (textScale) {
+    await page.evaluate(scaleText, Number(textScale));
+    await page.waitForTimeout(SETTLE_MS);
+  }
+  const outputPath = `screenshots/${size}${textScale ? `-text-${textScale}` : ''}/${name}.png`;
+  await page.screenshot({ path: outputPath });
+  console.log(outputPath);
+}
+
+const stopServer = await startPreviewServer();
+for (const [name, prepareScene] of await loadScenes()) {
+  for (const size of options.size) {
+    const failures = await captureScene(name, prepareScene, size).then(
+      () => [],
+      (error) => [error.stack],
+    );
+    for (const failure of [...failures, ...(await closeApps())]) {
+      console.error(`Scene ${name} at ${size} failed: ${failure}`);
+      process.exitCode = 1;
+    }
+  }
+}
+await closeBrowser();
+stopServer();

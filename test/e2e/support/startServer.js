@@ -1,0 +1,5 @@
+import { startPreviewServer } from '../../../scripts/previewServer.js';
+
+export default async function startServer() {
+  globalThis.stopPreviewServer = await startPreviewServer();
+}
