@@ -1,0 +1,69 @@
+import { normalizeSymbols } from './angleNotation.js';
+import { parseCoordinateLink } from './coordinateLink.js';
+import { parseDegreePair, parseSingleAngle } from './degreeParser.js';
+import { parseGridReference } from './gridReference.js';
+
+export {
+  COORDINATE_FORMATS,
+  formatCoordinateFields,
+  formatCoordinates,
+} from './coordinateFormat.js';
+
+/** @typedef {import('./greatCircle.js').Coordinate} Coordinate */
+
+/** Leaves room for a link inside a shared message. */
+const MAX_MESSAGE_LENGTH = 4000;
+const MAX_NOTATION_LENGTH = 160;
+const TOO_LONG_ERROR = { error: 'This text is too long. Paste only the coordinates.' };
+const CAPTION_PATTERN =
+  /^(?:gps|co-?ord(?:inate)?s?|location|position|lat ?[/,] ?lo?ng?|dd|ddm|dms)\b ?[:=]?/i;
+const DATUM_PATTERN = /\(?\bWGS[ -]?84\b\)?:?/i;
+
+const FIELD_EXAMPLES = {
+  lat: 'Enter a latitude, such as 47.6205 or N 47° 37.230.',
+  lon: 'Enter a longitude, such as -122.3493 or W 122° 20.958.',
+};
+
+/**
+ * Reads a position in any supported notation. `error` is a message for the user.
+ * @returns {Coordinate | { error: string }}
+ */
+export function parseCoordinates(text) {
+  if (text.length > MAX_MESSAGE_LENGTH) return TOO_LONG_ERROR;
+  const plainText = normalizeSymbols(text);
+  if (plainText === '') return { error: 'Enter a latitude and a longitude.' };
+  const linkResult = parseCoordinateLink(plainText);
+  if (linkResult) return linkResult;
+
+  const notation = plainText.replace(CAPTION_PATTERN, '').replace(DATUM_PATTERN, '');
+  if (notation.length > MAX_NOTATION_LENGTH) return TOO_LONG_ERROR;
+  return parseGridReference(notation) ?? parseDegreePair(notation);
+}
+
+/** @returns {{ valueDeg: number } | { pair: Coordinate } | { error: string, field: string }} */
+function parseField(text, field) {
+  const angle = text.length <= MAX_NOTATION_LENGTH ? parseSingleAngle(text, field) : null;
+  if (angle) return angle.error ? { error: angle.error, field } : angle;
+  if (!/\d/.test(text)) return { error: FIELD_EXAMPLES[field], field };
+  const pair = parseCoordinates(text);
+  return pair.error ? { error: pair.error, field } : { pair };
+}
+
+/**
+ * Reads a form's two fields. A whole position in either one replaces the other's value.
+ * @returns {Coordinate | { error: string, field: 'lat' | 'lon' }}
+ */
+export function parseCoordinateFields(latText, lonText) {
+  const results = [parseField(latText, 'lat'), parseField(lonText, 'lon')];
+  const pairs = results.filter((result) => result.pair).map((result) => result.pair);
+  if (pairs.some(({ lat, lon }) => lat !== pairs[0].lat || lon !== pairs[0].lon)) {
+    return { error: 'Each field holds a different position. Clear one of them.', field: 'lon' };
+  }
+  if (pairs.length > 0) return pairs[0];
+
+  const failures = results.filter((result) => result.error);
+  // An error in typed text says more than the prompt of a field that is still empty.
+  const failure =
+    failures.find(({ error, field }) => error !== FIELD_EXAMPLES[field]) ?? failures[0];
+  return failure ?? { lat: results[0].valueDeg, lon: results[1].valueDeg };
+}
