@@ -1,0 +1,130 @@
+// Splits a stream of XML text into its repeated elements ("entries"), so that a parser handles a
+// few at a time and an entry with broken markup affects no other.
+
+const PREFIX_SOURCE = '(?:[\\w.-]+:)?';
+const SECTION_TERMINATORS = { '<![CDATA[': '\\]\\]>', '<!--': '-->' };
+
+/**
+ * @typedef {object} SplitterOptions Element names have no namespace prefix.
+ * @property {string} entryName
+ * @property {string[]} omittedNames Descendants of an entry that are cut from its markup.
+ * @property {string[]} notedNames Elements outside entries whose end tag is recorded.
+ */
+
+function createSectionPatterns(entryName) {
+  return Object.fromEntries(
+    Object.entries(SECTION_TERMINATORS).map(([opener, terminator]) => [
+      opener,
+      {
+        terminatorOrEntryEnd: new RegExp(`(${terminator})|</${PREFIX_SOURCE}${entryName}>`, 'g'),
+        terminatorOrOpener: new RegExp(`(${terminator})|${opener.replaceAll('[', '\\[')}`, 'g'),
+      },
+    ]),
+  );
+}
+
+function matchFrom(pattern, text, index) {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+}
+
+/**
+ * Returns the index at which markup resumes after a CDATA section or comment, or -1 when that
+ * depends on text that has not arrived. A section can quote whole entries. One that runs past an
+ * entry's end tag and is not terminated before the next section opens ends with that entry.
+ */
+function findSectionEnd(patterns, text, contentIndex, isFinal) {
+  const first = matchFrom(patterns.terminatorOrEntryEnd, text, contentIndex);
+  if (!first) return isFinal ? text.length : -1;
+  if (first[1]) return first.index + first[1].length;
+  const second = matchFrom(patterns.terminatorOrOpener, text, first.index);
+  if (!second) return isFinal ? first.index : -1;
+  return second[1] ? second.index + second[1].length : first.index;
+}
+
+/** Cuts an omitted element from the markup of `entry` when `token` is its start or end tag. */
+function applyOmission(entry, text, token) {
+  const [tag, slash, name] = token;
+  if (entry.omittedName === null && !slash && !tag.endsWith('/>')) {
+    entry.markup += text.slice(entry.keptFromIndex, token.index);
+    entry.omittedName = name;
+  } else if (entry.omittedName === name && slash) {
+    entry.keptFromIndex = token.index + tag.length;
+    entry.omittedName = null;
+  }
+}
+
+function openEntry(startIndex) {
+  return { startIndex, markup: '', keptFromIndex: startIndex, omittedName: null };
+}
+
+function closeEntry(entry, text, endIndex) {
+  if (entry === null || entry.omittedName !== null) return null;
+  return entry.markup + text.slice(entry.keptFromIndex, endIndex);
+}
+
+/** @param {SplitterOptions} options */
+export function createEntrySplitter({ entryName, omittedNames, notedNames }) {
+  const nameSource = [entryName, ...omittedNames, ...notedNames].join('|');
+  const tokenPattern = new RegExp(
+    `<(?:(/?)${PREFIX_SOURCE}(${nameSource})(?:>|[\\s/][^<>]*>?)|!\\[CDATA\\[|!--)`,
+    'g',
+  );
+  const sectionPatterns = createSectionPatterns(entryName);
+  const closedNames = new Set();
+  let pendingText = '';
+  let minScanLength = 0;
+  let entry = null;
+
+  function* handleEntryTag(text, token) {
+    const [tag, slash] = token;
+    if (slash) yield closeEntry(entry, text, token.index + tag.length);
+    else if (entry !== null) yield null;
+    const isEmptyElement = !slash && tag.endsWith('/>');
+    if (isEmptyElement) yield tag;
+    entry = slash || isEmptyElement ? null : openEntry(token.index);
+  }
+
+  function handleOtherTag(text, token) {
+    const [, slash, name] = token;
+    if (omittedNames.includes(name)) {
+      if (entry !== null) applyOmission(entry, text, token);
+    } else if (slash) {
+      closedNames.add(name);
+    }
+  }
+
+  /** Returns the index up to which `text` is scanned. */
+  function* scanText(text, isFinal) {
+    // The last tag can be incomplete until more text arrives.
+    const limitIndex = isFinal ? text.length : Math.max(text.lastIndexOf('<'), 0);
+    let index = 0;
+    for (;;) {
+      const token = matchFrom(tokenPattern, text, index);
+      if (!token || token.index >= limitIndex) return Math.max(index, limitIndex);
+      index = tokenPattern.lastIndex;
+      if (token[2] === entryName) yield* handleEntryTag(text, token);
+      else if (token[2]) handleOtherTag(text, token);
+      else index = findSectionEnd(sectionPatterns[token[0]], text, index, isFinal);
+      if (index === -1) return token.index;
+    }
+  }
+
+  return {
+    /** The `notedNames` whose end tag has been seen. */
+    closedNames,
+
+    /** Yields the markup of each entry that `text` completes, or null for a broken one. */
+    *split(text, isFinal) {
+      pendingText += text;
+      if (pendingText.length < minScanLength && !isFinal) return;
+      const scannedIndex = yield* scanText(pendingText, isFinal);
+      if (isFinal && entry !== null) yield null;
+      // An open entry is scanned again from its start. Waiting until the text has doubled keeps
+      // the total linear for an entry of any length.
+      pendingText = pendingText.slice(entry?.startIndex ?? scannedIndex);
+      minScanLength = pendingText.length * 2;
+      entry = null;
+    },
+  };
+}
