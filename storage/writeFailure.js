@@ -42,6 +42,6 @@ export async function attemptCleanup(cleanUp) {
   try {
     await cleanUp();
   } catch (error) {
-    console.warn('Cleanup failed and is repeated at the next start.', error);
+    console.warn('A cleanup step failed.', error);
   }
 }

@@ -1,0 +1,95 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useDrivers } from '../drivers/DriversContext.js';
+import { formatCount } from '../formats/countText.js';
+import { describeDamage } from '../storage/damageText.js';
+import { useRecords } from '../storage/recordHooks.js';
+import AppText from '../ui/AppText.js';
+import Button from '../ui/Button.js';
+import { useFileRouter } from '../ui/FileRouterContext.js';
+import HelpButton from '../ui/HelpButton.js';
+import ModalScreen from '../ui/ModalScreen.js';
+import { useRouteParam } from '../ui/navigation.js';
+import Notice from '../ui/Notice.js';
+import { colors, spacing } from '../ui/theme.js';
+import BackupContents from './components/BackupContents.js';
+import BackupStatus from './components/BackupStatus.js';
+import { useBackupActions } from './hooks/useBackupActions.js';
+import { useBackupSummary } from './hooks/useBackupSummary.js';
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+function OmittedOverlaysNotice({ names = [] }) {
+  if (names.length === 0) return null;
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  return (
+    <Notice
+      title={`${formatCount(names.length, 'overlay')} will be left out`}
+      message={`The picture is missing from ${listedNames}${names.length > MAX_LISTED_NAME_COUNT ? ' and others' : ''}.`}
+    />
+  );
+}
+
+export default function BackupModal() {
+  const { filePicker } = useDrivers();
+  const routeFile = useFileRouter();
+  const state = useRecords((records) => records);
+  const summary = useBackupSummary();
+  const { outcome, createBackup, restoreFile, repairData } = useBackupActions();
+  useRouteParam('incomingFile', restoreFile);
+
+  const isDamaged = state.status !== 'ready';
+  const isEmpty = state.overlays.length + state.waypoints.length === 0;
+
+  async function handleRestore() {
+    const file = await filePicker.pickFile();
+    if (file) await routeFile(file);
+  }
+
+  return (
+    <ModalScreen
+      title="Backup and restore"
+      actions={<HelpButton page="backup" />}
+      footer={
+        <>
+          <Button label="Restore" variant="outline" onPress={handleRestore} />
+          <Button
+            label="Create backup"
+            isDisabled={isEmpty}
+            onPress={createBackup}
+            style={styles.mainAction}
+          />
+        </>
+      }
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <BackupStatus
+          outcome={outcome}
+          damageText={isDamaged ? describeDamage(state) : null}
+          lastBackupAt={state.settings.lastBackupAt}
+          isEmpty={isEmpty}
+        />
+        {isDamaged && (
+          <Button label="Repair without a backup" variant="outline" onPress={repairData} />
+        )}
+        <OmittedOverlaysNotice names={summary?.omittedOverlayNames} />
+        {!isEmpty && (
+          <BackupContents
+            overlayCount={state.overlays.length}
+            waypointCount={state.waypoints.length}
+            summary={summary}
+          />
+        )}
+        <AppText variant="label" color={colors.textMuted} isCentered={isEmpty}>
+          You choose where a backup goes: Drive, e-mail or Files. Restoring one replaces everything
+          in Groundsheet, and asks you first.
+        </AppText>
+      </ScrollView>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.page, gap: spacing.page },
+  mainAction: { flex: 1 },
+});
