@@ -10,6 +10,10 @@ import { persistDeviceState } from './persistDeviceState.js';
 import { servePreviewTile } from './servePreviewTile.js';
 import { FILES_ROOT_URI } from './startFileServiceWorker.js';
 
+function restartApp() {
+  window.location.reload();
+}
+
 /** The fake drivers, backed by the browser's storage, file chooser, canvas and iframe. */
 export function createPreviewDrivers() {
   const { drivers, controls, deviceState } = createFakeDrivers({
@@ -30,7 +34,7 @@ export function createPreviewDrivers() {
     await keyValueStore.removeItems(await keyValueStore.listKeys());
     await fileStore.remove(FILES_ROOT_URI);
     localStorage.clear();
-    window.location.reload();
+    restartApp();
   }
 
   return {
@@ -42,9 +46,8 @@ export function createPreviewDrivers() {
     },
     controls: {
       ...controls,
-      /** `tileSource` is 'sample', 'live' or a URL template with {z}, {x} and {y}. */
-      setTileSource: (tileSource) => deviceState.setState({ tileSource }),
       getSampleFile: createSampleFile,
+      restartApp,
       reset,
     },
   };

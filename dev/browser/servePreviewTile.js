@@ -19,5 +19,5 @@ export async function servePreviewTile(url, tileSource, { signal }) {
     return fetchTile(fetch, localUrl, { signal });
   }
   const bytes = await renderSampleTile(tile);
-  return { status: 200, contentType: 'image/png', cacheControl: null, bytes };
+  return { status: 200, contentType: 'image/jpeg', cacheControl: null, bytes };
 }

@@ -13,6 +13,7 @@ export function createDeviceControls(deviceState) {
     setForeground: (isForeground) => setState({ isForeground }),
     setRegionCode: (regionCode) => setState({ regionCode }),
     setFreeByteCount: (freeByteCount) => setState({ freeByteCount }),
+    setClipboardText: (clipboardText) => setState({ clipboardText }),
     setTileBehavior: (tileBehavior) => setState({ tileBehavior }),
     /** `file` is `{ name, bytes }`, null for a cancelled picker, or `{ errorMessage }`. */
     queuePickedFile: (file) => appendToField(deviceState, 'pickedFiles', file),

@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { START_COORDINATE } from '../sample/samplePark.js';
 
+export const DEFAULT_FREE_BYTE_COUNT = 8e9;
+
 const INITIAL_STATE = {
   position: { ...START_COORDINATE, accuracyM: 5 },
   heading: { headingDeg: 0 },
@@ -18,7 +20,7 @@ const INITIAL_STATE = {
   isForeground: true,
   isSplashScreenVisible: true,
   regionCode: 'CA',
-  freeByteCount: 8e9,
+  freeByteCount: DEFAULT_FREE_BYTE_COUNT,
   tileBehavior: 'normal',
   clipboardText: '',
   pickedFiles: [],

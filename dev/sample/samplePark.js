@@ -41,6 +41,17 @@ export function locatePaperPixel(pixel) {
   return unprojectFromMercator(projectPaperPixelToMercator(pixel));
 }
 
+const mercatorToPaperMatrix = computeHomography(
+  PAPER_CORNER_PIXELS.map(({ x, y }) => projectPaperPixelToMercator({ imgX: x, imgY: y })),
+  PAPER_CORNER_PIXELS,
+);
+
+/** The inverse of `locatePaperPixel`. */
+export function findPaperPixel(coordinate) {
+  const { x, y } = applyHomography(mercatorToPaperMatrix, projectToMercator(coordinate));
+  return { imgX: x, imgY: y };
+}
+
 function createLandmark(name, imgX, imgY) {
   return { name, imgX, imgY, ...locatePaperPixel({ imgX, imgY }) };
 }

@@ -1,0 +1,28 @@
+import { addAppDrivers } from '../../shell/addAppDrivers.js';
+import { createPreviewDrivers } from './createPreviewDrivers.js';
+import { startFileServiceWorker } from './startFileServiceWorker.js';
+
+/** Resolves to the app's drivers, after publishing them for the panel and the end-to-end tests. */
+export async function startPreview() {
+  const {
+    drivers: platformDrivers,
+    controls: deviceControls,
+    deviceState,
+  } = createPreviewDrivers();
+  await startFileServiceWorker();
+  const drivers = addAppDrivers(platformDrivers);
+
+  /** `tileSource` is 'sample', 'live' or a URL template with {z}, {x} and {y}. */
+  async function setTileSource(tileSource) {
+    deviceState.setState({ tileSource });
+    await drivers.tileCache.clear();
+  }
+
+  const controls = { ...deviceControls, setTileSource };
+  Object.assign(window, { previewDrivers: drivers, previewControls: controls });
+  window.parent.dispatchEvent(
+    new CustomEvent('previewstart', { detail: { controls, deviceState } }),
+  );
+  await window.beforePreviewStart?.();
+  return drivers;
+}
