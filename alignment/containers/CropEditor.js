@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { listImageCorners } from '../../geodesy/transform.js';
+import { useRecordStore } from '../../storage/recordHooks.js';
+import Button from '../../ui/Button.js';
+import HelpButton from '../../ui/HelpButton.js';
+import MapNotice from '../../ui/MapNotice.js';
+import ModalScreen from '../../ui/ModalScreen.js';
+import { spacing } from '../../ui/theme.js';
+import { useAsyncAction } from '../../ui/useAsyncAction.js';
+import { useBackHandler } from '../../ui/useBackHandler.js';
+import { useDialogs } from '../../ui/useDialogs.js';
+import ImagePane from '../components/ImagePane.js';
+import StepHeader from '../components/StepHeader.js';
+import {
+  findCropProblem,
+  findNearestCornerIndex,
+  isSameOutline,
+  moveCorner,
+} from '../services/crop.js';
+
+export default function CropEditor({ overlay, image }) {
+  const navigation = useNavigation();
+  const recordStore = useRecordStore();
+  const { confirm } = useDialogs();
+  const imageCorners = listImageCorners(overlay);
+  const savedCorners = overlay.cropPolygon ?? imageCorners;
+  const [corners, setCorners] = useState(savedCorners);
+  const [cameraRequest] = useState({ fitPoints: imageCorners });
+  const problem = findCropProblem(corners);
+  const isWholeImage = isSameOutline(corners, imageCorners);
+  const hasChanges = !isSameOutline(corners, savedCorners);
+
+  const markers = useMemo(
+    () =>
+      corners.map((point, index) => ({
+        id: String(index),
+        kind: 'handle',
+        point,
+        isDraggable: true,
+      })),
+    [corners],
+  );
+  const lines = useMemo(
+    () => [{ id: 'crop', kind: 'crop', points: corners, isClosed: true }],
+    [corners],
+  );
+
+  function handleCornerMove(cornerIndex, point) {
+    setCorners((current) => moveCorner(current, cornerIndex, point, overlay));
+  }
+
+  async function handleSave() {
+    await recordStore.updateOverlay(overlay.id, {
+      cropPolygon: isWholeImage ? undefined : corners,
+    });
+    navigation.goBack();
+  }
+
+  const handleClose = useAsyncAction(async () => {
+    const canClose =
+      !hasChanges ||
+      (await confirm({
+        title: 'Discard this crop?',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canClose) navigation.goBack();
+  });
+  useBackHandler(true, handleClose);
+
+  const footer = (
+    <>
+      <Button
+        label="Show all"
+        variant="outline"
+        isDisabled={isWholeImage}
+        onPress={() => setCorners(imageCorners)}
+      />
+      <Button
+        label="Save"
+        isDisabled={!hasChanges || problem !== null}
+        onPress={handleSave}
+        style={styles.saveButton}
+      />
+    </>
+  );
+
+  return (
+    <ModalScreen
+      title={`Crop ${overlay.name}`}
+      actions={<HelpButton page="alignment" />}
+      footer={footer}
+      onClose={handleClose}
+    >
+      <StepHeader
+        title="Drag the corners around the map"
+        advice="The rest is only hidden. The alignment stays as it is."
+      />
+      <ImagePane
+        overlay={overlay}
+        image={image}
+        cameraRequest={cameraRequest}
+        markers={markers}
+        lines={lines}
+        onMarkerDrag={(markerId, point) => handleCornerMove(Number(markerId), point)}
+        onTap={(point) => handleCornerMove(findNearestCornerIndex(corners, point), point)}
+      >
+        {problem && (
+          <MapNotice icon="alert-circle-outline" title={problem} style={styles.problem} />
+        )}
+      </ImagePane>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  saveButton: { flex: 1 },
+  problem: {
+    position: 'absolute',
+    top: spacing.mapEdge,
+    left: spacing.mapEdge,
+    right: spacing.mapEdge,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,59 @@
+// "I am here": one more control point, from the user's position.
+import { computeDistance } from '../../geodesy/greatCircle.js';
+import { projectToMercator, unprojectFromMercator } from '../../geodesy/mercator.js';
+import { analyzeAlignment, projectImagePoint } from '../../geodesy/transform.js';
+import { describeAlignment, formatPointError } from './alignmentText.js';
+
+/** Translates `points` by the Mercator offset from `from` to `to`. */
+function translatePoints(points, from, to) {
+  const start = projectToMercator(from);
+  const end = projectToMercator(to);
+  return points.map((point) => {
+    const { x, y } = projectToMercator(point);
+    return {
+      ...point,
+      ...unprojectFromMercator({ x: x + end.x - start.x, y: y + end.y - start.y }),
+    };
+  });
+}
+
+/**
+ * Adds `newPoint` to the saved points. With `isTranslated`, they first move together by the new
+ * point's offset, which corrects an overlay that is consistent but displaced as a whole.
+ */
+export function planCorrection({ overlay, savedPoints, newPoint, isTranslated }) {
+  const predicted = projectImagePoint(overlay.transform, newPoint);
+  const basePoints = isTranslated ? translatePoints(savedPoints, predicted, newPoint) : savedPoints;
+  const points = [...basePoints, newPoint];
+  const analysis = analyzeAlignment(points, overlay);
+  return {
+    points,
+    analysis,
+    isTranslated,
+    offsetM: computeDistance(predicted, newPoint),
+    isOutlier: analysis.mismatchIndex === savedPoints.length,
+  };
+}
+
+/** Returns the props of the notice that explains a planned correction. */
+export function describeCorrection(correction, { overlay, formatLength }) {
+  const { points, analysis, isTranslated, offsetM, isOutlier } = correction;
+  const offsetText = formatPointError(offsetM, formatLength);
+  if (isOutlier) {
+    return {
+      tone: 'warning',
+      title: `That spot is ${offsetText} from your position`,
+      message: 'The other points agree without it. Pick it again, or move the whole overlay.',
+    };
+  }
+  if (analysis.error || analysis.problem) {
+    return describeAlignment(analysis, { points, overlay, formatLength });
+  }
+  const remainingM = analysis.errorsM?.[points.length - 1];
+  let message = 'It now passes through your position.';
+  if (isTranslated) message = 'All of it has moved by that much.';
+  else if (remainingM !== undefined) {
+    message = `It is now ${formatPointError(remainingM, formatLength)} off, balanced with the other points.`;
+  }
+  return { tone: 'success', title: `The overlay was ${offsetText} off here`, message };
+}
