@@ -1,0 +1,34 @@
+import { createFakeDrivers, createFakeImageBytes } from '../../dev/fakes/createFakeDrivers.js';
+import { importImage } from '../../overlays/services/importImage.js';
+import { openRecordStore } from '../../storage/recordStore.js';
+
+/** Fake drivers and a record store, with helpers for import tests. */
+export async function createImportContext() {
+  const { drivers, controls } = createFakeDrivers();
+  const { fileStore, system } = drivers;
+  const context = { drivers, controls, recordStore: await openRecordStore(drivers) };
+
+  async function listFiles(directoryUri) {
+    const entries = await fileStore.listDirectory(directoryUri);
+    const paths = entries.map(async ({ name, isDirectory }) =>
+      isDirectory ? listFiles(`${directoryUri}/${name}`) : name,
+    );
+    return (await Promise.all(paths)).flat();
+  }
+
+  context.writeSource = async (bytes, name = 'Park map') => {
+    const uri = fileStore.getCacheUri(`picked/${system.createUuid()}`);
+    await fileStore.writeFile(uri, bytes);
+    return { uri, name };
+  };
+  context.addImage = async (size, { name, ...taskOptions } = {}) => {
+    const source = await context.writeSource(createFakeImageBytes(size), name);
+    return (await importImage(context, source, taskOptions)).overlays[0];
+  };
+  /** The names of all files except the picked sources. */
+  context.listWrittenFiles = async () => [
+    ...(await listFiles(fileStore.getDocumentUri(''))),
+    ...(await listFiles(fileStore.getCacheUri('temporary'))),
+  ];
+  return context;
+}
