@@ -1,0 +1,60 @@
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useDrivers } from '../../drivers/DriversContext.js';
+import { useHeadingDeg } from '../../location/locationHooks.js';
+import { useRecords, useSetting } from '../../storage/recordHooks.js';
+import { useMapPosition } from '../hooks/useMapPosition.js';
+import { listLines, listMarkers } from '../services/mapAnnotations.js';
+
+/** MapView with everything that changes often: a fix or a heading re-renders this, not the tab. */
+export default function LiveMapView({ camera, interaction, ...mapViewProps }) {
+  const { MapView } = useDrivers();
+  const { cameraRequest, bearingDeg, followMode } = useStore(camera);
+  const position = useMapPosition();
+  const headingDeg = useHeadingDeg();
+  const baseView = useSetting('baseView');
+  const units = useSetting('units');
+  const hiddenGroups = useSetting('hiddenGroups');
+  const waypoints = useRecords((state) => state.waypoints);
+
+  useEffect(() => camera.receivePosition(position), [camera, position]);
+  useEffect(() => camera.receiveHeading(headingDeg), [camera, headingDeg, followMode]);
+
+  const { ruler, navigationTarget, mapHandlers } = interaction;
+  const { spot, waypoint, referenceWaypoint } = interaction.selection;
+  const selectedPoint = spot ?? waypoint;
+  const markers = useMemo(() => listMarkers({ ruler, spot }), [ruler, spot]);
+  const lines = useMemo(
+    () => listLines({ ruler, position, selectedPoint, referenceWaypoint, navigationTarget }),
+    [ruler, position, selectedPoint, referenceWaypoint, navigationTarget],
+  );
+
+  return (
+    <MapView
+      accessibilityLabel="Map view"
+      baseView={baseView}
+      units={units}
+      cameraRequest={cameraRequest}
+      bearingDeg={bearingDeg}
+      isRotationEnabled
+      position={position}
+      headingDeg={headingDeg}
+      waypoints={waypoints}
+      hiddenGroups={hiddenGroups}
+      selectedWaypointId={(waypoint ?? referenceWaypoint ?? navigationTarget)?.id ?? null}
+      markers={markers}
+      lines={lines}
+      onUserPan={camera.stopFollowing}
+      onBearingChange={camera.setBearing}
+      style={styles.map}
+      {...mapHandlers}
+      {...mapViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

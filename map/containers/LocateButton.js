@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useLocationService, useLocationStatus } from '../../location/locationHooks.js';
+import { useLocationRemedy } from '../../location/useLocationRemedy.js';
+import MapButton from '../../ui/MapButton.js';
+import { useDialogs } from '../../ui/useDialogs.js';
+import { useWakeLock } from '../../ui/useWakeLock.js';
+
+const SIZE = 52;
+const STATUSES_WITHOUT_ACCESS = ['undetermined', 'denied', 'serviceOff'];
+
+const IDLE_LOOK = { icon: 'locate', label: 'Locate me' };
+const FOLLOW_LOOKS = {
+  position: { icon: 'navigate', label: 'Turn the map with my heading' },
+  heading: { icon: 'compass', label: 'Stop turning the map' },
+};
+
+/** Follows the position; a second press also turns the map, and a third puts north up again. */
+export default function LocateButton({ camera }) {
+  const followMode = useStore(camera, (state) => state.followMode);
+  const hasAccess = !STATUSES_WITHOUT_ACCESS.includes(useLocationStatus());
+  const { getPosition, headingStore } = useLocationService();
+  const resolveLocationProblem = useLocationRemedy();
+  const { showToast } = useDialogs();
+  useWakeLock(followMode === 'heading');
+
+  function followHeading() {
+    camera.followHeading();
+    if (headingStore.getState().headingDeg === null) {
+      showToast({ message: 'No compass reading yet. The map turns once you start walking.' });
+    }
+  }
+
+  async function handlePress() {
+    if (!getPosition()) {
+      camera.followPosition();
+      await resolveLocationProblem();
+    } else if (followMode === 'heading') {
+      camera.setBearing(0);
+    } else if (followMode === 'position') {
+      followHeading();
+    } else {
+      camera.followPosition();
+    }
+  }
+
+  const look = (hasAccess && FOLLOW_LOOKS[followMode]) || IDLE_LOOK;
+  return (
+    <MapButton
+      {...look}
+      size={26}
+      isActive={hasAccess}
+      onPress={handlePress}
+      style={styles.round}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  round: { width: SIZE, height: SIZE, borderRadius: SIZE / 2 },
+});

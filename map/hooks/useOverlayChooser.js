@@ -1,0 +1,38 @@
+import { computeCorners, computeDistanceToOverlay } from '../../geodesy/transform.js';
+import { useOverlayImageStore } from '../../storage/overlayImageState.js';
+import { useRecordStore } from '../../storage/recordHooks.js';
+import { getActiveOverlay } from '../../storage/recordQueries.js';
+import OverlayThumbnail from '../../ui/OverlayThumbnail.js';
+import { useDialogs } from '../../ui/useDialogs.js';
+
+/** The function lets the user choose the active overlay, which it unhides and brings into view. */
+export function useOverlayChooser(camera) {
+  const recordStore = useRecordStore();
+  const imageStore = useOverlayImageStore();
+  const { chooseOption } = useDialogs();
+
+  function listOptions(state) {
+    const activeOverlay = getActiveOverlay(state);
+    return state.overlays
+      .filter((overlay) => overlay.transform)
+      .sort((first, second) => second.sortOrder - first.sortOrder)
+      .map((overlay) => ({
+        value: overlay,
+        label: overlay.name,
+        subtitle: overlay.visible ? `${Math.round(overlay.opacity * 100)}% opacity` : 'Hidden',
+        leading: <OverlayThumbnail image={imageStore.getState()[overlay.id]} size={44} />,
+        isSelected: overlay === activeOverlay,
+      }));
+  }
+
+  return async function chooseOverlay() {
+    const options = listOptions(recordStore.getState());
+    const overlay = await chooseOption({ title: 'Overlay to adjust', options });
+    if (!overlay) return;
+    if (!overlay.visible) await recordStore.updateOverlay(overlay.id, { visible: true });
+    await recordStore.updateSettings({ activeOverlayId: overlay.id });
+    if (computeDistanceToOverlay(overlay, camera.getView()) > 0) {
+      camera.showPoints(computeCorners(overlay.transform, overlay));
+    }
+  };
+}
