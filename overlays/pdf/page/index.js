@@ -1,0 +1,42 @@
+// Entry of the renderer page. It answers each `{ id, method, params }` message from the app with
+// `{ id, result }` or `{ id, error }`.
+
+import { openDocument, renderPage, renderThumbnail } from './pdfDocument.js';
+import { addTile, composeTiles } from './tileComposition.js';
+import { appendInput, readOutput } from './transferBuffers.js';
+
+const METHODS = {
+  appendInput,
+  readOutput,
+  openDocument,
+  renderPage,
+  renderThumbnail,
+  addTile,
+  composeTiles,
+};
+
+function postToApp(message) {
+  window.ReactNativeWebView.postMessage(JSON.stringify(message));
+}
+
+async function handleMessage(event) {
+  const { id, method, params } = JSON.parse(event.data);
+  try {
+    postToApp({ id, result: await METHODS[method](params) });
+  } catch (error) {
+    postToApp({ id, error: { name: error.name, message: error.message } });
+  }
+}
+
+// pdf.js continues a render on each animation frame, and a hidden WebView receives none. Its timers
+// are throttled too, but message events are not.
+window.requestAnimationFrame = (callback) => {
+  const channel = new MessageChannel();
+  channel.port1.onmessage = callback;
+  channel.port2.postMessage(null);
+};
+
+// Android dispatches the app's messages on `document` and iOS on `window`.
+document.addEventListener('message', handleMessage);
+window.addEventListener('message', handleMessage);
+postToApp({ isReady: true });
