@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import { useOverlayImages } from '../../storage/overlayImageState.js';
+import { useRecords } from '../../storage/recordHooks.js';
+import { computeUnwrappedCorners } from '../services/overlayCorners.js';
+
+/** @returns {import('../mapViewTypes.js').MapOverlay} */
+export function createMapOverlay(
+  overlay,
+  image,
+  { transform = overlay.transform, opacity = overlay.opacity } = {},
+) {
+  const { id, widthPx, heightPx, cropPolygon } = overlay;
+  const corners = computeUnwrappedCorners(transform, overlay);
+  return { id, widthPx, heightPx, corners, opacity, cropPolygon, image };
+}
+
+/** Returns the visible aligned overlays, bottom first. */
+export function useMapOverlays() {
+  const overlays = useRecords((state) => state.overlays);
+  const images = useOverlayImages();
+  return useMemo(
+    () =>
+      overlays
+        .filter((overlay) => overlay.visible && overlay.transform)
+        .sort((first, second) => first.sortOrder - second.sortOrder)
+        .map((overlay) => createMapOverlay(overlay, images[overlay.id])),
+    [overlays, images],
+  );
+}

@@ -1,0 +1,39 @@
+import { limitToRange, measureBounds, rotatePoint } from './planeGeometry.js';
+
+const DEFAULT_MAX_FIT_ZOOM = 18;
+// A map needs room for the pin above each point; an image only for the handles at its corners.
+const MAP_FIT_MARGIN_PX = 44;
+const IMAGE_FIT_MARGIN_PX = 24;
+
+export function constrainPose(space, frame, { center, zoom, bearingDeg }) {
+  const limits = space.computeLimits(frame);
+  return {
+    center: { x: limitToRange(center.x, limits.x), y: limitToRange(center.y, limits.y) },
+    zoom: limitToRange(zoom, limits.zoom),
+    bearingDeg,
+  };
+}
+
+function computeFit({ space, frame, bearingDeg }, { fitPoints, maxZoom = DEFAULT_MAX_FIT_ZOOM }) {
+  const bounds = measureBounds(
+    fitPoints.map((point) => rotatePoint(space.convertToWorld(point), -bearingDeg)),
+  );
+  const marginPx = space.isGeographic ? MAP_FIT_MARGIN_PX : IMAGE_FIT_MARGIN_PX;
+  const subtractMargins = (lengthPx) => Math.max(lengthPx - 2 * marginPx, lengthPx / 2);
+  const scale = Math.min(
+    subtractMargins(frame.width) / bounds.width,
+    subtractMargins(frame.height - frame.top - frame.bottom) / bounds.height,
+  );
+  const zoom = Math.min(Math.log2(scale), maxZoom);
+  return { center: rotatePoint(bounds.center, bearingDeg), zoom };
+}
+
+/** Returns the pose that satisfies a CameraRequest, starting from `viewport`. */
+export function computeRequestedPose(viewport, request) {
+  const { space, frame, bearingDeg } = viewport;
+  const { center, zoom } = request.fitPoints
+    ? computeFit(viewport, request)
+    : { center: space.convertToWorld(request.center), zoom: request.zoom ?? viewport.zoom };
+  const x = center.x + space.computeWrapOffset(center.x, viewport.center.x);
+  return constrainPose(space, frame, { center: { x, y: center.y }, zoom, bearingDeg });
+}

@@ -1,0 +1,202 @@
+// Reads what the map page has drawn, and touches it as a finger would. A point is { lat, lon }, or
+// { imgX, imgY } in image mode. A screen point is { x, y } in CSS pixels of the map view.
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { computeAngleDifference, unwrapLongitude } from '../../../geodesy/angles.js';
+import { applyHomography, computeHomography } from '../../../geodesy/homography.js';
+import { projectToMercator } from '../../../geodesy/mercator.js';
+import { listRectangleCorners, rotatePoint } from '../../../map/page/planeGeometry.js';
+import { createTouchscreen } from './touchscreen.js';
+
+const FINGER_OFFSET_PX = 50;
+// Longer than the page waits for the second tap of a double tap.
+const TAP_DELAY_MS = 300;
+
+// Runs in the page: asks for the camera as the app does, and intercepts the answer.
+function queryCamera() {
+  const channel = window.ReactNativeWebView;
+  let camera;
+  const { postMessage } = channel;
+  channel.postMessage = (text) => ({ camera } = JSON.parse(text));
+  window.dispatchEvent(new MessageEvent('message', { data: '{"type":"getCamera"}' }));
+  channel.postMessage = postMessage;
+  return { ...camera, width: window.innerWidth, height: window.innerHeight };
+}
+
+// Runs in the page: applies the computed transform of the canvas to image points.
+function locateImagePoints(canvas, imagePoints) {
+  const { x, y, width, height } = JSON.parse(canvas.dataset.imageRectangle);
+  const matrix = canvas.computedStyleMap().get('transform').toMatrix();
+  return imagePoints.map(({ imgX, imgY }) => {
+    const point = matrix.transformPoint({
+      x: ((imgX - x) / width) * canvas.offsetWidth,
+      y: ((imgY - y) / height) * canvas.offsetHeight,
+    });
+    return { x: point.x / point.w, y: point.y / point.w };
+  });
+}
+
+function locateAnchor(element) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return { x: x + width / 2, y: element.matches('.pin') ? y + height : y + height / 2 };
+}
+
+function projectThroughCamera(camera, point) {
+  const convertToPlane = ({ lat, lon, imgX, imgY }) =>
+    imgX === undefined
+      ? projectToMercator({ lat, lon: unwrapLongitude(lon, camera.center.lon) })
+      : { x: imgX, y: imgY };
+  const origin = convertToPlane(camera.center);
+  const convertToOffset = (value) => {
+    const { x, y } = convertToPlane(value);
+    return { x: x - origin.x, y: y - origin.y };
+  };
+  const corners = camera.viewportCorners.map(convertToOffset);
+  const homography = computeHomography(corners, listRectangleCorners(camera));
+  return applyHomography(homography, convertToOffset(point));
+}
+
+function listFingerPoints(midpoint, { scale = 1, angleDeg = 0 } = {}) {
+  const offset = rotatePoint({ x: FINGER_OFFSET_PX * scale, y: 0 }, angleDeg);
+  return [-1, 1].map((sign) => ({
+    x: midpoint.x + sign * offset.x,
+    y: midpoint.y + sign * offset.y,
+  }));
+}
+
+function createReaders(frame) {
+  const waitForRest = () => frame.locator('.scene[aria-busy="false"]').waitFor();
+  const findOverlay = (id) => frame.locator(id ? `[data-overlay-id="${id}"]` : '.overlay');
+
+  async function getCamera() {
+    await waitForRest();
+    return frame.evaluate(queryCamera);
+  }
+
+  async function locateElement(selector) {
+    await frame.locator(selector).waitFor();
+    await waitForRest();
+    return frame.locator(selector).evaluate(locateAnchor);
+  }
+
+  /** Waits until the overlay, or with no `id` the only image, has drawn all its visible tiles. */
+  async function waitForOverlay(id) {
+    await waitForRest();
+    const canvas = findOverlay(id).and(frame.locator('[aria-busy="false"]')).locator('canvas');
+    await canvas.waitFor({ state: 'attached' });
+    return canvas;
+  }
+
+  return {
+    waitForRest,
+    waitForOverlay,
+    /** Resolves to the MapCamera plus the view's `width` and `height`. */
+    getCamera,
+    /** Where `point` is according to the camera. A screen point is returned as it is. */
+    locatePoint: async (point) =>
+      'x' in point ? point : projectThroughCamera(await getCamera(), point),
+    /** Where the overlay draws each of `imagePoints`, such as its corners. */
+    locateOverlayPoints: async (id, imagePoints) =>
+      (await waitForOverlay(id)).evaluate(locateImagePoints, imagePoints),
+    getOverlayOpacity: async (id) =>
+      (await waitForOverlay(id)).evaluate((canvas) => Number(getComputedStyle(canvas).opacity)),
+    /** Bottom first. */
+    listOverlayIds: () =>
+      frame
+        .locator('[data-overlay-id]')
+        .evaluateAll((elements) =>
+          elements
+            .sort((a, b) => a.style.zIndex - b.style.zIndex)
+            .map((each) => each.dataset.overlayId),
+        ),
+    locatePositionDot: () => locateElement('.position-dot'),
+    locateMarker: (id) => locateElement(`[data-marker-id="${id}"]`),
+    locatePin: (id) => locateElement(`[data-waypoint-id="${id}"]`),
+    countPins: () => frame.locator('.pin, .cluster').count(),
+    countBaseTiles: () => frame.locator('.leaflet-tile-loaded').count(),
+    /** The kind of each line. */
+    listLineKinds: () =>
+      frame
+        .locator('[data-line-id]')
+        .evaluateAll((lines) => lines.map((line) => line.classList[0])),
+    getScaleText: () => frame.locator('.scale-bar').textContent(),
+  };
+}
+
+function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
+  const locateMiddle = async () => locatePoint((await getCamera()).center);
+
+  async function runTouches(performTouches) {
+    const touchscreen = await createTouchscreen(frame);
+    await performTouches(touchscreen);
+    await touchscreen.release();
+  }
+
+  return {
+    async tap(point) {
+      const screenPoint = await locatePoint(point);
+      await (await createTouchscreen(frame)).tap(screenPoint);
+      await frame.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), TAP_DELAY_MS);
+    },
+
+    longPress: (point) =>
+      runTouches(async (touchscreen) => {
+        await touchscreen.press([await locatePoint(point)]);
+        await delay(900);
+      }),
+
+    /** Pans the map, or moves the draggable marker at `from`. It leaves no inertia. */
+    async drag(from, to) {
+      const [start, end] = [await locatePoint(from), await locatePoint(to)];
+      await runTouches(async (touchscreen) => {
+        await touchscreen.press([start]);
+        await touchscreen.move([end]);
+        await delay(150);
+      });
+      await waitForRest();
+    },
+
+    /** Spreads two fingers by `scale` and twists them clockwise by `angleDeg` around `point`. */
+    async pinch(point, { scale, angleDeg }) {
+      const midpoint = await locatePoint(point);
+      await runTouches(async (touchscreen) => {
+        await touchscreen.press(listFingerPoints(midpoint));
+        await touchscreen.move(listFingerPoints(midpoint, { scale, angleDeg }));
+      });
+      await waitForRest();
+    },
+
+    /** Sets the bearing with the two-finger gesture, about the middle of the map. */
+    async rotateTo(bearingDeg) {
+      const midpoint = await locateMiddle();
+      await runTouches(async (touchscreen) => {
+        let angleDeg = 0;
+        async function twistBy(changeDeg) {
+          angleDeg += changeDeg;
+          await touchscreen.move(listFingerPoints(midpoint, { angleDeg }), { stepCount: 1 });
+        }
+        await touchscreen.press(listFingerPoints(midpoint));
+        for (let step = 0; step < 5; step += 1) await twistBy(8);
+        const currentDeg = (await frame.evaluate(queryCamera)).bearingDeg;
+        const remainingDeg = computeAngleDifference(bearingDeg, currentDeg);
+        for (let step = 0; step < 4; step += 1) await twistBy(remainingDeg / 4);
+      });
+      await waitForRest();
+    },
+  };
+}
+
+/** `frame` is the Playwright frame that runs the map page. */
+export function createMapProbe(frame) {
+  const readers = createReaders(frame);
+  return { frame, ...readers, ...createGestures(frame, readers) };
+}
+
+/** Returns the probe of the topmost visible MapView, or of the one with this accessibility label. */
+export async function findMap(page, accessibilityLabel) {
+  const selector = accessibilityLabel ? `[title="${accessibilityLabel}"]` : '[src*="map-page"]';
+  const iframe = page.locator(`iframe${selector}`).filter({ visible: true }).last();
+  const probe = createMapProbe(await (await iframe.elementHandle()).contentFrame());
+  await probe.waitForRest();
+  return probe;
+}
