@@ -61,8 +61,13 @@ export function splitAngleTokens(text) {
   return text.match(TOKEN_PATTERN) ?? [];
 }
 
-function hasValidParts(parts) {
-  return parts.every(Number.isFinite) && parts.slice(0, -1).every(Number.isInteger);
+/** Rejects a fraction that a stray space has cut off: "37. 23", "37 .230" and "37 030". */
+function hasValidParts(partTexts) {
+  return (
+    partTexts.every((text) => Number.isFinite(Number(text))) &&
+    partTexts.slice(0, -1).every((text) => /^\d+$/.test(text)) &&
+    partTexts.slice(1).every((text) => !/^(\.|0\d\d)/.test(text))
+  );
 }
 
 /** @returns {Angle | null} Null when `tokens` are not exactly one angle. */
@@ -71,10 +76,11 @@ export function matchAngle(tokens) {
   if (!match) return null;
   const [, leadingLabel, leadingLetter, sign, degrees, degreeMark, minutes, minuteMark] = match;
   const [seconds, trailingLetter, trailingLabel] = match.slice(8);
-  const parts = [degrees, minutes, seconds].filter(Boolean).map(Number);
+  const partTexts = [degrees, minutes, seconds].filter(Boolean);
   const hemispheres = [leadingLetter, trailingLetter].filter(Boolean);
   const labels = [leadingLabel, trailingLabel].filter(Boolean);
-  if (hemispheres.length > 1 || labels.length > 1 || !hasValidParts(parts)) return null;
+  if (hemispheres.length > 1 || labels.length > 1 || !hasValidParts(partTexts)) return null;
+  const parts = partTexts.map(Number);
   const hasUnitMark = Boolean(degreeMark ?? minuteMark);
   return { parts, sign, hemisphere: hemispheres[0], label: labels[0], hasUnitMark };
 }

@@ -1,6 +1,7 @@
 import { normalizeSymbols } from './angleNotation.js';
 import { parseCoordinateLink } from './coordinateLink.js';
 import { parseDegreePair, parseSingleAngle } from './degreeParser.js';
+import { computeDistance } from './greatCircle.js';
 import { parseGridReference } from './gridReference.js';
 
 export {
@@ -14,6 +15,8 @@ export {
 /** Leaves room for a link inside a shared message. */
 const MAX_MESSAGE_LENGTH = 4000;
 const MAX_NOTATION_LENGTH = 160;
+/** Rounding to whole minutes moves a position by less than this. */
+const MAX_ROUNDING_M = 2000;
 const TOO_LONG_ERROR = { error: 'This text is too long. Paste only the coordinates.' };
 const CAPTION_PATTERN =
   /^(?:gps|co-?ord(?:inate)?s?|location|position|lat ?[/,] ?lo?ng?|dd|ddm|dms)\b ?[:=]?/i;
@@ -23,6 +26,17 @@ const FIELD_EXAMPLES = {
   lat: 'Enter a latitude, such as 47.6205 or N 47° 37.230.',
   lon: 'Enter a longitude, such as -122.3493 or W 122° 20.958.',
 };
+
+/** Wikipedia gives one position in two notations, the more precise one last: "DMS / decimal". */
+function parseRepeatedPosition(notation) {
+  const positions = notation.split(' / ').map(parseDegreePair);
+  const isRepeated =
+    positions.length > 1 &&
+    positions.every(
+      (position) => !position.error && computeDistance(position, positions[0]) < MAX_ROUNDING_M,
+    );
+  return isRepeated ? positions.at(-1) : null;
+}
 
 /**
  * Reads a position in any supported notation. `error` is a message for the user.
@@ -37,7 +51,8 @@ export function parseCoordinates(text) {
 
   const notation = plainText.replace(CAPTION_PATTERN, '').replace(DATUM_PATTERN, '');
   if (notation.length > MAX_NOTATION_LENGTH) return TOO_LONG_ERROR;
-  return parseGridReference(notation) ?? parseDegreePair(notation);
+  const result = parseGridReference(notation) ?? parseDegreePair(notation);
+  return result.error ? (parseRepeatedPosition(notation) ?? result) : result;
 }
 
 /** @returns {{ valueDeg: number } | { pair: Coordinate } | { error: string, field: string }} */

@@ -25,6 +25,9 @@ const AMBIGUOUS_BAND_S_ZONES = [19, 21];
 
 const GRID_REPLACEMENTS = [
   [/\b(UTM|MGRS|USNG|ZONE)(?![A-Z])|[:=;/()[\]]/g, ' '],
+  // Thousands separators: 548 894 5 274 327
+  [/\b(\d{3})[ ,](\d{3})(\D+)(\d)[ ,](\d{3})[ ,](\d{3})(?!\d)/, '$1$2$3$4$5$6'],
+  // Decimal commas, in metres and in degrees.
   [/(\d),(?=\d{1,3}(?!\d))/g, '$1.'],
   [/(^|\D)(\d{1,3}),(?=\d)/g, '$1$2.'],
   [/[, ]+/g, ' '],
