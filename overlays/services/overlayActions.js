@@ -1,7 +1,7 @@
 // What the user can do with one row. Each action takes the tab's context and the overlay.
 
 import { openTab } from '../../ui/navigation.js';
-import { exportPackage } from './exportOverlay.js';
+import { exportKmz, exportPackage } from './exportOverlay.js';
 import { deleteOverlay, moveOverlay, sortOverlays } from './overlayChanges.js';
 import { validateOverlayName } from './overlayNames.js';
 import { isImageUsable } from './overlayStatus.js';
@@ -41,11 +41,31 @@ async function renameOverlay({ dialogs, recordStore }, overlay) {
   if (name !== null) await recordStore.updateOverlay(overlay.id, { name });
 }
 
+const SHARE_OPTIONS = [
+  {
+    icon: 'archive-outline',
+    label: 'Groundsheet package',
+    subtitle: 'For someone who uses this app',
+    value: exportPackage,
+  },
+  {
+    icon: 'earth-outline',
+    label: 'KMZ file',
+    subtitle: 'For Google Earth and GIS tools',
+    value: exportKmz,
+  },
+];
+
 async function shareOverlay(context, overlay) {
   const { dialogs, drivers } = context;
+  const exportFile =
+    overlay.state === 'aligned'
+      ? await dialogs.chooseOption({ title: 'Share as', options: SHARE_OPTIONS })
+      : exportPackage;
+  if (!exportFile) return;
   const file = await dialogs.runWithProgress(
     { title: 'Preparing to share', message: overlay.name },
-    (taskOptions) => exportPackage(context, overlay, taskOptions),
+    (taskOptions) => exportFile(context, overlay, taskOptions),
   );
   await drivers.shareSheet.shareFile({ ...file, title: overlay.name });
 }
