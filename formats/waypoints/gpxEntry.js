@@ -1,4 +1,4 @@
-import { SYMBOLS } from '../records.js';
+import { RECORD_LIMITS, SYMBOLS } from '../records.js';
 import { getText, indexChildren } from '../xml/entryParser.js';
 import { deriveChildCode, findUrlCode, isCacheCode } from './cacheCodes.js';
 import { createGeocache, createImportedWaypoint, readCoordinate } from './entryWaypoint.js';
@@ -92,7 +92,8 @@ function chooseName({ children, name, desc, cache }, { isChild, externalCode }) 
 }
 
 function composeNote({ children, desc, gsak }, name) {
-  const paragraphs = [];
+  // A name that has to be shortened is kept whole in the note.
+  const paragraphs = name.length > RECORD_LIMITS.nameLength ? [name] : [];
   for (const text of [desc, getText(children.cmt), getText(gsak.GcNote)]) {
     const paragraph = text && convertHtmlToText(text).trim();
     if (paragraph && paragraph !== name && !paragraphs.includes(paragraph)) {

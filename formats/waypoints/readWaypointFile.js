@@ -1,6 +1,8 @@
+import { concatenateBytes } from '../concatenateBytes.js';
 import { RefusalError } from '../RefusalError.js';
 import { createCheckpoint } from '../taskControl.js';
 import { XML_HEADER_BYTE_COUNT } from '../xml/rootElement.js';
+import { hasZipSignature } from '../zip/centralDirectory.js';
 import { openZip } from '../zip/openZip.js';
 import { listWaypointEntries } from './detection.js';
 import { createDocumentReader } from './documentReader.js';
@@ -16,12 +18,12 @@ import { createDocumentReader } from './documentReader.js';
 
 const MAX_XML_MB = 100;
 const CHUNK_BYTE_COUNT = 64 * 1024;
+const ZIP_SIGNATURE_LENGTH = 4;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Returns the file as one document, or each GPX and LOC member when it is a zip. */
 async function listDocuments(byteSource) {
-  const signature = String.fromCharCode(...(await byteSource.read(0, 2)));
-  if (signature === 'PK') {
+  if (hasZipSignature(await byteSource.read(0, ZIP_SIGNATURE_LENGTH))) {
     const zip = await openZip(byteSource);
     return listWaypointEntries(zip).map((entry) => ({
       size: entry.size,
@@ -49,10 +51,7 @@ async function readDocument(document, { signal, onBytesRead, ...readerOptions })
     if (reader) {
       await reader.write(bytes);
     } else {
-      const earlierBytes = headerBytes;
-      headerBytes = new Uint8Array(earlierBytes.length + bytes.length);
-      headerBytes.set(earlierBytes);
-      headerBytes.set(bytes, earlierBytes.length);
+      headerBytes = concatenateBytes([headerBytes, bytes]);
       if (headerBytes.length >= XML_HEADER_BYTE_COUNT) await startReader();
     }
     onBytesRead(bytes.length);

@@ -1,5 +1,6 @@
 import { createCheckpoint } from '../../formats/taskControl.js';
 import { readWaypointFile } from '../../formats/waypoints/readWaypointFile.js';
+import { withFileReader } from '../../storage/fileHandles.js';
 import { mergeWaypoints } from './mergeWaypoints.js';
 
 /**
@@ -15,15 +16,6 @@ import { mergeWaypoints } from './mergeWaypoints.js';
 // The rest is the commit, which reports no progress.
 const READING_SHARE = 0.85;
 
-async function readStoredFile(fileStore, uri, taskOptions) {
-  const reader = await fileStore.openReader(uri);
-  try {
-    return await readWaypointFile(reader, taskOptions);
-  } finally {
-    await reader.close();
-  }
-}
-
 /**
  * Imports the GPX, LOC or zip file at `uri` in one commit. The caller removes the file.
  *
@@ -36,10 +28,12 @@ export async function importWaypointFile(
   taskOptions = {},
 ) {
   const { signal, onProgress } = taskOptions;
-  const file = await readStoredFile(fileStore, uri, {
-    signal,
-    onProgress: (fraction) => onProgress?.(fraction * READING_SHARE),
-  });
+  const file = await withFileReader(fileStore, uri, (reader) =>
+    readWaypointFile(reader, {
+      signal,
+      onProgress: (fraction) => onProgress?.(fraction * READING_SHARE),
+    }),
+  );
 
   let merged;
   async function createChange(state) {

@@ -1,0 +1,44 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+
+import { spacing } from '../../ui/theme.js';
+
+// Room for the error below a field.
+const FIELD_MARGIN = 44;
+
+/** A form's body. When the keyboard shrinks it, the focused field scrolls into view. */
+export default function FormScrollView({ children }) {
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+  const offsetRef = useRef(0);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input || !contentRef.current.contains(input)) return;
+    input.measureLayout(contentRef.current, (left, top, width, height) => {
+      const minOffset = Math.min(top + height + FIELD_MARGIN - layout.height, top);
+      if (offsetRef.current < minOffset) scrollRef.current?.scrollTo({ y: minOffset });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      scrollEventThrottle={50}
+      onLayout={handleLayout}
+      onScroll={(event) => {
+        offsetRef.current = event.nativeEvent.contentOffset.y;
+      }}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.page, paddingTop: spacing.small, gap: spacing.page },
+});

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  formatGeocacheDetails,
+  formatGeocacheTitle,
+} from '../../formats/waypoints/geocacheText.js';
+import AppText from '../../ui/AppText.js';
+import Badge from '../../ui/Badge.js';
+import Button from '../../ui/Button.js';
+import { colors, radii, spacing } from '../../ui/theme.js';
+
+/** What the imported file said about a cache. The hint stays hidden until it is asked for. */
+export default function GeocacheCard({ waypoint }) {
+  const [isHintShown, setIsHintShown] = useState(false);
+  if (!waypoint.geocache && !waypoint.externalCode) return null;
+  const geocache = waypoint.geocache ?? {};
+  const details = formatGeocacheDetails(geocache);
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.heading}>
+        <View style={styles.text}>
+          <AppText variant="rowTitle" selectable>
+            {formatGeocacheTitle(waypoint)}
+          </AppText>
+          {details !== '' && (
+            <AppText variant="label" color={colors.textMuted}>
+              {details}
+            </AppText>
+          )}
+          {geocache.isFound && <Badge tone="success" label="Found" />}
+        </View>
+        {Boolean(geocache.hint) && (
+          <Button
+            variant="link"
+            isCompact
+            label={isHintShown ? 'Hide hint' : 'Show hint'}
+            onPress={() => setIsHintShown(!isHintShown)}
+            style={styles.hintButton}
+          />
+        )}
+      </View>
+      {isHintShown && (
+        <AppText aria-live="polite" selectable style={styles.hint}>
+          {geocache.hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: 14,
+    gap: spacing.medium,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  hintButton: { marginRight: -spacing.medium },
+  hint: { paddingTop: spacing.medium, borderTopWidth: 1, borderColor: colors.border },
+});

@@ -1,0 +1,43 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useAsyncAction } from '../../ui/useAsyncAction.js';
+import { useDialogs } from '../../ui/useDialogs.js';
+
+/**
+ * Asks before the screen closes while `hasChanges`, whatever closes it. Returns `finishWith`, which
+ * runs an action that stores the form and closes the screen: once at a time, with no question.
+ */
+export function useDiscardGuard(hasChanges) {
+  const navigation = useNavigation();
+  const { confirm } = useDialogs();
+  const isFinishingRef = useRef(false);
+
+  const confirmDiscard = useAsyncAction(async (navigationAction) => {
+    const isConfirmed = await confirm({
+      title: 'Discard changes?',
+      message: 'What you entered has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(navigationAction);
+  });
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isFinishingRef.current) navigation.dispatch(data.action);
+    else confirmDiscard(data.action);
+  });
+
+  // The flag stays set after a success: the screen can still be pressed while it slides away.
+  return async function finishWith(action) {
+    if (isFinishingRef.current) return;
+    isFinishingRef.current = true;
+    try {
+      await action();
+    } catch (error) {
+      isFinishingRef.current = false;
+      throw error;
+    }
+  };
+}

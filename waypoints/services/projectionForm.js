@@ -1,0 +1,30 @@
+// The rules of the "Project a waypoint" form.
+
+import { computeDestination } from '../../geodesy/greatCircle.js';
+import { parseBearing, parseLength } from '../../geodesy/units.js';
+import { validateName } from './waypointForm.js';
+
+/**
+ * @param {{ name: string, distanceText: string, bearingText: string }} values
+ * @param {object} context
+ * @param {{ lat: number, lon: number } | null} context.origin
+ * @param {import('../../geodesy/units.js').Units} context.units
+ * @param {(bearingDeg: number, origin: object) => number} context.convertToTrueBearing
+ * @returns {{ projection: object | null, errors: Record<string, string | null> }} `projection` has
+ *   `coordinate`, `lengthM` and the true `bearingDeg`; it does not depend on the name.
+ */
+export function readProjectionForm(values, { origin, units, convertToTrueBearing }) {
+  const { lengthM, error: distanceError } = parseLength(values.distanceText, units);
+  const { bearingDeg: typedBearingDeg, error: bearingError } = parseBearing(values.bearingText);
+  const errors = {
+    origin: origin ? null : 'There is no precise position now. Start from a waypoint instead.',
+    distanceText: distanceError,
+    bearingText: bearingError,
+    name: validateName(values.name),
+  };
+  if (!origin || distanceError || bearingError) return { projection: null, errors };
+
+  const bearingDeg = convertToTrueBearing(typedBearingDeg, origin);
+  const coordinate = computeDestination(origin, lengthM, bearingDeg);
+  return { projection: { coordinate, lengthM, bearingDeg }, errors };
+}
