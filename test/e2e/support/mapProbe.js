@@ -43,7 +43,7 @@ function locateAnchor(element) {
 
 function projectThroughCamera(camera, point) {
   const convertToPlane = ({ lat, lon, imgX, imgY }) =>
-    imgX === undefined
+    'lat' in camera.center
       ? projectToMercator({ lat, lon: unwrapLongitude(lon, camera.center.lon) })
       : { x: imgX, y: imgY };
   const origin = convertToPlane(camera.center);

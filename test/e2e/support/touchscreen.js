@@ -36,6 +36,8 @@ export async function createTouchscreen(frame) {
         );
         await dispatchTouches('touchMove', stepPoints);
       }
+      // The browser holds moves back until the next frame.
+      await frame.evaluate(() => new Promise(requestAnimationFrame));
     },
   };
 }
