@@ -10,12 +10,14 @@
  */
 
 /**
- * @typedef {object} FileStore Every write creates missing parent directories.
+ * @typedef {object} FileStore Every write creates missing parent directories. The URIs that it
+ *   builds are percent-encoded and never end in a slash.
  * @property {(relativePath: string) => string} getDocumentUri Persistent; readable by WebViews.
  * @property {(relativePath: string) => string} getCacheUri The system can purge it at any time.
  * @property {(uri: string) => Promise<{ size: number, modifiedAtMs: number } | null>} getFileInfo
  *   Null when no file exists at `uri`.
  * @property {(uri: string) => Promise<DirectoryEntry[]>} listDirectory Empty when it is missing.
+ *   A directory's entry has 0 as its size and time.
  * @property {(uri: string) => Promise<Uint8Array>} readBytes
  * @property {(uri: string) => Promise<string>} readText
  * @property {(uri: string, content: Uint8Array | string) => Promise<void>} writeFile
@@ -100,7 +102,8 @@
  *
  * @typedef {object} TileDownloader
  * @property {(url: string, options: { signal?: AbortSignal }) => Promise<TileResponse>} downloadTile
- *   Resolves for every HTTP status and rejects when no response arrives.
+ *   Resolves for every HTTP status and rejects when no response arrives. It has no timeout: the
+ *   caller aborts `signal`.
  *
  * @typedef {{ status: number, contentType: string | null, cacheControl: string | null, bytes: Uint8Array }} TileResponse
  */
@@ -108,6 +111,7 @@
 /**
  * @typedef {object} ShareSheet Both functions also resolve when the user cancels.
  * @property {(file: { uri: string, mimeType: string, title: string }) => Promise<void>} shareFile
+ *   On Android the receiving app can read the file after this resolves, so the caller keeps it.
  * @property {(text: string) => Promise<void>} shareText
  *
  * @typedef {{ getText(): Promise<string>, setText(text: string): Promise<void> }} Clipboard
@@ -121,6 +125,7 @@
  * @property {() => string | null} getRegionCode ISO 3166-1 alpha-2.
  * @property {() => string} getAppVersion
  * @property {(onChange: (isForeground: boolean) => void) => () => void} subscribeToForeground
+ *   Repeats `true` when a system panel that covered the app closes.
  * @property {() => string} createUuid
  * @property {() => Promise<void>} hideSplashScreen
  */
@@ -154,7 +159,7 @@
  * @property {System} system
  * @property {import('react').ComponentType<WebViewHostProps>} WebViewHost
  *
- * @typedef {PlatformDrivers & { MapView, tileCache, geocoder, pdfRenderer }} Drivers
+ * @typedef {PlatformDrivers & { MapView, tileCache, geocoder, pdfRenderer, listTileSources }} Drivers
  */
 
 export {};

@@ -1,12 +1,21 @@
-// The size arithmetic that every ImageProcessor shares.
+// The size rules that every ImageProcessor shares.
 
-/** Scales `size` down, never up, so that its long side is at most `maxSidePx`. */
-export function fitImageSize({ widthPx, heightPx }, maxSidePx) {
-  const scale = Math.min(1, maxSidePx / Math.max(widthPx, heightPx));
+function fitImageSize({ widthPx, heightPx }, maxSidePx) {
+  const scale = maxSidePx / Math.max(widthPx, heightPx);
   return {
     widthPx: Math.max(1, Math.round(widthPx * scale)),
     heightPx: Math.max(1, Math.round(heightPx * scale)),
   };
+}
+
+/** Resolves to `image`, or releases it and resolves to a copy whose long side is `maxSidePx`. */
+export async function limitImageSize(image, maxSidePx) {
+  if (Math.max(image.widthPx, image.heightPx) <= maxSidePx) return image;
+  try {
+    return await image.resize(fitImageSize(image, maxSidePx));
+  } finally {
+    image.release();
+  }
 }
 
 /** The native crop does not check origin plus size, and the two systems fail differently. */

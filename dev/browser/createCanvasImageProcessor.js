@@ -1,4 +1,4 @@
-import { fitImageSize, requireRegionInside } from '../../drivers/imageGeometry.js';
+import { limitImageSize, requireRegionInside } from '../../drivers/imageGeometry.js';
 import { createCanvasContext, encodeCanvas } from './canvasBytes.js';
 
 /** @returns {import('../../drivers/driverTypes.js').ImageProcessor} */
@@ -30,13 +30,7 @@ export function createCanvasImageProcessor({ fileStore }) {
   return {
     async decodeImage(uri, { maxSidePx }) {
       const blob = new Blob([await fileStore.readBytes(uri)]);
-      const image = wrapBitmap(await createImageBitmap(blob));
-      if (Math.max(image.widthPx, image.heightPx) <= maxSidePx) return image;
-      try {
-        return await image.resize(fitImageSize(image, maxSidePx));
-      } finally {
-        image.release();
-      }
+      return limitImageSize(wrapBitmap(await createImageBitmap(blob)), maxSidePx);
     },
   };
 }

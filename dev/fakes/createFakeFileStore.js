@@ -1,9 +1,5 @@
+import { joinFileUri } from '../../drivers/joinFileUri.js';
 import { requireFreeSpace } from './requireFreeSpace.js';
-
-function joinUri(directoryUri, relativePath) {
-  const segments = relativePath.split('/').filter(Boolean).map(encodeURIComponent);
-  return [directoryUri, ...segments].join('/');
-}
 
 function getChildPrefix(directoryUri) {
   return directoryUri.endsWith('/') ? directoryUri : `${directoryUri}/`;
@@ -91,8 +87,8 @@ export function createFakeFileStore({ deviceState, rootUri, infoTable, contentTa
   }
 
   return {
-    getDocumentUri: (relativePath) => joinUri(`${rootUri}/documents`, relativePath),
-    getCacheUri: (relativePath) => joinUri(`${rootUri}/cache`, relativePath),
+    getDocumentUri: (relativePath) => joinFileUri(`${rootUri}/documents`, relativePath),
+    getCacheUri: (relativePath) => joinFileUri(`${rootUri}/cache`, relativePath),
     getFileInfo: async (uri) => (await infoTable.get(uri)) ?? null,
     listDirectory,
     readBytes: async (uri) => (await loadContent(uri)).slice(),

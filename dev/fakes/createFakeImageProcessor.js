@@ -1,4 +1,4 @@
-import { fitImageSize, requireRegionInside } from '../../drivers/imageGeometry.js';
+import { limitImageSize, requireRegionInside } from '../../drivers/imageGeometry.js';
 import { addCallLogEntry, removeCallLogEntry } from './createDeviceState.js';
 import { createFakeImageBytes, readFakeImageSize } from './fakeImageFormat.js';
 
@@ -39,7 +39,7 @@ export function createFakeImageProcessor({ deviceState, fileStore }) {
   return {
     async decodeImage(uri, { maxSidePx }) {
       const size = readFakeImageSize(await fileStore.readBytes(uri));
-      return createImage(fitImageSize(size, maxSidePx));
+      return limitImageSize(createImage(size), maxSidePx);
     },
   };
 }

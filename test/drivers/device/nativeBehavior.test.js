@@ -1,0 +1,138 @@
+// What the device drivers do about behaviour that only the native libraries have.
+
+import { Platform } from 'react-native';
+
+import { createFakeImageBytes } from '../../../dev/fakes/fakeImageFormat.js';
+import { createMockedDeviceDrivers } from '../driverImplementations.js';
+import { deliverUrl } from '../mocks/expoLinking.js';
+import { CACHE_PATH, DOCUMENT_PATH, mockPhone, putMockFile } from '../mocks/mockPhone.js';
+
+let drivers;
+let controls;
+
+beforeEach(() => {
+  ({ drivers, controls } = createMockedDeviceDrivers());
+});
+
+describe('location', () => {
+  async function readHeading(nativeFields) {
+    const onReading = jest.fn();
+    await drivers.locationProvider.watchHeading(onReading, jest.fn());
+    mockPhone.nativeOverrides = nativeFields;
+    controls.setHeading({ headingDeg: 3, accuracy: 3 });
+    return onReading.mock.lastCall[0];
+  }
+
+  test('a true heading that a westerly declination made negative is wrapped', async () => {
+    expect((await readHeading({ trueHeading: -10 })).trueHeadingDeg).toBe(350);
+  });
+
+  test("Android's no-contact sensor status is the lowest accuracy", async () => {
+    expect((await readHeading({ accuracy: -1 })).accuracy).toBe(0);
+  });
+
+  test("iOS's negative accuracy is unknown", async () => {
+    const onFix = jest.fn();
+    await drivers.locationProvider.watchPosition(onFix, jest.fn());
+    controls.setPosition({ lat: 1, lon: 2, accuracyM: -1 });
+    expect(onFix.mock.lastCall[0].accuracyM).toBeNull();
+  });
+
+  test('the reason of a failed watch arrives as an Error', async () => {
+    const onError = jest.fn();
+    await drivers.locationProvider.watchPosition(jest.fn(), onError);
+    mockPhone.reportLocationError('Location services are disabled');
+    expect(onError).toHaveBeenCalledWith(new Error('Location services are disabled'));
+  });
+
+  test('the location switch opens the nearest settings page that the system links to', async () => {
+    await drivers.system.openLocationSettings();
+    const expectedPage = Platform.select({ android: 'location', ios: 'permission' });
+    expect(controls.getCallLog().openedSettings).toEqual([expectedPage]);
+  });
+});
+
+describe('incoming files', () => {
+  function receiveUrl(url) {
+    deliverUrl(url);
+    return new Promise((resolve, reject) => drivers.incomingFiles.subscribe(resolve, reject));
+  }
+
+  test('an Inbox copy is deleted', async () => {
+    const url = putMockFile(`${DOCUMENT_PATH}/Inbox/map.pdf`, Uint8Array.of(1));
+    await receiveUrl(url);
+    expect(await drivers.fileStore.getFileInfo(url)).toBeNull();
+  });
+
+  test('a file outside the Inbox is left where it is', async () => {
+    const url = putMockFile('/app/shared/map.pdf', Uint8Array.of(1));
+    await receiveUrl(url);
+    expect(await drivers.fileStore.getFileInfo(url)).toMatchObject({ size: 1 });
+  });
+
+  test('a content URI with an opaque id gets the default name', async () => {
+    const url = 'content://media/external/downloads/1000041';
+    mockPhone.providedContent.set(url, Uint8Array.of(1));
+    expect((await receiveUrl(url)).name).toBe('Imported file');
+  });
+
+  test('a content URI that cannot be read is reported as an error', async () => {
+    await expect(receiveUrl('content://mail/attachment/7')).rejects.toThrow();
+  });
+
+  test("the development client's launch link is not a file", async () => {
+    deliverUrl('exp+groundsheet://expo-development-client/');
+    const filePromise = new Promise((resolve, reject) =>
+      drivers.incomingFiles.subscribe(resolve, reject),
+    );
+    controls.sendIncomingFile({ name: 'map.pdf', bytes: Uint8Array.of(1) });
+    expect((await filePromise).name).toBe('map.pdf');
+  });
+});
+
+describe('images', () => {
+  function decodeImage(size) {
+    const uri = putMockFile(`${CACHE_PATH}/input`, createFakeImageBytes(size));
+    return drivers.imageProcessor.decodeImage(uri, { maxSidePx: 8000 });
+  }
+
+  test('a large reduction goes in steps of at most a half', async () => {
+    const image = await decodeImage({ widthPx: 8000, heightPx: 6000 });
+    await image.resize({ widthPx: 1000, heightPx: 750 });
+    expect(mockPhone.resizeSteps.map(({ width }) => width)).toEqual([4000, 2000, 1000]);
+  });
+
+  test("saving leaves no file in the manipulator's directory", async () => {
+    const { fileStore } = drivers;
+    const image = await decodeImage({ widthPx: 64, heightPx: 64 });
+    await image.save(fileStore.getDocumentUri('tile.png'), { format: 'png' });
+    expect(await fileStore.listDirectory(fileStore.getCacheUri('ImageManipulator'))).toEqual([]);
+  });
+
+  test('a camera photo without a file name gets one', async () => {
+    controls.queuePickedFile({ name: null, bytes: Uint8Array.of(1) });
+    expect((await drivers.camera.takePhoto()).name).toBe('Photo.jpg');
+  });
+});
+
+describe('network', () => {
+  test('a tile request names the app and sends no cookie', async () => {
+    await drivers.tileDownloader.downloadTile('https://tiles.example/0/0/0.png', {});
+    const { headers, credentials } = mockPhone.lastRequest;
+    expect({ headers, credentials }).toEqual({
+      headers: { 'User-Agent': 'Groundsheet/1.0.0 (org.example.app)' },
+      credentials: 'omit',
+    });
+  });
+
+  test('an unknown connection state counts as connected', () => {
+    const onChange = jest.fn();
+    controls.setConnected(null);
+    drivers.networkMonitor.subscribe(onChange);
+    expect(onChange.mock.calls).toEqual([[true]]);
+  });
+
+  test("the library's reachability request is switched off", () => {
+    expect(mockPhone.netInfoConfiguration.reachabilityShouldRun()).toBe(false);
+  });
+});
