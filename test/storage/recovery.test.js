@@ -1,0 +1,171 @@
+import { openRecordStore } from '../../storage/recordStore.js';
+import { ROOT_KEY } from '../../storage/storageKeys.js';
+import { createFullRecordSet } from '../support/fullRecordSet.js';
+import { createWaypoint, createWaypoints } from '../support/records.js';
+import { silenceWarnings } from '../support/silenceWarnings.js';
+import { createDevice, listImageNames, listKeysOf, reloadState } from '../support/storedData.js';
+
+silenceWarnings();
+
+const addWaypoint = () => ({ put: { waypoints: [createWaypoint({ name: 'Added' })] } });
+
+describe('start-up', () => {
+  test.each([
+    ['getDocumentUri', 'images/orphan.png'],
+    ['getDocumentUri', 'pyramids/orphan/overview.png'],
+    ['getCacheUri', 'temporary/interrupted/0.png'],
+  ])('removes the orphan %s(%s)', async (getUri, path) => {
+    const { drivers } = await createDevice(createFullRecordSet());
+    const uri = drivers.fileStore[getUri](path);
+    await drivers.fileStore.writeFile(uri, 'orphan');
+    await openRecordStore(drivers);
+    expect(await drivers.fileStore.getFileInfo(uri)).toBeNull();
+  });
+
+  test('removes a chunk that no root lists, and no foreign key', async () => {
+    const { drivers } = await createDevice();
+    await drivers.keyValueStore.setItem('groundsheet:v1:waypoints:orphan', '[]');
+    await drivers.keyValueStore.setItem('other', 'kept');
+    await openRecordStore(drivers);
+    expect((await drivers.keyValueStore.listKeys()).sort()).toEqual([ROOT_KEY, 'other']);
+  });
+});
+
+describe('a corrupt chunk', () => {
+  // Corrupts the first chunk of the collection, and keeps the means to undo that.
+  async function openDamagedStore(records, collectionName, corrupt = () => '[{"id":') {
+    const { drivers } = await createDevice(records);
+    const [key] = await listKeysOf(drivers, collectionName);
+    const value = await drivers.keyValueStore.getItem(key);
+    const corruptValue = corrupt(value);
+    if (corruptValue === null) await drivers.keyValueStore.removeItems([key]);
+    else await drivers.keyValueStore.setItem(key, corruptValue);
+    const undoCorruption = () => drivers.keyValueStore.setItem(key, value);
+    return { drivers, recordStore: await openRecordStore(drivers), undoCorruption };
+  }
+
+  test.each([
+    ['truncated', (value) => value.slice(0, 1000)],
+    ['missing', () => null],
+    ['not a list', () => '{}'],
+    ['invalid', (value) => value.replace('47.6205', '147.6205')],
+    ['too large for Android to read', (value) => value.padEnd(2_200_000)],
+  ])('that is %s is reported, and the other chunks load', async (_, corrupt) => {
+    const waypoints = createWaypoints(500);
+    const { recordStore } = await openDamagedStore({ waypoints }, 'waypoints', corrupt);
+    expect(recordStore.getState()).toMatchObject({
+      status: 'damaged',
+      damagedCollections: ['waypoints'],
+      waypoints: waypoints.slice(400),
+    });
+  });
+
+  test('stays listed through later commits, so its records return if it reads again', async () => {
+    const waypoints = createWaypoints(3);
+    const { drivers, recordStore, undoCorruption } = await openDamagedStore(
+      { waypoints },
+      'waypoints',
+    );
+    await recordStore.commit(addWaypoint);
+    await undoCorruption();
+    expect(await reloadState(drivers)).toMatchObject({
+      status: 'ready',
+      waypoints: [...waypoints, { name: 'Added' }],
+    });
+  });
+
+  test('keeps the images of the overlays that did not load', async () => {
+    const { drivers } = await openDamagedStore(createFullRecordSet(), 'overlays');
+    expect(await listImageNames(drivers)).toHaveLength(2);
+  });
+
+  test('can be discarded, which brings its images back as unaligned overlays', async () => {
+    const records = createFullRecordSet();
+    const { drivers, recordStore } = await openDamagedStore(records, 'overlays');
+    await recordStore.discardDamagedData();
+    expect(await reloadState(drivers)).toMatchObject({
+      status: 'ready',
+      overlays: records.overlays.map(({ filePath }) => ({ filePath, state: 'unaligned' })),
+      controlPoints: [],
+      waypoints: records.waypoints,
+    });
+  });
+});
+
+describe.each([
+  ['unreadable', (keyValueStore) => keyValueStore.setItem(ROOT_KEY, '{"version":1,"chunk')],
+  ['lost while its chunks remain', (keyValueStore) => keyValueStore.removeItems([ROOT_KEY])],
+])('a root that is %s', (_, corruptRoot) => {
+  const records = createFullRecordSet();
+  const { overlays, controlPoints, waypoints } = records;
+
+  async function openReadOnlyStore() {
+    const { drivers } = await createDevice(records);
+    await corruptRoot(drivers.keyValueStore);
+    const setItem = jest.spyOn(drivers.keyValueStore, 'setItem');
+    return { drivers, setItem, recordStore: await openRecordStore(drivers) };
+  }
+
+  test('shows the records that remain, read-only', async () => {
+    const { recordStore } = await openReadOnlyStore();
+    expect(recordStore.getState()).toMatchObject({ status: 'readOnly', overlays, waypoints });
+  });
+
+  test('refuses a change to the records', async () => {
+    const { recordStore } = await openReadOnlyStore();
+    await expect(recordStore.commit(addWaypoint)).rejects.toMatchObject({ code: 'readOnly' });
+  });
+
+  test('applies a setting without writing', async () => {
+    const { recordStore, setItem } = await openReadOnlyStore();
+    await recordStore.updateSettings({ baseView: 'hybrid' });
+    expect(recordStore.getState().settings.baseView).toBe('hybrid');
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  test('is repaired with every record that remains', async () => {
+    const { drivers, recordStore } = await openReadOnlyStore();
+    await recordStore.discardDamagedData();
+    expect(await reloadState(drivers)).toMatchObject({
+      status: 'ready',
+      overlays,
+      controlPoints,
+      waypoints,
+    });
+  });
+
+  test('is reset by deleting all data', async () => {
+    const { drivers, recordStore } = await openReadOnlyStore();
+    await recordStore.deleteAllData();
+    expect(recordStore.getState()).toMatchObject({ status: 'ready', overlays: [] });
+    expect(await drivers.keyValueStore.listKeys()).toEqual([ROOT_KEY]);
+  });
+});
+
+describe('after AsyncStorage has erased itself', () => {
+  async function createErasedDevice() {
+    const device = await createDevice(createFullRecordSet());
+    const { keyValueStore } = device.drivers;
+    await keyValueStore.removeItems(await keyValueStore.listKeys());
+    return device;
+  }
+
+  test('the images come back as unaligned overlays', async () => {
+    const { drivers } = await createErasedDevice();
+    expect(await reloadState(drivers)).toMatchObject({
+      recoveredImageCount: 2,
+      overlays: [
+        { name: 'Recovered map 1', state: 'unaligned', widthPx: 1000, heightPx: 800 },
+        { name: 'Recovered map 2', state: 'unaligned', widthPx: 640, heightPx: 480 },
+      ],
+    });
+  });
+
+  test('a start that cannot write keeps the images for the next', async () => {
+    const { drivers, controls } = await createErasedDevice();
+    controls.setFreeByteCount(0);
+    await expect(openRecordStore(drivers)).rejects.toMatchObject({ code: 'storageFull' });
+    controls.setFreeByteCount(1e9);
+    expect((await reloadState(drivers)).overlays).toHaveLength(2);
+  });
+});
