@@ -1,10 +1,17 @@
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { loadAsync } from 'expo-font';
+
 import { encodeCanvas } from '../browser/canvasBytes.js';
 import { drawPaperMap } from './drawing/drawPaperMap.js';
 import { drawTiltedPhoto } from './drawing/drawTiltedPhoto.js';
 import { LANDMARKS } from './samplePark.js';
 
-function encodeJpeg(context) {
-  return encodeCanvas(context.canvas, 'image/jpeg', 0.9);
+async function createJpeg(drawPicture) {
+  // A sample can be requested before the app has loaded its fonts.
+  await loadAsync({ Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold });
+  return encodeCanvas(drawPicture().canvas, 'image/jpeg', 0.9);
 }
 
 function createLandmarkGpx() {
@@ -22,9 +29,9 @@ function createLandmarkGpx() {
   );
 }
 
-export const SAMPLE_FILES = {
-  paperMap: { name: 'Alder Lake Park.jpg', createBytes: () => encodeJpeg(drawPaperMap()) },
-  tiltedPhoto: { name: 'Alder Lake photo.jpg', createBytes: () => encodeJpeg(drawTiltedPhoto()) },
+const SAMPLE_FILES = {
+  paperMap: { name: 'Alder Lake Park.jpg', createBytes: () => createJpeg(drawPaperMap) },
+  tiltedPhoto: { name: 'Alder Lake photo.jpg', createBytes: () => createJpeg(drawTiltedPhoto) },
   landmarks: { name: 'Alder Lake landmarks.gpx', createBytes: createLandmarkGpx },
 };
 

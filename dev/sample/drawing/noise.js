@@ -1,3 +1,5 @@
+import { createSeededRandom } from '../../seededRandom.js';
+
 /** A repeatable pseudo-random value from 0 up to 1 for three integers. */
 export function hashIntegers(first, second, third = 0) {
   let hash = Math.imul(first, 0x27d4eb2d) ^ Math.imul(second, 0x165667b1);
@@ -8,8 +10,8 @@ export function hashIntegers(first, second, third = 0) {
 
 /** Returns a function that yields a repeatable sequence of values from `min` up to `max`. */
 export function createRandomSequence(firstSeed, secondSeed = 0) {
-  let index = 0;
-  return (min = 0, max = 1) => min + (max - min) * hashIntegers(firstSeed, secondSeed, ++index);
+  const generateRandom = createSeededRandom(hashIntegers(firstSeed, secondSeed, 1) * 2 ** 32);
+  return (min = 0, max = 1) => min + (max - min) * generateRandom();
 }
 
 function interpolateSmoothly(start, end, fraction) {
