@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useDrivers } from '../../drivers/DriversContext.js';
-import { useLocationTracking, usePosition } from '../../location/locationHooks.js';
+import { useLocationTracking } from '../../location/locationHooks.js';
 import BaseMapOfflineNotice from '../../map/components/BaseMapOfflineNotice.js';
 import BaseViewButton from '../../map/components/BaseViewButton.js';
+import { useMapPosition } from '../../map/hooks/useMapPosition.js';
 import { useSetting } from '../../storage/recordHooks.js';
 import { spacing } from '../../ui/theme.js';
 
@@ -12,7 +13,7 @@ export default function BaseMapPane({ buttons, style, children, ...mapViewProps 
   const { MapView } = useDrivers();
   const baseView = useSetting('baseView');
   const units = useSetting('units');
-  const position = usePosition();
+  const position = useMapPosition();
   useLocationTracking();
 
   return (

@@ -24,7 +24,7 @@ export default function MapPickPane({ points, step, onCenter, onSearch, onPick, 
 
   return (
     <BaseMapPane
-      accessibilityLabel="Base map"
+      accessibilityLabel="Map to match"
       padding={isActive ? PADDING : undefined}
       markers={markers}
       waypoints={waypoints}

@@ -19,7 +19,7 @@ function describeObstacle(overlay, image) {
   if (image?.status === 'failed' && !isImageViewable(image)) {
     return {
       title: 'The image could not be prepared',
-      message: 'Free some storage space and reopen the app, or add the image again.',
+      message: 'Free some storage space, then choose Try again in the overlay’s actions.',
     };
   }
   return null;

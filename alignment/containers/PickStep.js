@@ -15,7 +15,12 @@ import StepHeader from '../components/StepHeader.js';
 import { usePaneCamera } from '../hooks/usePaneCamera.js';
 import { describeStep, describeViolation } from '../services/alignmentText.js';
 import { clampToImage, getPointLabel } from '../services/controlPoints.js';
-import { createMapCamera, createSearchCamera, createStartCamera } from '../services/pickCameras.js';
+import {
+  createMapCamera,
+  createSearchCamera,
+  createStartCamera,
+  createStreetCamera,
+} from '../services/pickCameras.js';
 import { canGoBack, completeStep, getCurrentStep, goBack } from '../services/wizard.js';
 import ImagePickPane from './ImagePickPane.js';
 import MapPickPane from './MapPickPane.js';
@@ -47,6 +52,11 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
 
   async function handlePick(pick) {
     await Promise.all([onChange(completeStep(wizard, pick)), haptics.playSelection()]);
+  }
+
+  async function handleCoordinate(coordinate) {
+    requestMapCamera(createStreetCamera(coordinate));
+    await handlePick(coordinate);
   }
 
   async function handleSetPoint() {
@@ -103,7 +113,7 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
           style={getPaneStyle('map')}
           onCenter={({ lat, lon }) => requestMapCamera({ center: { lat, lon }, isAnimated: true })}
           onSearch={handleSearch}
-          onPick={handlePick}
+          onPick={handleCoordinate}
         />
       </View>
       {searchOrigin && (

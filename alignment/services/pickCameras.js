@@ -1,10 +1,10 @@
 // Where each pane looks when a wizard step opens. The results are MapView camera requests.
 import { projectToMercator } from '../../geodesy/mercator.js';
 import { fitTransform, listImageCorners, projectImagePoint } from '../../geodesy/transform.js';
+import { STREET_ZOOM } from '../../map/services/cameraStore.js';
 import { hasSide, isCompletePoint } from './controlPoints.js';
 
 const WORLD_WIDTH = 2 * projectToMercator({ lat: 0, lon: 180 }).x;
-const STREET_ZOOM = 16;
 const SEARCH_RESULT_ZOOM = 14;
 const WORLD_CAMERA = { center: { lat: 20, lon: 0 }, zoom: 1 };
 const NEIGHBOURHOOD_FRACTION = 0.1;
@@ -42,10 +42,15 @@ export function createMapCamera(points, pointIndex, imageSize) {
   return { center: projectImagePoint(transform, point), zoom };
 }
 
-/** The view before any point is on the map: the user's position, their last view, or the world. */
+export function createStreetCamera({ lat, lon }) {
+  return { center: { lat, lon }, zoom: STREET_ZOOM };
+}
+
+/** The first view when nothing predicts the point. Someone who set A on foot is now near B. */
 export function createStartCamera({ points, position, lastMapView }) {
-  const anchor = points.find((point) => hasSide(point, 'map')) ?? position;
-  if (anchor) return { center: { lat: anchor.lat, lon: anchor.lon }, zoom: STREET_ZOOM };
+  const mapPoint = points.find((point) => hasSide(point, 'map'));
+  const anchor = mapPoint?.accuracyM ? (position ?? mapPoint) : (mapPoint ?? position);
+  if (anchor) return createStreetCamera(anchor);
   if (!lastMapView) return WORLD_CAMERA;
   return { center: { lat: lastMapView.lat, lon: lastMapView.lon }, zoom: lastMapView.zoom };
 }

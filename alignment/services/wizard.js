@@ -44,7 +44,9 @@ export function getCurrentStep(wizard) {
 }
 
 function setImageSide(point, { imgX, imgY }) {
-  if (measurePixelDistance(point, { imgX, imgY }) < UNMOVED_TOLERANCE_PX) return point;
+  const isUnmoved =
+    hasSide(point, 'image') && measurePixelDistance(point, { imgX, imgY }) < UNMOVED_TOLERANCE_PX;
+  if (isUnmoved) return point;
   // An accuracy of 0 vouches for the pixel as well; a GPS accuracy describes the coordinate only.
   const { accuracyM, ...sides } = point;
   return { ...sides, imgX, imgY, ...(accuracyM > 0 && { accuracyM }) };

@@ -33,7 +33,7 @@ export const SIMILARITY = {
   createMatrix: ([a, b, tx, ty]) => [a, -b, tx, b, a, ty, 0, 0, 1],
 };
 
-const AFFINE = {
+export const AFFINE = {
   name: 'affine',
   minPointCount: 3,
   createRows: ({ x, y }) => [
@@ -43,7 +43,7 @@ const AFFINE = {
   createMatrix: (parameters) => [...parameters, 0, 0, 1],
 };
 
-const PROJECTIVE = {
+export const PROJECTIVE = {
   name: 'projective',
   minPointCount: 4,
   createRows: ({ x, y }, target) => [

@@ -2,8 +2,8 @@ import { convertToRadians, unwrapLongitude } from '../angles.js';
 import { projectToMercator } from '../mercator.js';
 import { measurePlaneDistance } from './planeGeometry.js';
 
-/** Assumed for a point without `accuracyM`: base maps are good to a few metres. */
-const MAP_PICK_ACCURACY_M = 3;
+/** Assumed for a point without `accuracyM`: a base map or a phone's GPS is good to a few metres. */
+const ASSUMED_ACCURACY_M = 4;
 
 /** Image y points down and Mercator y up, so fitting works on the inverted image. */
 export function invertImageY({ imgX, imgY }) {
@@ -35,7 +35,7 @@ export function createObservations(controlPoints) {
   return controlPoints.map((point, index) => ({
     source: invertImageY(point),
     target: projectToMercator({ lat: point.lat, lon: longitudes[index] }),
-    targetSigma: (point.accuracyM ?? MAP_PICK_ACCURACY_M) / Math.cos(convertToRadians(point.lat)),
+    targetSigma: (point.accuracyM ?? ASSUMED_ACCURACY_M) / Math.cos(convertToRadians(point.lat)),
     isSigmaAssumed: typeof point.accuracyM !== 'number',
     isExact: point.accuracyM === 0,
   }));

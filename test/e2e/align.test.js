@@ -1,0 +1,131 @@
+import { LANDMARKS, PAPER_MAP, PARK_CENTER } from '../../dev/sample/samplePark.js';
+import { computeDestination, computeDistance } from '../../geodesy/greatCircle.js';
+import {
+  createUnalignedParkRecords,
+  IMAGE_PANE,
+  MAP_PANE,
+  matchPoint,
+  openOverlayAction,
+  pickOnImage,
+  pickOnMap,
+  saveAlignment,
+} from './support/alignActions.js';
+import { measureDrawnError } from './support/drawnError.js';
+import { findMap } from './support/mapProbe.js';
+import { openApp } from './support/openApp.js';
+import { createParkRecords } from './support/parkRecords.js';
+import { waitUntil } from './support/waitUntil.js';
+
+const { oldOak, picnicMeadow, lookoutTower } = LANDMARKS;
+const RULE_ERROR = 'Points too close or mismatched';
+
+async function openAlign(records = createUnalignedParkRecords(), actionLabel = 'Align') {
+  const app = await openApp({ records });
+  await openOverlayAction(app, actionLabel);
+  return app;
+}
+
+async function moveSavedPointOnMap(app) {
+  await app.pressButton('Point B');
+  await app.pressButton('Move on the map');
+  await pickOnMap(app, 'B', computeDestination(picnicMeadow, 60, 90));
+  await app.findButton('Save').waitFor();
+}
+
+test('acceptance check 3: Alignment', async () => {
+  const corners = [
+    { imgX: 0, imgY: 0, ...computeDestination(PARK_CENTER, 250, 300) },
+    {
+      imgX: PAPER_MAP.widthPx,
+      imgY: PAPER_MAP.heightPx,
+      ...computeDestination(PARK_CENTER, 250, 120),
+    },
+  ];
+  const app = await openAlign();
+  await matchPoint(app, 'A', corners[0]);
+  await matchPoint(app, 'B', corners[1]);
+  await saveAlignment(app);
+
+  const map = await findMap(app.page);
+  for (const bearingDeg of [0, 37]) {
+    if (bearingDeg !== 0) await map.rotateTo(bearingDeg);
+    const camera = await map.getCamera();
+    expect(camera.bearingDeg).toBeCloseTo(bearingDeg, 0);
+    expect(camera.zoom).toBeGreaterThanOrEqual(15);
+    expect(await measureDrawnError(app, corners)).toBeLessThanOrEqual(5);
+  }
+  await app.openTab('Overlays');
+  await app.waitForText('Aligned');
+});
+
+test('acceptance check 4: Alignment validation', async () => {
+  const app = await openAlign();
+  await matchPoint(app, 'A', oldOak);
+  await app.waitForText('Pick point B on the image');
+  await pickOnImage(app, 'B', { imgX: oldOak.imgX + 5, imgY: oldOak.imgY });
+  await app.waitForText(RULE_ERROR);
+  await pickOnMap(app, 'B', picnicMeadow);
+
+  await app.findButton('Add point').waitFor();
+  await app.waitForText(RULE_ERROR);
+  // Save is also disabled for a moment after any step, so let that pass first.
+  await findMap(app.page, 'Alignment preview');
+  await app.page.waitForTimeout(1000);
+  expect(await app.findButton('Save').isDisabled()).toBe(true);
+});
+
+test('the preview draws the overlay at 50%', async () => {
+  const app = await openAlign(createParkRecords({ opacity: 0.9 }), 'Re-align');
+  expect(await (await findMap(app.page, 'Alignment preview')).getOverlayOpacity()).toBe(0.5);
+});
+
+test('going back through every step shows the saved picks and leaves them unchanged', async () => {
+  const app = await openAlign(createParkRecords(), 'Re-align');
+  for (let count = 0; count < 4; count += 1) await app.pressButton('Back');
+  await app.waitForText('Pick point A on the image');
+  const { center } = await (await findMap(app.page, IMAGE_PANE)).getCamera();
+  expect(center).toEqual({ imgX: expect.closeTo(400, 1), imgY: expect.closeTo(640, 1) });
+
+  for (const label of ['A', 'A', 'B', 'B']) await app.pressButton(`Set point ${label}`);
+  await app.findButton('Save').waitFor();
+  expect((await app.readRecords()).overlays[0].alignmentDraft).toBeUndefined();
+});
+
+test('re-aligning replaces the moved point and keeps the other', async () => {
+  const app = await openAlign(createParkRecords(), 'Re-align');
+  await moveSavedPointOnMap(app);
+  await saveAlignment(app);
+
+  const [a, b] = (await app.readRecords()).controlPoints;
+  expect(computeDistance(a, oldOak)).toBe(0);
+  expect(computeDistance(b, picnicMeadow)).toBeCloseTo(60, -0.5);
+});
+
+test.each([
+  ['Discard changes', false],
+  ['Keep as a draft', true],
+])('cancelling with "%s" keeps the old alignment', async (choice, hasDraft) => {
+  const records = createParkRecords();
+  const app = await openAlign(records, 'Re-align');
+  await moveSavedPointOnMap(app);
+  await app.pressButton('Close');
+  await app.pressButton(choice);
+  await app.waitForText('Aligned');
+
+  const { overlays, controlPoints } = await app.readRecords();
+  expect(controlPoints).toEqual(records.controlPoints);
+  expect(overlays[0].transform).toEqual(records.overlays[0].transform);
+  expect(Boolean(overlays[0].alignmentDraft)).toBe(hasDraft);
+});
+
+test('search moves the map pane to typed coordinates', async () => {
+  const app = await openAlign();
+  await app.pressButton('Search');
+  await app.fillField('Place, waypoint or coordinates', `${lookoutTower.lat}, ${lookoutTower.lon}`);
+  await app.page.keyboard.press('Enter');
+
+  await waitUntil(async () => {
+    const { center } = await (await findMap(app.page, MAP_PANE)).getCamera();
+    expect(computeDistance(center, lookoutTower)).toBeLessThan(0.1);
+  });
+});
