@@ -1,0 +1,46 @@
+import { fitModel, MODELS } from '../../geodesy/fitting/models.js';
+import {
+  measurePlaneDistance,
+  measureWidestSeparation,
+} from '../../geodesy/fitting/planeGeometry.js';
+import { applyHomography } from '../../geodesy/homography.js';
+import { computeBoundingRegion, createInvalidPositionError } from '../georeference.js';
+
+/**
+ * @typedef {object} MapFrame One georeferenced area of a page, in PDF user space.
+ * @property {Array<{ x: number, y: number }> | undefined} outline Undefined for the whole page.
+ * @property {import('../../geodesy/homography.js').Homography} pageToPlaneMatrix
+ * @property {import('./coordinateSystem.js').CoordinateSystem} coordinateSystem
+ */
+
+const [SIMILARITY, AFFINE] = MODELS;
+const MAX_PAIR_COUNT = 1000;
+// A fraction of the map's diagonal.
+const MAX_RESIDUAL = 0.02;
+
+function measureArea(outline) {
+  if (!outline) return Infinity;
+  const { width, height } = computeBoundingRegion(outline);
+  return width * height;
+}
+
+/** Insets and even logos are georeferenced; the map is the largest frame. */
+export function findLargest(dictionaries, getOutline) {
+  return dictionaries.reduce((largest, dictionary) =>
+    measureArea(getOutline(dictionary)) > measureArea(getOutline(largest)) ? dictionary : largest,
+  );
+}
+
+/** A map is an affine image of its projection's plane. Pairs that contradict this are refused. */
+export function fitPageToPlane(pairs) {
+  if (pairs.length < 2 || pairs.length > MAX_PAIR_COUNT) throw createInvalidPositionError();
+  const weightedPairs = pairs.map((pair) => ({ ...pair, sigma: 1 }));
+  const matrix = fitModel(pairs.length === 2 ? SIMILARITY : AFFINE, weightedPairs);
+  const tolerance = MAX_RESIDUAL * measureWidestSeparation(pairs.map(({ target }) => target));
+  const isConsistent = pairs.every(
+    ({ source, target }) =>
+      measurePlaneDistance(applyHomography(matrix, source), target) < tolerance,
+  );
+  if (!isConsistent) throw createInvalidPositionError();
+  return matrix;
+}

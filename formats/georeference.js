@@ -1,0 +1,129 @@
+import { isConvexQuadrilateral, measurePlaneDistance } from '../geodesy/fitting/planeGeometry.js';
+import { unwrapLongitude, wrapLongitude } from '../geodesy/angles.js';
+import { computeDistance } from '../geodesy/greatCircle.js';
+import { projectToMercator } from '../geodesy/mercator.js';
+import { fitTransform, projectImagePoint } from '../geodesy/transform.js';
+import { RefusalError } from './RefusalError.js';
+
+/**
+ * @typedef {{ x: number, y: number }} FractionPoint From 0 to 1, from the image's top left corner.
+ * @typedef {{ x: number, y: number, width: number, height: number }} FractionRegion
+ *
+ * @typedef {object} Georeference Where a file puts its image, independent of the pixel size.
+ * @property {Array<FractionPoint & { lat: number, lon: number }>} points Become control points.
+ * @property {Array<{ lat: number, lon: number }>} corners Clockwise from the top left.
+ */
+
+export const WHOLE_REGION = { x: 0, y: 0, width: 1, height: 1 };
+
+const MAX_LATITUDE = 85.06;
+const NOMINAL_SIZE = { widthPx: 4000, heightPx: 4000 };
+// Errors of the drawn overlay, as fractions of its diagonal.
+const NEGLIGIBLE_ERROR = 0.0002;
+const MAX_ERROR = 0.005;
+
+export function createInvalidPositionError(cause) {
+  return new RefusalError('invalidGeoreference', 'The map position in this file is not valid', {
+    cause,
+  });
+}
+
+/** Returns the corners of `region`, clockwise from the top left. */
+export function listRegionCorners({ x, y, width, height }) {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+/** Returns the smallest region that holds `points`. */
+export function computeBoundingRegion(points) {
+  const xs = points.map((point) => point.x);
+  const ys = points.map((point) => point.y);
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+function listGridPoints({ x, y, width, height }, intervalCount) {
+  const steps = Array.from({ length: intervalCount + 1 }, (_, index) => index / intervalCount);
+  return steps.flatMap((row) =>
+    steps.map((column) => ({ x: x + column * width, y: y + row * height })),
+  );
+}
+
+/** Returns control points for an image of the given size. An `accuracyM` of 0 marks them exact. */
+export function createControlPoints({ points }, { widthPx, heightPx }) {
+  return points.map(({ x, y, lat, lon }) => ({
+    imgX: x * widthPx,
+    imgY: y * heightPx,
+    lat,
+    lon,
+    accuracyM: 0,
+  }));
+}
+
+/** Whether the corners, in their order, run clockwise around a convex shape on the map. */
+export function isUnmirrored(corners) {
+  let lon = corners[0].lon;
+  const vertices = corners.map((corner) => {
+    lon = unwrapLongitude(corner.lon, lon);
+    return projectToMercator({ lat: corner.lat, lon });
+  });
+  const [first, second, third] = vertices;
+  const turn =
+    (second.x - first.x) * (third.y - second.y) - (second.y - first.y) * (third.x - second.x);
+  return measurePlaneDistance(first, third) > 0 && turn < 0 && isConvexQuadrilateral(vertices);
+}
+
+function measureWorstErrorM(points, probes) {
+  const { transform } = fitTransform(createControlPoints({ points }, NOMINAL_SIZE), NOMINAL_SIZE);
+  if (!transform) throw createInvalidPositionError();
+  const errorsM = createControlPoints({ points: probes }, NOMINAL_SIZE).map((probe) =>
+    computeDistance(probe, projectImagePoint(transform, probe)),
+  );
+  return Math.max(...errorsM);
+}
+
+/**
+ * An overlay is drawn with one projective transform in Web Mercator, which only approximates
+ * another map projection. The four corners of `mapRegion` are used where they are close enough; a
+ * 3 × 3 grid spreads a larger error evenly; beyond that the file is refused.
+ *
+ * @param {(point: FractionPoint) => { lat: number, lon: number }} locatePoint The file's mapping.
+ * @param {FractionRegion} [mapRegion] The part of the image that is map, not margin.
+ * @returns {Georeference}
+ */
+export function createGeoreference(locatePoint, mapRegion = WHOLE_REGION) {
+  function locateChecked(point) {
+    const { lat, lon } = locatePoint(point);
+    if (!(Math.abs(lat) <= 90 && Number.isFinite(lon))) throw createInvalidPositionError();
+    if (Math.abs(lat) > MAX_LATITUDE) {
+      throw new RefusalError('polarGeoreference', 'This map is too close to a pole to be shown');
+    }
+    return { lat, lon: wrapLongitude(lon) };
+  }
+  const locateAll = (points) => points.map((point) => ({ ...point, ...locateChecked(point) }));
+
+  const corners = listRegionCorners(WHOLE_REGION).map(locateChecked);
+  const cornerPoints = locateAll(listRegionCorners(mapRegion));
+  if (!isUnmirrored(cornerPoints)) throw createInvalidPositionError();
+
+  const probes = locateAll(listGridPoints(mapRegion, 4));
+  const diagonalM = computeDistance(cornerPoints[0], cornerPoints[2]);
+  if (measureWorstErrorM(cornerPoints, probes) <= NEGLIGIBLE_ERROR * diagonalM) {
+    return { points: cornerPoints, corners };
+  }
+  const gridPoints = locateAll(listGridPoints(mapRegion, 2));
+  if (measureWorstErrorM(gridPoints, probes) <= MAX_ERROR * diagonalM) {
+    return { points: gridPoints, corners };
+  }
+  throw new RefusalError(
+    'areaTooLarge',
+    'This map covers too large an area to be placed accurately',
+    {
+      detail: 'Export a smaller area, or export it in the Web Mercator projection.',
+    },
+  );
+}

@@ -1,0 +1,64 @@
+import { fitModel, MODELS } from '../../geodesy/fitting/models.js';
+import { applyHomography, computeHomography } from '../../geodesy/homography.js';
+import { projectToMercator, unprojectFromMercator } from '../../geodesy/mercator.js';
+import {
+  computeBoundingRegion,
+  createGeoreference,
+  listRegionCorners,
+  WHOLE_REGION,
+} from '../georeference.js';
+import { projectIntoTile } from './tileGroups.js';
+
+const [, , PROJECTIVE] = MODELS;
+// Enough tiles, spread over the map, to fit its position.
+const MAX_FITTED_TILE_COUNT = 32;
+
+// A LatLonBox is linear in degrees. A quad is drawn as a perspective image on the Mercator map,
+// which is also how Groundsheet exports its own overlays.
+const BOX_PLANE = { project: (point) => point, unproject: ({ x, y }) => ({ lat: y, lon: x }) };
+const QUAD_PLANE = {
+  project: ({ x, y }) => projectToMercator({ lat: y, lon: x }),
+  unproject: unprojectFromMercator,
+};
+
+function computeRegions(tiles) {
+  const frameTile = tiles.reduce((widest, tile) =>
+    tile.bounds.width * tile.bounds.height > widest.bounds.width * widest.bounds.height
+      ? tile
+      : widest,
+  );
+  const regions = tiles.map((tile) => computeBoundingRegion(projectIntoTile(frameTile, tile)));
+  const whole = computeBoundingRegion(regions.flatMap(listRegionCorners));
+  return regions.map(({ x, y, width, height }) => ({
+    x: (x - whole.x) / whole.width,
+    y: (y - whole.y) / whole.height,
+    width: width / whole.width,
+    height: height / whole.height,
+  }));
+}
+
+function fitImageToPlane(tiles, regions, plane) {
+  if (tiles.length === 1) {
+    return computeHomography(listRegionCorners(WHOLE_REGION), tiles[0].outline.map(plane.project));
+  }
+  const step = Math.ceil(tiles.length / MAX_FITTED_TILE_COUNT);
+  const pairs = tiles.flatMap((tile, tileIndex) =>
+    tileIndex % step === 0
+      ? listRegionCorners(regions[tileIndex]).map((source, index) => ({
+          source,
+          target: plane.project(tile.outline[index]),
+          sigma: 1,
+        }))
+      : [],
+  );
+  return fitModel(PROJECTIVE, pairs);
+}
+
+/** Returns the georeference of the image that `tiles` make up, and each tile's region in it. */
+export function computeMosaic(tiles) {
+  const regions = tiles.length === 1 ? [WHOLE_REGION] : computeRegions(tiles);
+  const plane = tiles[0].isQuad ? QUAD_PLANE : BOX_PLANE;
+  const matrix = fitImageToPlane(tiles, regions, plane);
+  const locatePoint = (point) => plane.unproject(applyHomography(matrix, point));
+  return { regions, georeference: createGeoreference(locatePoint) };
+}

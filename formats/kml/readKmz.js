@@ -1,0 +1,140 @@
+import { formatByteCount } from '../byteSize.js';
+import { createInvalidPositionError, isUnmirrored } from '../georeference.js';
+import { DEFAULT_OPACITY, RECORD_LIMITS } from '../records.js';
+import { RefusalError } from '../RefusalError.js';
+import { createCheckpoint } from '../taskControl.js';
+import { cleanLine } from '../waypoints/fieldValues.js';
+import { hasZipSignature } from '../zip/centralDirectory.js';
+import { openZip } from '../zip/openZip.js';
+import { readGroundOverlays } from './groundOverlays.js';
+import { createEntryResolver, isRemoteHref, listKmlEntries } from './kmzEntries.js';
+import { computeMosaic } from './mosaic.js';
+import { groupTiles } from './tileGroups.js';
+
+/**
+ * @typedef {object} KmzOverlay
+ * @property {string} name Empty when the file gives none.
+ * @property {number} opacity
+ * @property {import('../georeference.js').Georeference} georeference
+ * @property {import('../georeference.js').FractionPoint[]} [cropPolygon]
+ * @property {Array<{ readBytes(): Promise<Uint8Array>, region: import('../georeference.js').FractionRegion }>} tiles
+ */
+
+const MAX_KML_BYTE_COUNT = 20_000_000;
+const MAX_IMAGE_BYTE_COUNT = 200_000_000;
+const MAX_TILE_COUNT = 5000;
+const MAX_OVERLAY_COUNT = 50;
+
+function requireAtMost(count, limit, limitText) {
+  if (count <= limit) return;
+  throw new RefusalError('kmzTooLarge', 'This map file is too large', {
+    detail: `The limit is ${limitText}. Export a smaller area.`,
+  });
+}
+
+/** Presents a bare KML file as an archive that holds nothing else. */
+function wrapBareKml(byteSource) {
+  return {
+    entries: [{ name: 'doc.kml', size: byteSource.size }],
+    readEntry: () => byteSource.read(0, byteSource.size),
+  };
+}
+
+/** Reads every KML entry, because a super-overlay links one document for each tile. */
+async function readAllGroundOverlays(zip, { signal, onProgress }) {
+  const kmlEntries = listKmlEntries(zip);
+  const kmlByteCount = kmlEntries.reduce((sum, { size }) => sum + size, 0);
+  requireAtMost(kmlByteCount, MAX_KML_BYTE_COUNT, `${formatByteCount(MAX_KML_BYTE_COUNT)} of KML`);
+
+  const resolveHref = createEntryResolver(zip.entries);
+  const awaitCheckpoint = createCheckpoint(signal);
+  const overlays = [];
+  for (const [index, entry] of kmlEntries.entries()) {
+    const bytes = await zip.readEntry(entry, { maxSize: MAX_KML_BYTE_COUNT, signal });
+    for (const overlay of readGroundOverlays(bytes)) {
+      overlays.push({ ...overlay, imageEntry: resolveHref(overlay.href, entry.name) });
+    }
+    requireAtMost(overlays.length, MAX_TILE_COUNT, '5,000 image tiles');
+    onProgress?.((index + 1) / kmlEntries.length);
+    await awaitCheckpoint();
+  }
+  return overlays;
+}
+
+function findProblem({ href, imageEntry, corners }) {
+  if (isRemoteHref(href)) {
+    return new RefusalError('remoteImage', 'The map image is a web link', {
+      detail: 'Groundsheet never downloads images. Save the map as a KMZ with its image inside.',
+    });
+  }
+  if (!imageEntry) {
+    return new RefusalError('missingKmzImage', 'The map image is not in this file', {
+      detail: 'Save the map as a KMZ with its image inside.',
+    });
+  }
+  return corners && isUnmirrored(corners) ? null : createInvalidPositionError();
+}
+
+/** A tile is often named after its image file, which says less than its folder's name. */
+function chooseName(tiles) {
+  const { name, containerName, documentName, href } = tiles[0];
+  const isFileName = href
+    .split(/[/\\]/)
+    .pop()
+    .startsWith(`${name.replace(/\.\w+$/, '')}.`);
+  const candidates = tiles.length > 1 ? [documentName] : [!isFileName && name, containerName, name];
+  const chosenName = candidates.find(Boolean) ?? '';
+  return cleanLine(chosenName.replace(/\.km[lz]$/i, ''), RECORD_LIMITS.nameLength);
+}
+
+function createKmzOverlay(zip, tiles, signal) {
+  const { regions, georeference } = computeMosaic(tiles);
+  return {
+    name: chooseName(tiles),
+    opacity: tiles[0].opacity ?? DEFAULT_OPACITY,
+    georeference,
+    cropPolygon: tiles.length === 1 ? tiles[0].cropPolygon : undefined,
+    tiles: tiles.map(({ imageEntry }, index) => ({
+      region: regions[index],
+      readBytes: () => zip.readEntry(imageEntry, { maxSize: MAX_IMAGE_BYTE_COUNT, signal }),
+    })),
+  };
+}
+
+/**
+ * Reads a KMZ, or a bare KML in order to say why it has no image. One unusable overlay becomes a
+ * warning; with none left, the first problem is thrown. `byteSource` must stay open for `readBytes`.
+ *
+ * @returns {Promise<{ overlays: KmzOverlay[], warnings: string[] }>} The bottom overlay first.
+ */
+export async function readKmz(byteSource, taskOptions = {}) {
+  const isZip = hasZipSignature(await byteSource.read(0, 4));
+  const zip = isZip ? await openZip(byteSource) : wrapBareKml(byteSource);
+  const groundOverlays = await readAllGroundOverlays(zip, taskOptions);
+  if (groundOverlays.length === 0) {
+    throw new RefusalError('noGroundOverlay', 'This file has no map image', {
+      detail: 'Only image overlays are read from KMZ and KML. For places, export a GPX file.',
+    });
+  }
+
+  const findings = groundOverlays.map(findProblem);
+  const problems = findings.filter(Boolean);
+  const usableOverlays = groundOverlays
+    .filter((_, index) => !findings[index])
+    .sort((first, second) => first.drawOrder - second.drawOrder);
+  const groups = await groupTiles(usableOverlays, createCheckpoint(taskOptions.signal));
+  requireAtMost(groups.length, MAX_OVERLAY_COUNT, `${MAX_OVERLAY_COUNT} separate maps in one file`);
+
+  const overlays = [];
+  for (const tiles of groups) {
+    try {
+      overlays.push(createKmzOverlay(zip, tiles, taskOptions.signal));
+    } catch (error) {
+      if (!(error instanceof RefusalError)) throw error;
+      problems.push(error);
+    }
+  }
+  if (overlays.length === 0) throw problems[0];
+  const warnings = problems.map(({ message }) => `Part of this file was left out. ${message}.`);
+  return { overlays, warnings: [...new Set(warnings)] };
+}

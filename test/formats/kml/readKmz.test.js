@@ -1,0 +1,155 @@
+import { strToU8 } from 'fflate';
+
+import { createByteSource } from '../../../formats/byteSource.js';
+import { readKmz } from '../../../formats/kml/readKmz.js';
+import { measureCornerErrorM } from '../../support/cornerErrors.js';
+import { createKmz, formatBoxOverlay, formatKml } from '../../support/kmzFixtures.js';
+
+const BOX_CORNERS = [
+  [47.01, 10],
+  [47.01, 10.02],
+  [47, 10.02],
+  [47, 10],
+];
+const REGION = '<Region><Lod><minLodPixels>128</minLodPixels></Lod></Region>';
+
+function readContent(content, files) {
+  return readKmz(createByteSource(createKmz(content, files)));
+}
+
+async function expectOneOverlay(content, expectedCorners, toleranceM = 0.01) {
+  const { overlays } = await readContent(content);
+  expect(overlays).toHaveLength(1);
+  const errorM = measureCornerErrorM(overlays[0].georeference.corners, expectedCorners);
+  expect(errorM).toBeLessThan(toleranceM);
+  return overlays[0];
+}
+
+describe('position', () => {
+  test('a LatLonBox gives the four corners', async () => {
+    await expectOneOverlay(formatBoxOverlay(), BOX_CORNERS);
+  });
+
+  test('a rotation of 90° turns the top edge to the west, keeping ground lengths', async () => {
+    const box = { north: 60.01, south: 59.99, east: 10.04, west: 9.96, rotation: 90 };
+    await expectOneOverlay(formatBoxOverlay(box), [
+      [59.98, 9.98],
+      [60.02, 9.98],
+      [60.02, 10.02],
+      [59.98, 10.02],
+    ]);
+  });
+
+  test('a LatLonBox can cross the antimeridian', async () => {
+    await expectOneOverlay(formatBoxOverlay({ west: 179.99, east: -179.99 }), [
+      [47.01, 179.99],
+      [47.01, -179.99],
+    ]);
+  });
+
+  test('decimal commas give the same box', async () => {
+    await expectOneOverlay(formatBoxOverlay({ north: '47,01', east: '10,02' }), BOX_CORNERS);
+  });
+
+  test.each([
+    '10,47 10.02,47 10.02,47.01 10,47.01',
+    '\n 10, 47, 0\n 10.02, 47, 0\n 10.02, 47.01, 0\n 10, 47.01, 0\n',
+    '10,47 10.02,47 10.02,47.01 10,47.01 10,47',
+  ])('a LatLonQuad starts at the bottom left: %j', async (coordinates) => {
+    const content = `<GroundOverlay><Icon><href>map.png</href></Icon>
+      <gx:LatLonQuad><coordinates>${coordinates}</coordinates></gx:LatLonQuad></GroundOverlay>`;
+    await expectOneOverlay(content, BOX_CORNERS);
+  });
+});
+
+describe('tiles', () => {
+  const westTile = { east: 10.015 };
+  const eastTile = { west: 10.015 };
+
+  test('adjacent tiles become one overlay', async () => {
+    const content = [westTile, eastTile].map(formatBoxOverlay).join('');
+    const { tiles } = await expectOneOverlay(content, BOX_CORNERS);
+    const spans = tiles.map(({ region }) => [region.x, region.width].map((n) => n.toFixed(6)));
+    expect(spans.sort()).toEqual([
+      ['0.000000', '0.750000'],
+      ['0.750000', '0.250000'],
+    ]);
+  });
+
+  test('rotated tiles become one rotated overlay', async () => {
+    const content = [
+      { north: 0, south: -0.01, east: 0.005, west: -0.005, rotation: 90 },
+      { north: 0.01, south: 0, east: 0.005, west: -0.005, rotation: 90 },
+    ];
+    await expectOneOverlay(content.map(formatBoxOverlay).join(''), [
+      [-0.01, -0.005],
+      [0.01, -0.005],
+      [0.01, 0.005],
+    ]);
+  });
+
+  test('a coarse level that finer tiles cover is left out', async () => {
+    const content = [{}, westTile, eastTile].map(formatBoxOverlay).join('');
+    expect((await expectOneOverlay(content, BOX_CORNERS)).tiles).toHaveLength(2);
+  });
+
+  test('a pyramid with an omitted fine tile still uses its finest level', async () => {
+    const content = [{}, westTile].map((box) => formatBoxOverlay({ ...box, markup: REGION }));
+    await expectOneOverlay(content.join(''), [BOX_CORNERS[0], [47.01, 10.015]]);
+  });
+
+  test.each([
+    ['an inset on top of a map', { east: 10.005, north: 47.005 }],
+    ['two floors of one building', {}],
+    ['maps of different areas', { west: 11, east: 11.02 }],
+  ])('%s stay separate overlays', async (_, secondBox) => {
+    const { overlays } = await readContent([{}, secondBox].map(formatBoxOverlay).join(''));
+    expect(overlays.map(({ tiles }) => tiles.length)).toEqual([1, 1]);
+  });
+});
+
+describe('images', () => {
+  test.each(['files/My Map.png', 'files\\my map.PNG', './files/My%20Map.png'])(
+    'the href %s finds its entry',
+    async (href) => {
+      const files = { 'files/My Map.png': new Uint8Array([7]) };
+      const { overlays } = await readContent(formatBoxOverlay({ href }), files);
+      expect([...(await overlays[0].tiles[0].readBytes())]).toEqual([7]);
+    },
+  );
+
+  test('an href is relative to its own linked document', async () => {
+    const files = { '1/0/0.kml': formatKml(formatBoxOverlay({ href: '0.png' })), '1/0/0.png': 'a' };
+    expect((await readContent('', files)).overlays).toHaveLength(1);
+  });
+
+  test('an overlay with a web image becomes a warning beside a usable one', async () => {
+    const boxes = [{}, { href: 'https://example.com/a.png' }];
+    const { warnings } = await readContent(boxes.map(formatBoxOverlay).join(''));
+    expect(warnings).toEqual(['Part of this file was left out. The map image is a web link.']);
+  });
+});
+
+test.each([
+  ['<name>North loop</name>', 'North loop'],
+  ['<name>map</name>', 'Valley'],
+  ['', 'Valley'],
+])('the name for %j is %s', async (markup, name) => {
+  expect((await readContent(formatBoxOverlay({ markup }))).overlays[0].name).toBe(name);
+});
+
+test.each([
+  ['remoteImage', formatBoxOverlay({ href: 'http://example.com/map.png' })],
+  ['missingKmzImage', formatBoxOverlay({ href: 'other.png' })],
+  ['invalidGeoreference', formatBoxOverlay({ north: 'abc' })],
+  ['invalidGeoreference', formatBoxOverlay({ north: 46 })],
+  ['noGroundOverlay', '<Placemark><name>Gate</name></Placemark>'],
+  ['kmzTooLarge', formatBoxOverlay().repeat(5001)],
+])('an unusable file is refused as %s', async (code, content) => {
+  await expect(readContent(content)).rejects.toMatchObject({ code });
+});
+
+test('a bare KML is refused because its image is elsewhere', async () => {
+  const byteSource = createByteSource(strToU8(formatKml(formatBoxOverlay())));
+  await expect(readKmz(byteSource)).rejects.toMatchObject({ code: 'missingKmzImage' });
+});
