@@ -50,9 +50,7 @@ export default function ProjectWaypointModal({ navigation, route: { params = {} 
       onAction: () => showOnMap([waypoint]),
     });
   });
-  const handleNavigate = saveAndLeave(({ id }) =>
-    navigation.replace('Compass', { waypointId: id }),
-  );
+  const handleNavigate = saveAndLeave(({ id }) => navigation.popTo('Compass', { waypointId: id }));
 
   return (
     <ModalScreen
@@ -60,7 +58,7 @@ export default function ProjectWaypointModal({ navigation, route: { params = {} 
       actions={<FormHeaderActions helpPage="tools" onSave={handleSave} />}
       footer={<FormFooter onNavigate={handleNavigate} />}
     >
-      <FormScrollView>
+      <FormScrollView findFocusedInput={form.findFocusedInput}>
         <OriginField
           waypoint={form.originWaypoint}
           error={form.originError}

@@ -15,7 +15,6 @@ import { useSelection } from './hooks/useSelection.js';
 import { useSelectionActions } from './hooks/useSelectionActions.js';
 import { useWaypointImport } from './hooks/useWaypointImport.js';
 import { useWaypointRows } from './hooks/useWaypointRows.js';
-import { formatCount } from './services/countText.js';
 
 export default function WaypointsTab({ navigation }) {
   const waypoints = useRecords((state) => state.waypoints);
@@ -63,7 +62,7 @@ export default function WaypointsTab({ navigation }) {
   }
   return (
     <TabScreen
-      title={isSelecting ? `${formatCount(selectedIds.size)} selected` : 'Waypoints'}
+      title={isSelecting ? `${selectedIds.size.toLocaleString('en')} selected` : 'Waypoints'}
       actions={actions}
     >
       <ListControls view={view} waypointCount={waypoints.length} />

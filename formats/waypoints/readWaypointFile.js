@@ -1,4 +1,5 @@
 import { concatenateBytes } from '../concatenateBytes.js';
+import { formatCount } from '../countText.js';
 import { RefusalError } from '../RefusalError.js';
 import { createCheckpoint } from '../taskControl.js';
 import { XML_HEADER_BYTE_COUNT } from '../xml/rootElement.js';
@@ -17,6 +18,8 @@ import { createDocumentReader } from './documentReader.js';
  */
 
 const MAX_XML_MB = 100;
+// 100 MB can hold millions of empty entries, which would exhaust a phone's memory.
+const MAX_WAYPOINT_COUNT = 500_000;
 const CHUNK_BYTE_COUNT = 64 * 1024;
 const ZIP_SIGNATURE_LENGTH = 4;
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -60,12 +63,21 @@ async function readDocument(document, { signal, onBytesRead, ...readerOptions })
   return reader.finish();
 }
 
+function createLimitError(limitText) {
+  return new RefusalError('fileTooLarge', 'This file is too large', {
+    detail: `The limit is ${limitText}. Export the waypoints in several parts.`,
+  });
+}
+
 function addEntry(file, result) {
   const { skipReason } = result;
   if (skipReason) {
     file.skippedCount += 1;
     file.skipCounts[skipReason] = (file.skipCounts[skipReason] ?? 0) + 1;
     return;
+  }
+  if (file.waypoints.length === MAX_WAYPOINT_COUNT) {
+    throw createLimitError(`${formatCount(MAX_WAYPOINT_COUNT, 'waypoint')} in one file`);
   }
   file.waypoints.push(result);
   if (result.name.includes(REPLACEMENT_CHARACTER) || result.note.includes(REPLACEMENT_CHARACTER)) {
@@ -97,9 +109,7 @@ export async function readWaypointFile(byteSource, { signal, onProgress } = {}) 
   const documents = await listDocuments(byteSource);
   const totalByteCount = documents.reduce((sum, { size }) => sum + size, 0);
   if (totalByteCount > MAX_XML_MB * 1024 * 1024) {
-    throw new RefusalError('fileTooLarge', 'This file is too large', {
-      detail: `The limit is ${MAX_XML_MB} MB, after unzipping. Export the waypoints in several parts.`,
-    });
+    throw createLimitError(`${MAX_XML_MB} MB, after unzipping`);
   }
 
   const file = { waypoints: [], skippedCount: 0, skipCounts: {}, garbledCount: 0 };

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../ui/theme.js';
 
@@ -7,15 +7,13 @@ import { spacing } from '../../ui/theme.js';
 const FIELD_MARGIN = 44;
 
 /** A form's body. When the keyboard shrinks it, the focused field scrolls into view. */
-export default function FormScrollView({ children }) {
+export default function FormScrollView({ findFocusedInput, children }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const offsetRef = useRef(0);
 
   function handleLayout({ nativeEvent: { layout } }) {
-    const input = TextInput.State.currentlyFocusedInput();
-    if (!input || !contentRef.current.contains(input)) return;
-    input.measureLayout(contentRef.current, (left, top, width, height) => {
+    findFocusedInput()?.measureLayout(contentRef.current, (left, top, width, height) => {
       const minOffset = Math.min(top + height + FIELD_MARGIN - layout.height, top);
       if (offsetRef.current < minOffset) scrollRef.current?.scrollTo({ y: minOffset });
     });

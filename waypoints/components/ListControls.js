@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '../../formats/countText.js';
 import { useRecordStore, useSetting } from '../../storage/recordHooks.js';
 import HelpButton from '../../ui/HelpButton.js';
 import SearchField from '../../ui/SearchField.js';
 import { colors, spacing } from '../../ui/theme.js';
-import { formatWaypointCount } from '../services/countText.js';
 import { setGroupsHidden } from '../services/waypointChanges.js';
 import FilterChips from './FilterChips.js';
 import GroupVisibilityBar from './GroupVisibilityBar.js';
@@ -18,7 +18,7 @@ export default function ListControls({ view, waypointCount }) {
       <View style={styles.searchRow}>
         <SearchField
           label="Search waypoints"
-          placeholder={`Search ${formatWaypointCount(waypointCount)}`}
+          placeholder={`Search ${formatCount(waypointCount, 'waypoint')}`}
           value={view.query}
           onChangeText={view.setQuery}
           style={styles.search}

@@ -7,7 +7,7 @@ import { colors, spacing } from '../../ui/theme.js';
 import { createPositionValues } from '../services/waypointForm.js';
 import NotationField from './NotationField.js';
 
-const EXAMPLE_POSITION = { lat: 47.6205, lon: -122.3493 };
+const EXAMPLE_POSITION = { lat: 47.6205, lon: -2.3493 };
 const FIELD_LABELS = { latText: 'Latitude', lonText: 'Longitude' };
 const GRID_LABELS = { utm: 'UTM coordinates', mgrs: 'MGRS reference' };
 // The longest value, such as 122°20'57.5"W, fits half of a narrower screen only in decimal degrees.
@@ -29,7 +29,7 @@ export default function PositionFields({ form, onUsePosition, onPaste }) {
             key={name}
             ref={form.registerInput(name)}
             label={FIELD_LABELS[name] ?? GRID_LABELS[coordinateFormat]}
-            placeholder={examples[name]}
+            placeholder={`e.g. ${examples[name]}`}
             value={text}
             error={errors[name]}
             onChangeText={(nextText) => form.setPositionText(name, nextText)}

@@ -42,7 +42,7 @@ export default function WaypointEditor({ params }) {
       actions={<FormHeaderActions helpPage="waypoints" onSave={onSave} />}
       footer={<FormFooter onNavigate={onNavigate} onDelete={openedWaypoint && onDelete} />}
     >
-      <FormScrollView>
+      <FormScrollView findFocusedInput={form.findFocusedInput}>
         {isDeleted && form.hasChanges && (
           <Notice title="This waypoint was deleted" message="Save to add it again." />
         )}

@@ -35,7 +35,7 @@ export function useEditActions(form, openedWaypoint) {
 
   return {
     onSave: saveAndLeave(() => navigation.goBack()),
-    onNavigate: saveAndLeave(({ id }) => navigation.replace('Compass', { waypointId: id })),
+    onNavigate: saveAndLeave(({ id }) => navigation.popTo('Compass', { waypointId: id })),
     onShowOnMap: saveAndLeave((waypoint) => actions.showOnMap([waypoint])),
     onProject: saveAndLeave(({ id }) =>
       navigation.replace('ProjectWaypoint', { originWaypointId: id }),

@@ -18,6 +18,7 @@ export function useFieldErrors(errors) {
     errors: Object.fromEntries(revealedNames.map((name) => [name, errors[name]])),
     revealError: (name) => setRevealedNames((names) => [...new Set([...names, name])]),
     revealAllErrors,
+    findFocusedInput: () => Object.values(inputsRef.current).find((input) => input?.isFocused()),
     /** Returns the `ref` of the input for the field `name`. */
     registerInput: (name) => (input) => {
       inputsRef.current[name] = input;

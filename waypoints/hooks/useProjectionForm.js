@@ -40,6 +40,7 @@ export function useProjectionForm(originWaypointId) {
     hasChanges: !hasSameValues(values, initialValues),
     originError: fieldErrors.errors.origin,
     setOriginWaypoint,
+    findFocusedInput: fieldErrors.findFocusedInput,
 
     /** Returns the props of the text field `name`. */
     bindField: (name) => ({

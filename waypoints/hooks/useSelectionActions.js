@@ -1,6 +1,6 @@
+import { formatCount } from '../../formats/countText.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { useDialogs } from '../../ui/useDialogs.js';
-import { formatWaypointCount } from '../services/countText.js';
 import { selectWaypoints } from '../services/waypointChanges.js';
 import { useWaypointActions } from './useWaypointActions.js';
 
@@ -44,7 +44,7 @@ export function useSelectionActions({ selectedIds, endSelection }) {
     const isConfirmed =
       waypoints.length === 1 ||
       (await confirm({
-        title: `Delete ${formatWaypointCount(waypoints.length)}?`,
+        title: `Delete ${formatCount(waypoints.length, 'waypoint')}?`,
         confirmLabel: 'Delete',
         isDestructive: true,
       }));

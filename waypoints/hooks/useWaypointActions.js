@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDrivers } from '../../drivers/DriversContext.js';
+import { formatCount } from '../../formats/countText.js';
 import { formatWaypointText } from '../../formats/waypoints/waypointText.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { openTab } from '../../ui/navigation.js';
 import { useDialogs } from '../../ui/useDialogs.js';
-import { formatWaypointCount } from '../services/countText.js';
 import { createMapFocus } from '../services/mapFocus.js';
 import {
   deleteWaypoints,
@@ -19,7 +19,9 @@ import { useGroupPicker } from './useGroupPicker.js';
 const MIN_COUNT_WITH_PROGRESS = 200;
 
 function describeWaypoints(waypoints) {
-  return waypoints.length === 1 ? `“${waypoints[0].name}”` : formatWaypointCount(waypoints.length);
+  return waypoints.length === 1
+    ? `“${waypoints[0].name}”`
+    : formatCount(waypoints.length, 'waypoint');
 }
 
 function collectIds(waypoints) {

@@ -38,7 +38,7 @@ export function useWaypointForm(waypoint, params) {
   );
   const [values, setValues] = useState(initialValues);
   const { fields, position, errors: allErrors } = readForm(values, coordinateFormat);
-  const { errors, revealError, revealAllErrors, registerInput } = useFieldErrors(allErrors);
+  const { errors, revealError, revealAllErrors, ...inputAccess } = useFieldErrors(allErrors);
 
   const updateValues = (changes) => setValues((current) => ({ ...current, ...changes }));
   const setPosition = (value) => updateValues(createPositionValues(value, coordinateFormat));
@@ -74,7 +74,7 @@ export function useWaypointForm(waypoint, params) {
     errors,
     accuracyM: position.accuracyM ?? null,
     hasChanges: !hasSameValues(values, initialValues),
-    registerInput,
+    ...inputAccess,
     updateValues,
     setText,
     setPosition,

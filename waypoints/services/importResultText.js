@@ -1,4 +1,4 @@
-import { formatCount } from './countText.js';
+import { formatCount } from '../../formats/countText.js';
 
 const SKIP_REASON_TEXTS = {
   malformed: 'damaged or incomplete',
@@ -8,24 +8,24 @@ const SKIP_REASON_TEXTS = {
   unknownPosition: 'position not known yet (0, 0)',
 };
 
+function describeShare(count, icon, singularText, pluralText) {
+  const text = `${count.toLocaleString('en')} of those ${count === 1 ? singularText : pluralText}`;
+  return { icon, text };
+}
+
 function describeMatches({ updatedCount, duplicateCount }) {
   return [
-    updatedCount > 0 && {
-      icon: 'refresh',
-      text: `${formatCount(updatedCount)} of those updated a saved waypoint with the same code`,
-    },
-    duplicateCount > 0 && {
-      icon: 'copy-outline',
-      text: `${formatCount(duplicateCount)} of those ${duplicateCount === 1 ? 'was' : 'were'} already saved`,
-    },
-  ];
+    updatedCount > 0 && describeShare(updatedCount, 'refresh', 'was an update', 'were updates'),
+    duplicateCount > 0 &&
+      describeShare(duplicateCount, 'copy-outline', 'was already saved', 'were already saved'),
+  ].filter(Boolean);
 }
 
 function describeProblems({ skipCounts, isTruncated, garbledCount }) {
   return [
     ...Object.entries(skipCounts).map(([reason, count]) => ({
       icon: 'remove-circle-outline',
-      text: `${formatCount(count)} skipped: ${SKIP_REASON_TEXTS[reason]}`,
+      text: `${count.toLocaleString('en')} skipped: ${SKIP_REASON_TEXTS[reason]}`,
     })),
     isTruncated && {
       icon: 'warning-outline',
@@ -33,7 +33,7 @@ function describeProblems({ skipCounts, isTruncated, garbledCount }) {
     },
     garbledCount > 0 && {
       icon: 'warning-outline',
-      text: `Some letters in ${formatCount(garbledCount)} could not be read. Save the file as UTF-8 and import it again.`,
+      text: `Some letters in ${formatCount(garbledCount, 'waypoint')} could not be read. Save the file as UTF-8 and import it again.`,
     },
   ].filter(Boolean);
 }
@@ -47,8 +47,8 @@ export function describeImportResult(result) {
   const problems = describeProblems(result);
   const hasFailed = importedCount === 0 || result.isTruncated;
   return {
-    title: `${formatCount(importedCount)} imported, ${formatCount(skippedCount)} skipped`,
+    title: `${importedCount.toLocaleString('en')} imported, ${skippedCount.toLocaleString('en')} skipped`,
     tone: hasFailed ? 'warning' : 'success',
-    details: [...describeMatches(result).filter(Boolean), ...problems],
+    details: [...describeMatches(result), ...problems],
   };
 }

@@ -6,7 +6,6 @@ import {
   parseCoordinateFields,
   parseCoordinates,
 } from '../../geodesy/coordinateText.js';
-import { formatCount } from './countText.js';
 
 /**
  * @typedef {object} FormValues
@@ -85,7 +84,7 @@ function resolvePosition({ texts, exactPosition }, coordinateFormat) {
 function validateLength(text, maxLength) {
   const length = [...text.trim()].length;
   if (length <= maxLength) return null;
-  return `Use at most ${formatCount(maxLength)} characters. This has ${formatCount(length)}.`;
+  return `Use at most ${maxLength.toLocaleString('en')} characters. This has ${length.toLocaleString('en')}.`;
 }
 
 // Each validate function returns an error message, or null.
