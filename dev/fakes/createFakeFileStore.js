@@ -1,18 +1,9 @@
 import { joinFileUri } from '../../drivers/joinFileUri.js';
+import { concatenateBytes } from '../../formats/concatenateBytes.js';
 import { requireFreeSpace } from './requireFreeSpace.js';
 
 function getChildPrefix(directoryUri) {
   return directoryUri.endsWith('/') ? directoryUri : `${directoryUri}/`;
-}
-
-function concatenateChunks(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /**
@@ -82,7 +73,7 @@ export function createFakeFileStore({ deviceState, rootUri, infoTable, contentTa
         requireFreeSpace(deviceState, byteCount);
         chunks.push(new Uint8Array(bytes));
       },
-      close: () => storeContent(uri, concatenateChunks(chunks)),
+      close: () => storeContent(uri, concatenateBytes(chunks)),
     };
   }
 
