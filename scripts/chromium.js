@@ -3,14 +3,20 @@ import path from 'node:path';
 
 import { chromium } from 'playwright-core';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is the same engine without the browser's own interface, and starts faster.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(path.delimiter)
-      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
-      .find((candidate) => existsSync(candidate));
+    EXECUTABLE_NAMES.flatMap((name) =>
+      process.env.PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    ).find((candidate) => existsSync(candidate));
   if (!executablePath) {
     throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH.`);
   }

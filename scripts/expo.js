@@ -11,6 +11,8 @@ const { status } = spawnSync(process.execPath, [cliPath, ...process.argv.slice(2
     EXPO_NO_TELEMETRY: '1',
     // Without this, `expo start` downloads the React Native DevTools.
     EXPO_UNSTABLE_HEADLESS: '1',
+    // The development server cannot serve lazy chunks from outside dev/, its project root.
+    EXPO_NO_METRO_LAZY: '1',
   },
 });
 process.exitCode = status ?? 1;

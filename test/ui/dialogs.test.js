@@ -1,0 +1,65 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { RefusalError } from '../../formats/RefusalError.js';
+import ErrorBoundary from '../../shell/ErrorBoundary.js';
+import Button from '../../ui/Button.js';
+import DialogProvider from '../../ui/dialogs/DialogProvider.js';
+import { useDialogs } from '../../ui/useDialogs.js';
+
+function ActionButton({ action }) {
+  const dialogs = useDialogs();
+  return <Button label="Run" onPress={() => action(dialogs)} />;
+}
+
+async function renderAndPress(action) {
+  render(<ActionButton action={action} />, { wrapper: DialogProvider });
+  fireEvent.press(await screen.findByLabelText('Run'));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a second press is ignored while the first is pending', async () => {
+  const action = jest.fn(() => new Promise(() => {}));
+  await renderAndPress(action);
+  fireEvent.press(screen.getByLabelText('Run'));
+  expect(action).toHaveBeenCalledTimes(1);
+});
+
+test('a refusal from a button is shown with its advice', async () => {
+  const refusal = new RefusalError('diskFull', 'The phone is full', { detail: 'Free some space.' });
+  await renderAndPress(() => Promise.reject(refusal));
+  expect(await screen.findByText('Free some space.')).toBeOnTheScreen();
+});
+
+test('an unexpected error from a button is shown', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await renderAndPress(() => Promise.reject(new Error('EIO')));
+  expect(await screen.findByText(/EIO/)).toBeOnTheScreen();
+});
+
+test('Cancel aborts the signal of a task with progress', async () => {
+  const task = jest.fn(() => new Promise(() => {}));
+  await renderAndPress(({ runWithProgress }) => runWithProgress({ title: 'Working' }, task));
+  fireEvent.press(await screen.findByLabelText('Cancel'));
+  await waitFor(() => expect(task.mock.calls[0][0].signal.aborted).toBe(true));
+});
+
+test('the error boundary shows its children again after a retry', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  let isBroken = true;
+  function UnstableView() {
+    if (isBroken) throw new Error('Render failed');
+    return <Text>Recovered</Text>;
+  }
+  render(
+    <ErrorBoundary>
+      <UnstableView />
+    </ErrorBoundary>,
+    { wrapper: DialogProvider },
+  );
+  const retryButton = await screen.findByLabelText('Try again');
+  isBroken = false;
+  fireEvent.press(retryButton);
+  expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+});
