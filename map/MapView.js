@@ -7,35 +7,7 @@ import MapFailure from './components/MapFailure.js';
 import { useMapPage } from './hooks/useMapPage.js';
 import { useTileSources } from './hooks/useTileSources.js';
 import { createMapBridge } from './services/mapBridge.js';
-
-const DEFAULT_PAGE_PROPS = {
-  mode: 'map',
-  image: null,
-  units: 'metric',
-  bearingDeg: 0,
-  isRotationEnabled: false,
-  padding: {},
-  cameraRequest: null,
-  overlays: [],
-  position: null,
-  headingDeg: null,
-  waypoints: [],
-  hiddenGroups: [],
-  selectedWaypointId: null,
-  markers: [],
-  lines: [],
-};
-
-function selectPageProps(props) {
-  return {
-    ...Object.fromEntries(
-      Object.entries(DEFAULT_PAGE_PROPS).map(([name, fallback]) => [name, props[name] ?? fallback]),
-    ),
-    // Without a handler, a pin or marker lets taps through to the map.
-    isWaypointPressEnabled: Boolean(props.onWaypointPress),
-    isMarkerPressEnabled: Boolean(props.onMarkerPress),
-  };
-}
+import { selectPageProps } from './services/pageProps.js';
 
 /** @param {import('./mapViewTypes.js').MapViewProps} props */
 export default function MapView({ ref, accessibilityLabel, style, baseView = 'road', ...props }) {
@@ -43,7 +15,7 @@ export default function MapView({ ref, accessibilityLabel, style, baseView = 'ro
   const [{ setHost, ...bridge }] = useState(() => createMapBridge({ tileCache, system }));
   const { uri, failure, handleTerminate, reloadPage } = useMapPage();
   const tileSources = useTileSources(baseView);
-  const pageProps = { ...selectPageProps(props), tileSources };
+  const pageProps = selectPageProps({ ...props, tileSources });
   const { disconnect } = bridge;
 
   useEffect(() => bridge.update(pageProps, props));

@@ -10,6 +10,7 @@ import { createMarkerLayer } from './layers/markerLayer.js';
 import { createOverlayLayer } from './layers/overlayLayer.js';
 import { createPositionLayer } from './layers/positionLayer.js';
 import { createWaypointLayer } from './layers/waypointLayer.js';
+import { createDrawThrottle } from './pyramid/imageLoading.js';
 import { createImageSpace, MAP_SPACE } from './spaces.js';
 
 /** Bottom first. */
@@ -42,7 +43,8 @@ export function createScene({ props, size, tileLoader, waypointIndex }) {
   const { padding, bearingDeg } = props;
   const camera = createCamera({ space, size, padding, bearingDeg, onChange: requestRender });
   const getProps = () => props;
-  const context = { camera, requestRender, getProps, tileLoader, waypointIndex };
+  const waitForDrawTurn = createDrawThrottle(camera);
+  const context = { camera, requestRender, waitForDrawTurn, getProps, tileLoader, waypointIndex };
   const layers = LAYER_FACTORIES[props.mode].map((createLayer) => createLayer(element, context));
   attachMapGestures(element, { camera, getProps, emitEvent });
 

@@ -4,8 +4,8 @@ import { listRectangleCorners } from '../planeGeometry.js';
 import { createPyramidView } from '../pyramid/pyramidView.js';
 
 /** The content of image mode. Transparent pixels show paper, so that dark line work is visible. */
-export function createImageLayer(parent, { requestRender }) {
-  const view = createPyramidView(appendElement(parent, 'div', 'layer'), { requestRender });
+export function createImageLayer(parent, context) {
+  const view = createPyramidView(appendElement(parent, 'div', 'layer'), context);
 
   return {
     render(viewport, { image }) {

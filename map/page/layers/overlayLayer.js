@@ -1,12 +1,12 @@
 import { appendElement, reconcileViews } from '../dom.js';
 import { createPyramidView } from '../pyramid/pyramidView.js';
 
-export function createOverlayLayer(parent, { requestRender }) {
+export function createOverlayLayer(parent, context) {
   const container = appendElement(parent, 'div', 'layer');
   const viewsById = new Map();
 
   function createView({ id }) {
-    const view = createPyramidView(container, { requestRender });
+    const view = createPyramidView(container, context);
     view.element.dataset.overlayId = id;
     return view;
   }

@@ -4,43 +4,46 @@ import {
   computeHomography,
   invertHomography,
 } from '../../../geodesy/homography.js';
-import { measurePlaneDistance } from '../../../geodesy/fitting/planeGeometry.js';
 import { clipPolygonToFrame } from '../clipping.js';
 import { appendElement } from '../dom.js';
-import { listRectangleCorners, measureBounds } from '../planeGeometry.js';
-import { computeTileWindow, containsRectangle, convertRectangle } from './tileWindow.js';
-import { createWindowCanvas, loadImage } from './windowCanvas.js';
+import { listRectangleCorners } from '../planeGeometry.js';
+import { loadImage } from './imageLoading.js';
+import { createRaster } from './raster.js';
+import { planRaster } from './rasterPlan.js';
 
 const MAX_PIXEL_RATIO = 2;
-// While the camera moves, a level is kept this far from the ideal one instead of being redrawn.
-const MOVING_LEVEL_TOLERANCE = 1.25;
-// Rounding leaves perspective terms of about 1e-16, which cost the compositor its affine path.
-const MIN_PERSPECTIVE_TERM = 1e-12;
+// The canvas reaches this far beyond the view, so that most frames of a pan only move it.
+const RASTER_MARGIN_PX = 100;
+// Rounding leaves terms of about 1e-16, which would cost the compositor its axis-aligned path.
+const MIN_MATRIX_TERM = 1e-10;
 
-function formatMatrix3d([a, b, c, d, e, f, ...lastRow]) {
-  const [g, h, i] = lastRow.map((term) => (Math.abs(term) < MIN_PERSPECTIVE_TERM ? 0 : term));
+function formatMatrix3d(homography) {
+  const [a, b, c, d, e, f, g, h, i] = homography.map((term) =>
+    Math.abs(term) < MIN_MATRIX_TERM ? 0 : term,
+  );
   return `matrix3d(${[a, d, 0, g, b, e, 0, h, 0, 0, 1, 0, c, f, 0, i].join(',')})`;
 }
 
-function computeIdealLevel(imageToScreen, { x, y }) {
-  const origin = applyHomography(imageToScreen, { x, y });
-  const scaleX = measurePlaneDistance(origin, applyHomography(imageToScreen, { x: x + 1, y }));
-  const scaleY = measurePlaneDistance(origin, applyHomography(imageToScreen, { x, y: y + 1 }));
-  return -Math.log2(Math.sqrt(scaleX * scaleY) * Math.min(devicePixelRatio, MAX_PIXEL_RATIO));
+// Safari allocates a layer by its CSS size times the device's pixel ratio.
+function computeCssSize({ width, height }) {
+  return {
+    width: Math.ceil(width / devicePixelRatio),
+    height: Math.ceil(height / devicePixelRatio),
+  };
 }
 
-/** Draws one image from its pyramid, onto any quadrilateral of the screen. */
-export function createPyramidView(parent, { requestRender }) {
+/** The image points at the corners of a plan's canvas. */
+function listCanvasCorners({ basis, rectangle }) {
+  const rasterToImage = invertHomography(basis);
+  return listRectangleCorners(rectangle).map((corner) => applyHomography(rasterToImage, corner));
+}
+
+/** Draws one image from its pyramid, onto any convex quadrilateral of the screen. */
+export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
   const element = appendElement(parent, 'div', 'overlay');
   let overview = { key: null, image: null };
-  let canvas = null;
-  let cropKey;
-
-  function releaseCanvas() {
-    canvas?.dispose();
-    canvas = null;
-    element.ariaBusy = 'false';
-  }
+  let raster = null;
+  let contentKey = null;
 
   // The ready level is part of the key because a rebuilt pyramid replaces files that failed to load.
   async function loadOverview({ directoryUri, extension, finestReadyLevel }) {
@@ -52,71 +55,65 @@ export function createPyramidView(parent, { requestRender }) {
     const image = await loadImage(uri);
     if (key !== overview.key) return;
     overview = { key, image };
-    releaseCanvas();
-    element.ariaBusy = String(Boolean(image));
-    requestRender();
+    contentKey = null;
+    if (image) requestRender();
+    else releaseRaster();
   }
 
-  function chooseLevel(source, idealLevel, isMoving) {
-    const currentLevel = canvas?.tileWindow.level;
-    const isKept = isMoving && Math.abs(idealLevel - currentLevel) < MOVING_LEVEL_TOLERANCE;
-    return isKept ? currentLevel : Math.max(Math.round(idealLevel), source.image.finestReadyLevel);
+  function releaseRaster() {
+    raster?.dispose();
+    raster = null;
+    element.ariaBusy = 'false';
   }
 
-  function showWindow(source, tileWindow) {
-    const isCovered =
-      canvas?.tileWindow.level === tileWindow.level &&
-      containsRectangle(canvas.tileWindow, tileWindow);
-    if (isCovered) return;
-    const previous = canvas;
-    const onComplete = () => (element.ariaBusy = 'false');
-    canvas = createWindowCanvas({
+  function replaceRaster(source, plan) {
+    const previous = raster;
+    const next = createRaster({
       source,
       overview: overview.image,
-      tileWindow,
+      plan,
       previous,
-      onComplete,
+      waitForDrawTurn,
     });
-    previous?.dispose();
-    // Safari allocates a layer by its CSS size times the pixel ratio.
-    canvas.cssSize = {
-      width: Math.ceil(tileWindow.width / devicePixelRatio),
-      height: Math.ceil(tileWindow.height / devicePixelRatio),
-    };
-    canvas.imageRectangle = convertRectangle(source, tileWindow, 0);
-    canvas.element.style.width = `${canvas.cssSize.width}px`;
-    canvas.element.style.height = `${canvas.cssSize.height}px`;
-    canvas.element.dataset.level = tileWindow.level;
-    canvas.element.dataset.imageRectangle = JSON.stringify(canvas.imageRectangle);
-    element.append(canvas.element);
+    releaseRaster();
+    raster = next;
+    const { width, height } = computeCssSize(plan.rectangle);
+    Object.assign(raster.element.style, { width: `${width}px`, height: `${height}px` });
+    raster.element.dataset.imageCorners = JSON.stringify(listCanvasCorners(plan));
+    element.append(raster.element);
     element.ariaBusy = 'true';
+    next.completion.finally(() => {
+      if (raster === next) element.ariaBusy = 'false';
+    });
   }
 
-  function drawImage(source, screenCorners, visiblePolygon, isMoving) {
+  function drawImage(source, screenCorners, { frame, isMoving }) {
     const imageCorners = listRectangleCorners({ width: source.widthPx, height: source.heightPx });
     const imageToScreen = computeHomography(imageCorners, screenCorners);
     const screenToImage = invertHomography(imageToScreen);
-    const bounds = measureBounds(
-      visiblePolygon.map((point) => applyHomography(screenToImage, point)),
+    // Corners beyond the latitude limit of the projection can coincide.
+    if (!screenToImage.every(Number.isFinite)) return releaseRaster();
+    const [visiblePolygon, paddedPolygon] = [0, RASTER_MARGIN_PX].map((marginPx) =>
+      clipPolygonToFrame(screenCorners, frame, marginPx).map((point) =>
+        applyHomography(screenToImage, point),
+      ),
     );
-    const idealLevel = computeIdealLevel(imageToScreen, bounds.center);
-    if (!Number.isFinite(idealLevel)) return releaseCanvas();
-    showWindow(
-      source,
-      computeTileWindow(source, chooseLevel(source, idealLevel, isMoving), bounds),
+    const pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
+    const view = { imageToScreen, visiblePolygon, paddedPolygon, pixelRatio, isMoving };
+    const plan = planRaster(raster?.plan, view);
+    if (plan !== raster?.plan) replaceRaster(source, plan);
+
+    const canvasToScreen = computeHomography(
+      listRectangleCorners(computeCssSize(plan.rectangle)),
+      listCanvasCorners(plan).map((corner) => applyHomography(imageToScreen, corner)),
     );
-    const windowCorners = listRectangleCorners(canvas.imageRectangle).map((corner) =>
-      applyHomography(imageToScreen, corner),
-    );
-    canvas.element.style.transform = formatMatrix3d(
-      computeHomography(listRectangleCorners(canvas.cssSize), windowCorners),
-    );
-    canvas.element.style.opacity = source.opacity;
+    raster.element.style.transform = formatMatrix3d(canvasToScreen);
+    raster.element.style.opacity = source.opacity;
   }
 
   function dispose() {
     overview = { key: null, image: null };
-    releaseCanvas();
+    releaseRaster();
   }
 
   return {
@@ -124,14 +121,15 @@ export function createPyramidView(parent, { requestRender }) {
     dispose,
 
     /** `source` is a MapImage with `opacity`, and optionally a `backgroundColor`. */
-    render(source, screenCorners, { frame, isMoving }) {
-      const visiblePolygon = clipPolygonToFrame(screenCorners, frame, 0);
-      const hasOverview = Number.isInteger(source.image?.finestReadyLevel);
-      if (!hasOverview || visiblePolygon.length < 3) return dispose();
+    render(source, screenCorners, viewport) {
+      const isInView = clipPolygonToFrame(screenCorners, viewport.frame, 0).length >= 3;
+      if (!isInView || !Number.isInteger(source.image?.finestReadyLevel)) return dispose();
       loadOverview(source.image);
-      if (JSON.stringify(source.cropPolygon) !== cropKey && canvas) releaseCanvas();
-      cropKey = JSON.stringify(source.cropPolygon);
-      if (overview.image) drawImage(source, screenCorners, visiblePolygon, isMoving);
+      if (!overview.image) return;
+      const nextContentKey = JSON.stringify(source.cropPolygon ?? []);
+      if (nextContentKey !== contentKey) releaseRaster();
+      contentKey = nextContentKey;
+      drawImage(source, screenCorners, viewport);
     },
   };
 }

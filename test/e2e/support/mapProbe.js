@@ -23,17 +23,25 @@ function queryCamera() {
   return { ...camera, width: window.innerWidth, height: window.innerHeight };
 }
 
-// Runs in the page: applies the computed transform of the canvas to image points.
-function locateImagePoints(canvas, imagePoints) {
-  const { x, y, width, height } = JSON.parse(canvas.dataset.imageRectangle);
+// Runs in the page. Returns null until the overlay has drawn all its tiles.
+function readOverlayCanvas(id) {
+  const selector = id ? `[data-overlay-id="${id}"]` : '.overlay';
+  const canvas = document.querySelector(
+    `[aria-busy="false"] ${selector}[aria-busy="false"] canvas`,
+  );
+  if (!canvas) return null;
   const matrix = canvas.computedStyleMap().get('transform').toMatrix();
-  return imagePoints.map(({ imgX, imgY }) => {
-    const point = matrix.transformPoint({
-      x: ((imgX - x) / width) * canvas.offsetWidth,
-      y: ((imgY - y) / height) * canvas.offsetHeight,
-    });
-    return { x: point.x / point.w, y: point.y / point.w };
-  });
+  const { offsetWidth: width, offsetHeight: height } = canvas;
+  const screenCorners = [
+    [0, 0],
+    [width, 0],
+    [width, height],
+    [0, height],
+  ]
+    .map(([x, y]) => matrix.transformPoint({ x, y }))
+    .map(({ x, y, w }) => ({ x: x / w, y: y / w }));
+  const opacity = Number(getComputedStyle(canvas).opacity);
+  return { imageCorners: JSON.parse(canvas.dataset.imageCorners), screenCorners, opacity };
 }
 
 function locateAnchor(element) {
@@ -66,7 +74,6 @@ function listFingerPoints(midpoint, { scale = 1, angleDeg = 0 } = {}) {
 
 function createReaders(frame) {
   const waitForRest = () => frame.locator('.scene[aria-busy="false"]').waitFor();
-  const findOverlay = (id) => frame.locator(id ? `[data-overlay-id="${id}"]` : '.overlay');
 
   async function getCamera() {
     await waitForRest();
@@ -81,10 +88,7 @@ function createReaders(frame) {
 
   /** Waits until the overlay, or with no `id` the only image, has drawn all its visible tiles. */
   async function waitForOverlay(id) {
-    await waitForRest();
-    const canvas = findOverlay(id).and(frame.locator('[aria-busy="false"]')).locator('canvas');
-    await canvas.waitFor({ state: 'attached' });
-    return canvas;
+    return (await frame.waitForFunction(readOverlayCanvas, id)).jsonValue();
   }
 
   return {
@@ -96,10 +100,14 @@ function createReaders(frame) {
     locatePoint: async (point) =>
       'x' in point ? point : projectThroughCamera(await getCamera(), point),
     /** Where the overlay draws each of `imagePoints`, such as its corners. */
-    locateOverlayPoints: async (id, imagePoints) =>
-      (await waitForOverlay(id)).evaluate(locateImagePoints, imagePoints),
-    getOverlayOpacity: async (id) =>
-      (await waitForOverlay(id)).evaluate((canvas) => Number(getComputedStyle(canvas).opacity)),
+    async locateOverlayPoints(id, imagePoints) {
+      const { imageCorners, screenCorners } = await waitForOverlay(id);
+      const imageToScreen = computeHomography(imageCorners, screenCorners);
+      return imagePoints.map(({ imgX, imgY }) =>
+        applyHomography(imageToScreen, { x: imgX, y: imgY }),
+      );
+    },
+    getOverlayOpacity: async (id) => (await waitForOverlay(id)).opacity,
     /** Bottom first. */
     listOverlayIds: () =>
       frame

@@ -1,0 +1,135 @@
+import {
+  getLevelSize,
+  getOverviewLevel,
+  getTileGrid,
+  getTileRegion,
+} from '../../../formats/pyramid.js';
+import {
+  applyHomography,
+  invertHomography,
+  multiplyHomographies,
+} from '../../../geodesy/homography.js';
+import { listRectangleCorners, measureBounds } from '../planeGeometry.js';
+
+/**
+ * @typedef {{ x: number, y: number, width: number, height: number }} Rectangle
+ * @typedef {object} RasterPlan The part of an image that one canvas holds.
+ * @property {number[]} basis The linear map from image pixels to raster pixels, as a homography.
+ *   It turns and scales the image as the screen did when the basis was chosen.
+ * @property {Rectangle} rectangle The canvas, in whole raster pixels.
+ */
+
+// Half of what an iOS canvas can hold. Only a steep perspective on a tablet reaches it.
+const MAX_PIXEL_COUNT = 8_400_000;
+// How far the screen's scale and rotation may differ from the basis before it is chosen anew.
+const RESTING_TOLERANCE = 0.12;
+const MAX_MOVING_MAGNIFICATION = 2.5;
+
+function measureScale([a, b, , d, e]) {
+  return Math.sqrt(Math.abs(a * e - b * d));
+}
+
+function multiplyBasis(basis, factor) {
+  return multiplyHomographies([factor, 0, 0, 0, factor, 0, 0, 0, 1], basis);
+}
+
+// The derivative of the homography at `point`.
+function computeBasis(imageToScreen, point) {
+  const [a, b, , d, e, , g, h, i] = imageToScreen;
+  const w = g * point.x + h * point.y + i;
+  const { x, y } = applyHomography(imageToScreen, point);
+  return [(a - g * x) / w, (b - h * x) / w, 0, (d - g * y) / w, (e - h * y) / w, 0, 0, 0, 1];
+}
+
+function encloseInRectangle(matrix, points) {
+  const { min, max } = measureBounds(points.map((point) => applyHomography(matrix, point)));
+  const [x, y] = [Math.floor(min.x), Math.floor(min.y)];
+  return {
+    x,
+    y,
+    width: Math.max(1, Math.ceil(max.x) - x),
+    height: Math.max(1, Math.ceil(max.y) - y),
+  };
+}
+
+function intersectRectangles(a, b) {
+  const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
+  const width = Math.min(a.x + a.width, b.x + b.width) - x;
+  const height = Math.min(a.y + a.height, b.y + b.height) - y;
+  return width > 0 && height > 0 ? { x, y, width, height } : null;
+}
+
+/** `slackPx` absorbs the rounding of a rectangle that was derived again from the same points. */
+export function containsRectangle(outer, inner, slackPx = 0) {
+  const overhangs = [
+    outer.x - inner.x,
+    outer.y - inner.y,
+    inner.x + inner.width - outer.x - outer.width,
+    inner.y + inner.height - outer.y - outer.height,
+  ];
+  return Math.max(...overhangs) <= slackPx;
+}
+
+function chooseBasis({ imageToScreen, paddedPolygon, visiblePolygon, pixelRatio }) {
+  const center = measureBounds(visiblePolygon).center;
+  const basis = multiplyBasis(computeBasis(imageToScreen, center), pixelRatio);
+  const { width, height } = encloseInRectangle(basis, paddedPolygon);
+  return multiplyBasis(basis, Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (width * height))));
+}
+
+/**
+ * Returns `currentPlan` while its canvas can be transformed to show the view, else a new plan.
+ * `visiblePolygon` is the part of the image in view and `paddedPolygon` the part worth drawing.
+ * @returns {RasterPlan}
+ */
+export function planRaster(currentPlan, view) {
+  const { visiblePolygon, paddedPolygon, isMoving } = view;
+  const idealBasis = chooseBasis(view);
+  const createPlan = (basis) => ({ basis, rectangle: encloseInRectangle(basis, paddedPolygon) });
+  if (!currentPlan) return createPlan(idealBasis);
+
+  const { basis, rectangle } = currentPlan;
+  const residual = multiplyHomographies(idealBasis, invertHomography(basis));
+  const [a, b, , d, e] = residual;
+  const isSharp = Math.max(...[a - 1, b, d, e - 1].map(Math.abs)) < RESTING_TOLERANCE;
+  const isUsable = isSharp || (isMoving && measureScale(residual) < MAX_MOVING_MAGNIFICATION);
+  const isCovered = containsRectangle(rectangle, encloseInRectangle(basis, visiblePolygon), 1);
+  if (isUsable && isCovered) return currentPlan;
+  return createPlan(isSharp ? basis : idealBasis);
+}
+
+/**
+ * Lists the tiles that show in a plan's canvas, from its middle outwards. Each has its `region` in
+ * image pixels and its `rasterBounds`. The list is empty when the overview is fine enough.
+ */
+export function listPlanTiles(imageSize, finestReadyLevel, { basis, rectangle }) {
+  const level = Math.max(finestReadyLevel, Math.round(-Math.log2(measureScale(basis))));
+  if (level >= getOverviewLevel(imageSize)) return [];
+  // A level's size is rounded up, so its ratio to the image is not exactly a power of two.
+  const levelSize = getLevelSize(imageSize, level);
+  const scaleX = imageSize.widthPx / levelSize.widthPx;
+  const scaleY = imageSize.heightPx / levelSize.heightPx;
+  const imageBounds = encloseInRectangle(invertHomography(basis), listRectangleCorners(rectangle));
+  const { columnCount, rowCount } = getTileGrid(imageSize, level);
+  const tiles = [];
+  for (let index = 0; index < columnCount * rowCount; index += 1) {
+    const [column, row] = [index % columnCount, Math.floor(index / columnCount)];
+    const { x, y, widthPx, heightPx } = getTileRegion(imageSize, level, column, row);
+    const region = {
+      x: x * scaleX,
+      y: y * scaleY,
+      width: widthPx * scaleX,
+      height: heightPx * scaleY,
+    };
+    if (!intersectRectangles(region, imageBounds)) continue;
+    const bounds = encloseInRectangle(basis, listRectangleCorners(region));
+    const rasterBounds = intersectRectangles(bounds, rectangle);
+    if (rasterBounds) tiles.push({ level, column, row, region, rasterBounds });
+  }
+  const measureOffset = ({ rasterBounds: { x, y, width, height } }) =>
+    Math.hypot(
+      x + width / 2 - rectangle.x - rectangle.width / 2,
+      y + height / 2 - rectangle.y - rectangle.height / 2,
+    );
+  return tiles.sort((first, second) => measureOffset(first) - measureOffset(second));
+}
