@@ -18,7 +18,7 @@ import { useCollectedFixes } from './useCollectedFixes.js';
 
 /** A fix this many times its own accuracy from the average is unlikely to be noise. */
 const MOVEMENT_ACCURACY_FACTOR = 3;
-const COMPACT_WINDOW_HEIGHT = 700;
+const PLOT_WINDOW_HEIGHT_SHARE = 0.16;
 
 function findNoticeProps({ status, fixes, average, clearFixes }) {
   if (status !== 'ready') {
@@ -43,7 +43,7 @@ function findNoticeProps({ status, fixes, average, clearFixes }) {
 /** Calls `onClose` with `{ lat, lon, accuracyM }`, or with null when the user cancels. */
 export default function AveragingDialog({ title, onClose }) {
   const { formatAccuracy, formatCoordinates, formatLength } = useFormatters();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const plotSize = Math.round(useWindowDimensions().height * PLOT_WINDOW_HEIGHT_SHARE);
   const status = useLocationStatus();
   const { fixes, clearFixes } = useCollectedFixes();
   const average = fixes.length > 0 ? averageFixes(fixes) : null;
@@ -69,7 +69,7 @@ export default function AveragingDialog({ title, onClose }) {
     >
       {noticeProps && <Notice {...noticeProps} />}
       <View style={styles.plot}>
-        <FixScatterPlot fixes={fixes} average={average} size={isCompact ? 88 : 160} />
+        <FixScatterPlot fixes={fixes} average={average} size={plotSize} />
         {average && (
           <AppText variant="chip" isTabular isCentered>
             {formatCoordinates(average)}

@@ -4,7 +4,8 @@ import { createSensorWatch } from './createSensorWatch.js';
 import { createPosition, deriveLocationStatus, findAccessProblem } from './locationStatus.js';
 
 // Neither system reports a change of access, and Android's quick settings switch location off
-// without sending the app to the background. The same timer ages the fix and restarts a failed watch.
+// without sending the app to the background. The same timer ages the fix and restarts a watch that
+// has failed.
 const RECHECK_INTERVAL_MS = 2000;
 
 /**
@@ -38,8 +39,8 @@ export function createLocationService({ locationProvider, system }) {
     if (fix.accuracyM === null) return;
     const position = createPosition(fix);
     updateState({ position });
-    if (store.getState().status === 'ready') headingTracker.setPosition(position);
-    else headingTracker.setPosition({ ...position, headingDeg: null });
+    const hasUsableCourse = store.getState().status === 'ready';
+    headingTracker.setPosition(hasUsableCourse ? position : { ...position, headingDeg: null });
   }
 
   function isTracking() {
@@ -54,7 +55,9 @@ export function createLocationService({ locationProvider, system }) {
   }
 
   function applyAccess(access) {
-    updateState({ access });
+    // A fix taken under the approximate permission must not pass for a precise one.
+    const isPrecisionRaised = store.getState().access?.isApproximate && !access.isApproximate;
+    updateState(isPrecisionRaised ? { access, position: null } : { access });
     updateSensors();
     return store.getState().status;
   }

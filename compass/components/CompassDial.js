@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
   // The corners of the turning layers must not widen the scroll view.
   area: {
     flex: 1,
-    minHeight: 170,
+    minHeight: 150,
+    marginVertical: 4,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

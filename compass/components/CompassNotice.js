@@ -43,7 +43,7 @@ export default function CompassNotice({ status, guidance }) {
         tone={['searching', 'undetermined'].includes(status) ? 'info' : 'warning'}
         icon={icon}
         title={title}
-        message={advice}
+        message={actionLabel ? null : advice}
         actionLabel={actionLabel}
         onAction={resolveLocationProblem}
       />

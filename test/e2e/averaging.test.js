@@ -1,0 +1,51 @@
+import { START_COORDINATE } from '../../dev/sample/samplePark.js';
+import { computeDistance } from '../../geodesy/greatCircle.js';
+import { offsetFromStart, openAveragingDialog } from './support/compassFlow.js';
+import { openApp } from './support/openApp.js';
+import { waitUntil } from './support/waitUntil.js';
+
+const WITHOUT_FIX = { setUp: ({ control }) => control('setPosition', null) };
+
+/** Reports each fix exactly once: the fake repeats a position only while it is set. */
+function reportFixes(app, positions) {
+  return app.page.evaluate((values) => {
+    [...values, null].forEach((value) => window.previewControls.setPosition(value));
+  }, positions);
+}
+
+async function saveWaypoint(app) {
+  await app.pressButton('Use this position');
+  await app.fillField('Name', 'Corner pin');
+  await app.pressButton('Save');
+  return waitUntil(async () => {
+    const { waypoints } = await app.readRecords();
+    expect(waypoints).toHaveLength(1);
+    return waypoints[0];
+  });
+}
+
+test('averaging stores the mean of the fixes, with an accuracy no better than they support', async () => {
+  const app = await openAveragingDialog(openApp, WITHOUT_FIX);
+  await app.findByRole('dialog', 'Average my position').getByText('Searching for GPS').waitFor();
+
+  await reportFixes(
+    app,
+    [0, 90, 180, 270].map((bearingDeg) => offsetFromStart(3, bearingDeg)),
+  );
+  await app.findByRole('group', 'Samples: 4').waitFor();
+  await app.findByRole('group', 'Spread: 3 m').waitFor();
+  const waypoint = await saveWaypoint(app);
+
+  expect(computeDistance(waypoint, START_COORDINATE)).toBeLessThan(0.05);
+  expect(waypoint.accuracyM).toBeCloseTo(5, 1);
+});
+
+test('after moving, "Restart" drops the earlier fixes', async () => {
+  const app = await openAveragingDialog(openApp, WITHOUT_FIX);
+  const newSpot = offsetFromStart(60, 90);
+  await reportFixes(app, [START_COORDINATE, START_COORDINATE, newSpot]);
+
+  await app.pressButton('Restart');
+
+  expect(computeDistance(await saveWaypoint(app), newSpot)).toBeLessThan(0.05);
+});
