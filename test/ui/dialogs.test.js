@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { RefusalError } from '../../formats/RefusalError.js';
@@ -14,7 +14,7 @@ function ActionButton({ action }) {
 
 async function renderAndPress(action) {
   render(<ActionButton action={action} />, { wrapper: DialogProvider });
-  fireEvent.press(await screen.findByLabelText('Run'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Run')));
 }
 
 afterEach(() => jest.restoreAllMocks());

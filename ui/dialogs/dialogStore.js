@@ -24,7 +24,10 @@ export function useDialogStore() {
 }
 
 function describeError(error) {
-  if (error instanceof RefusalError) return { title: error.message, message: error.detail };
+  if (error instanceof RefusalError) {
+    if (error.cause) console.warn(`An action was refused with code ${error.code}.`, error.cause);
+    return { title: error.message, message: error.detail };
+  }
   console.warn('An action failed with an unexpected error.', error);
   return { title: 'That didn’t work', message: `Please try again.\n\n${error.message}` };
 }

@@ -1,0 +1,45 @@
+/** `page` is the name of a file in pages/. */
+export const HELP_TOPICS = [
+  {
+    page: 'map',
+    icon: 'map-outline',
+    title: 'The map',
+    subtitle: 'Your position, measuring and going offline',
+  },
+  {
+    page: 'import',
+    icon: 'download-outline',
+    title: 'Importing',
+    subtitle: 'Pictures, PDFs, KMZs and geocache lists',
+  },
+  {
+    page: 'alignment',
+    icon: 'layers-outline',
+    title: 'Aligning an overlay',
+    subtitle: 'Two points, or four for a photo',
+  },
+  {
+    page: 'waypoints',
+    icon: 'location-outline',
+    title: 'Waypoints',
+    subtitle: 'Marking, typing and sharing spots',
+  },
+  {
+    page: 'compass',
+    icon: 'compass-outline',
+    title: 'The compass',
+    subtitle: 'Following the arrow, and calibrating',
+  },
+  {
+    page: 'tools',
+    icon: 'construct-outline',
+    title: 'Field tools',
+    subtitle: 'Ruler, area, projection and averaging',
+  },
+  {
+    page: 'backup',
+    icon: 'archive-outline',
+    title: 'Backup and sharing',
+    subtitle: 'Keeping your data safe',
+  },
+];
