@@ -1,4 +1,4 @@
-import { fitModel, MODELS } from '../../geodesy/fitting/models.js';
+import { AFFINE, fitModel, SIMILARITY } from '../../geodesy/fitting/models.js';
 import {
   measurePlaneDistance,
   measureWidestSeparation,
@@ -13,7 +13,6 @@ import { computeBoundingRegion, createInvalidPositionError } from '../georeferen
  * @property {import('./coordinateSystem.js').CoordinateSystem} coordinateSystem
  */
 
-const [SIMILARITY, AFFINE] = MODELS;
 const MAX_PAIR_COUNT = 1000;
 // A fraction of the map's diagonal.
 const MAX_RESIDUAL = 0.02;

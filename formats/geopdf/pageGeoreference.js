@@ -1,4 +1,5 @@
-import { ParseSpeeds, PDFDocument } from 'pdf-lib';
+// Under Metro, pdf-lib's ES build imports a tslib wrapper that throws.
+import { ParseSpeeds, PDFDocument } from 'pdf-lib/cjs/index.js';
 
 import { computeCentroid } from '../../geodesy/fitting/planeGeometry.js';
 import { applyHomography, computeHomography, invertHomography } from '../../geodesy/homography.js';

@@ -1,5 +1,6 @@
 // Reads pdf-lib objects as plain values. A missing or mistyped entry is undefined.
-import { PDFArray, PDFDict, PDFName, PDFNumber } from 'pdf-lib';
+// Under Metro, pdf-lib's ES build imports a tslib wrapper that throws.
+import { PDFArray, PDFDict, PDFName, PDFNumber } from 'pdf-lib/cjs/index.js';
 
 export function getEntry(dictionary, key) {
   return dictionary instanceof PDFDict ? dictionary.lookup(PDFName.of(key)) : undefined;

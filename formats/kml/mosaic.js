@@ -1,4 +1,4 @@
-import { fitModel, MODELS } from '../../geodesy/fitting/models.js';
+import { fitModel, PROJECTIVE } from '../../geodesy/fitting/models.js';
 import { applyHomography, computeHomography } from '../../geodesy/homography.js';
 import { projectToMercator, unprojectFromMercator } from '../../geodesy/mercator.js';
 import {
@@ -9,7 +9,6 @@ import {
 } from '../georeference.js';
 import { projectIntoTile } from './tileGroups.js';
 
-const [, , PROJECTIVE] = MODELS;
 // Enough tiles, spread over the map, to fit its position.
 const MAX_FITTED_TILE_COUNT = 32;
 
