@@ -14,3 +14,9 @@ export function useBaseMapOffline() {
       !isConnected || sources.some((source) => failingTemplates.includes(source.template)),
   );
 }
+
+/** True while downloaded tiles cannot be stored, and so cannot be shown: the phone is full. */
+export function useTileStorageFailure() {
+  const { tileCache } = useDrivers();
+  return useStore(tileCache.availabilityStore, (state) => state.isStorageFailing);
+}

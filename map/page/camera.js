@@ -9,6 +9,7 @@ export function createCamera({ space, size, padding, bearingDeg, onChange }) {
   let frame = createFrame(size, padding);
   let pose = { center: { x: 0, y: 0 }, zoom: 0, bearingDeg: wrapDegrees(bearingDeg) };
   let isGestureActive = false;
+  let isGestureRotating = false;
   // A turn runs beside a move, since following the user's heading needs both.
   const motions = new Map();
 
@@ -51,7 +52,9 @@ export function createCamera({ space, size, padding, bearingDeg, onChange }) {
   return {
     getViewport,
     applyRequest,
-    isMoving: () => isGestureActive || motions.size > 0,
+    isMoving: () => isGestureActive || motions.has('move'),
+    // Apart from isMoving, because following the user's heading can turn the map without pause.
+    isTurning: () => motions.has('turn'),
 
     setSize(nextSize) {
       size = nextSize;
@@ -66,10 +69,10 @@ export function createCamera({ space, size, padding, bearingDeg, onChange }) {
       updatePose({ center: viewport.unprojectToWorld(frame.focus) });
     },
 
-    // During a gesture the app only echoes bearings that the fingers have already left.
+    // During the rotation gesture the app only echoes bearings that the fingers have already left.
     turnTo(targetDeg) {
       const isChanged = wrapDegrees(targetDeg) !== getTargetPose().bearingDeg;
-      if (isChanged && !isGestureActive)
+      if (isChanged && !isGestureRotating)
         startMotion('turn', createTurn(pose, wrapDegrees(targetDeg)));
     },
 
@@ -94,12 +97,14 @@ export function createCamera({ space, size, padding, bearingDeg, onChange }) {
     followGesture(anchor) {
       isGestureActive = true;
       motions.delete('move');
-      if ('bearingDeg' in anchor) motions.delete('turn');
+      isGestureRotating ||= 'bearingDeg' in anchor;
+      if (isGestureRotating) motions.delete('turn');
       updatePose(anchorPose(anchor));
     },
 
     endGesture(velocity) {
       isGestureActive = false;
+      isGestureRotating = false;
       startMotion('move', createInertia(pose, velocity));
     },
 

@@ -41,6 +41,7 @@ addMessageHandlers({
 });
 
 window.addEventListener('error', (event) => reportWarning(event.message));
+window.addEventListener('unhandledrejection', (event) => reportWarning(String(event.reason)));
 
 // A view that is hidden or not yet laid out has no size, and nothing can be fitted into it.
 new ResizeObserver(([{ contentRect }]) => {

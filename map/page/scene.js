@@ -31,6 +31,7 @@ const LAYER_FACTORIES = {
 export function createScene({ props, size, tileLoader, waypointIndex }) {
   const element = appendElement(document.body, 'main', `scene ${props.mode}`);
   let isFrameRequested = false;
+  let wasMoving = false;
   let reportedCameraJson = null;
 
   function requestRender() {
@@ -58,10 +59,12 @@ export function createScene({ props, size, tileLoader, waypointIndex }) {
   function renderFrame() {
     isFrameRequested = false;
     camera.advance();
-    const viewport = { ...camera.getViewport(), isMoving: camera.isMoving() };
+    const [isMoving, isTurning] = [camera.isMoving(), camera.isTurning()];
+    const viewport = { ...camera.getViewport(), isMoving, isTurning };
     layers.forEach((layer) => layer.render(viewport, props));
-    if (!viewport.isMoving) reportCamera(viewport);
-    element.ariaBusy = String(viewport.isMoving || isFrameRequested);
+    if (!isMoving && (wasMoving || !isTurning)) reportCamera(viewport);
+    wasMoving = isMoving;
+    element.ariaBusy = String(isMoving || isFrameRequested);
   }
 
   return {

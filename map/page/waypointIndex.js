@@ -1,9 +1,12 @@
 import Supercluster from 'supercluster';
 
-// Wide enough for a cluster's disc. At the closest zooms only overlapping pins are merged.
-const CLUSTER_RADIUS_PX = 44;
-const CLOSE_CLUSTER_RADIUS_PX = 14;
-const CLOSE_ZOOM = 17;
+import { WORLD_SIZE_PX } from './spaces.js';
+
+// Generous over a region, which keeps the map readable, and a pin's width at walking scale.
+function getClusterRadiusPx(zoom) {
+  if (zoom < 14) return 72;
+  return zoom < 17 ? 40 : 20;
+}
 
 function createFeature([id, lat, lon, symbol, name, group]) {
   const properties = { id, lat, lon, symbol, name, group };
@@ -30,8 +33,13 @@ export function createWaypointIndex() {
 
   function getClusterer(zoom) {
     if (!clusterersByZoom.has(zoom)) {
-      const radius = zoom >= CLOSE_ZOOM ? CLOSE_CLUSTER_RADIUS_PX : CLUSTER_RADIUS_PX;
-      const clusterer = new Supercluster({ minZoom: zoom, maxZoom: zoom, radius, extent: 256 });
+      const radius = getClusterRadiusPx(zoom);
+      const clusterer = new Supercluster({
+        minZoom: zoom,
+        maxZoom: zoom,
+        radius,
+        extent: WORLD_SIZE_PX,
+      });
       // Only the neighbouring zooms stay, which bounds the memory.
       for (const otherZoom of clusterersByZoom.keys()) {
         if (Math.abs(otherZoom - zoom) > 2) clusterersByZoom.delete(otherZoom);

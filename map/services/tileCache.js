@@ -1,12 +1,12 @@
 import CRC32 from 'crc-32';
+import { createStore } from 'zustand/vanilla';
 
 import { createTileClient } from './tileClient.js';
 import { createTileDirectory } from './tileDirectory.js';
 
 const MAX_BYTE_COUNT = 200_000_000;
-const DOWNLOAD_TIMEOUT_MS = 15_000;
-// Shorter, because an expired copy is ready to be shown instead.
-const REFRESH_TIMEOUT_MS = 3000;
+// An expired copy is shown after this long, while its refresh continues.
+const REFRESH_WAIT_MS = 2000;
 
 /**
  * @typedef {{ z: number, x: number, y: number }} TileAddress
@@ -18,41 +18,57 @@ function getFileName(template, { z, x, y }) {
   return `${(CRC32.str(template) >>> 0).toString(36)}_${z}_${x}_${y}.tile`;
 }
 
+async function waitWithLimit(promise, limitMs) {
+  let timeoutId;
+  const timeout = new Promise((resolve) => {
+    timeoutId = setTimeout(resolve, limitMs);
+  });
+  await Promise.race([promise, timeout]).finally(() => clearTimeout(timeoutId));
+}
+
 /** The disk cache of the base tiles that the user has viewed. */
 export function createTileCache(platformDrivers, { maxByteCount = MAX_BYTE_COUNT } = {}) {
   const { fileStore, system } = platformDrivers;
   const directory = createTileDirectory({ fileStore, maxByteCount });
-  const client = createTileClient(platformDrivers);
+  const availabilityStore = createStore(() => ({
+    isConnected: true,
+    failingTemplates: [],
+    isStorageFailing: false,
+  }));
+  const client = createTileClient(platformDrivers, availabilityStore);
 
   system.subscribeToForeground((isForeground) => {
     if (!isForeground) directory.saveIndex();
   });
 
-  async function storeDownload(fileName, { bytes, expiresAtMs }) {
-    try {
-      return await directory.writeTile(fileName, bytes, expiresAtMs);
-    } catch (error) {
-      console.warn(`Could not store tile ${fileName}: ${error.message}`);
-      return null;
+  /** @returns {Promise<TileResult>} */
+  async function downloadIntoCache(template, tile, signal) {
+    const { outcome, bytes, expiresAtMs } = await client.fetchTile(template, tile, signal);
+    if (outcome !== 'downloaded') return { uri: null, canRetry: outcome === 'failed' };
+    const uri = await directory
+      .writeTile(getFileName(template, tile), bytes, expiresAtMs)
+      .catch((error) => {
+        console.warn(`Could not store a tile: ${error.message}`);
+        return null;
+      });
+    if (availabilityStore.getState().isStorageFailing === Boolean(uri)) {
+      availabilityStore.setState({ isStorageFailing: !uri });
     }
+    return uri ? { uri } : { uri: null, canRetry: true };
   }
 
   /** @returns {Promise<TileResult>} */
   async function loadTile(template, tile, { signal = new AbortController().signal } = {}) {
-    const fileName = getFileName(template, tile);
-    const cachedTile = await directory.findTile(fileName);
-    if (cachedTile && Date.now() < cachedTile.expiresAtMs) return { uri: cachedTile.uri };
-
-    const timeoutMs = cachedTile ? REFRESH_TIMEOUT_MS : DOWNLOAD_TIMEOUT_MS;
-    const download = await client.fetchTile(template, tile, { signal, timeoutMs });
-    const storedUri =
-      download.outcome === 'downloaded' && (await storeDownload(fileName, download));
-    const uri = storedUri || cachedTile?.uri;
-    return uri ? { uri } : { uri: null, canRetry: download.outcome !== 'absent' };
+    const cachedTile = await directory.findTile(getFileName(template, tile));
+    if (!cachedTile) return downloadIntoCache(template, tile, signal);
+    if (Date.now() >= cachedTile.expiresAtMs) {
+      await waitWithLimit(downloadIntoCache(template, tile, signal), REFRESH_WAIT_MS);
+    }
+    return { uri: cachedTile.uri };
   }
 
   return {
-    availabilityStore: client.availabilityStore,
+    availabilityStore,
     loadTile,
     discardTile: (template, tile) => directory.removeTile(getFileName(template, tile)),
     getByteCount: directory.getByteCount,

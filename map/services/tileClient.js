@@ -1,9 +1,8 @@
-import { createStore } from 'zustand/vanilla';
-
 import { detectImageType } from '../../formats/imageType.js';
 import { createTileUrl } from '../../formats/tileUrlTemplate.js';
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 6;
+const DOWNLOAD_TIMEOUT_MS = 15_000;
 const FAILURE_COUNT_THRESHOLD = 3;
 const RATE_LIMIT_PAUSE_MS = 60_000;
 const MAX_TILE_BYTE_COUNT = 5_000_000;
@@ -29,8 +28,7 @@ function isTileImage({ status, bytes }) {
  */
 
 /** Downloads tiles, a few at a time, and tracks which servers are available. */
-export function createTileClient({ tileDownloader, networkMonitor }) {
-  const availabilityStore = createStore(() => ({ isConnected: true, failingTemplates: [] }));
+export function createTileClient({ tileDownloader, networkMonitor }, availabilityStore) {
   const failureCounts = new Map();
   const pauseEndTimesMs = new Map();
   const waitingDownloads = [];
@@ -68,12 +66,12 @@ export function createTileClient({ tileDownloader, networkMonitor }) {
     return { outcome: 'downloaded', bytes: response.bytes, expiresAtMs };
   }
 
-  async function sendRequest(template, tile, { signal, timeoutMs }) {
+  async function sendRequest(template, tile, signal) {
     if (signal.aborted || !availabilityStore.getState().isConnected) return { outcome: 'failed' };
     if (Date.now() < pauseEndTimesMs.get(template)) return recordFailure(template);
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    const timeoutId = setTimeout(abortRequest, timeoutMs);
+    const timeoutId = setTimeout(abortRequest, DOWNLOAD_TIMEOUT_MS);
     signal.addEventListener('abort', abortRequest);
     try {
       const url = createTileUrl(template, tile);
@@ -99,12 +97,10 @@ export function createTileClient({ tileDownloader, networkMonitor }) {
   }
 
   return {
-    availabilityStore,
-
     /** @returns {Promise<TileDownload>} */
-    async fetchTile(template, tile, requestOptions) {
+    async fetchTile(template, tile, signal) {
       await acquireSlot();
-      return sendRequest(template, tile, requestOptions).finally(releaseSlot);
+      return sendRequest(template, tile, signal).finally(releaseSlot);
     },
   };
 }

@@ -67,7 +67,12 @@ export function attachMapGestures(element, { camera, getProps, emitEvent }) {
   }
 
   function handlePointerDown(event) {
-    if (event.isPrimary) pointsByPointerId.clear();
+    // A first finger with others still listed means that their release never reached the page.
+    if (event.isPrimary && pointsByPointerId.size > 0) {
+      pointsByPointerId.clear();
+      excludeTap();
+      camera.endGesture(NO_VELOCITY);
+    }
     if (event.button !== 0 || pointsByPointerId.size === 2) return;
     pointsByPointerId.set(event.pointerId, getScreenPoint(event));
     if (pointsByPointerId.size === 1) {

@@ -20,10 +20,11 @@ const BridgedTileLayer = GridLayer.extend({
     return tile;
   },
 
-  // Without this event Leaflet keeps the previous zoom's tiles until their replacements load.
+  // Without viewprereset, the previous zoom's tiles stay until their replacements load. Unlike the
+  // usual moveend handler, viewreset's also unloads the tiles that left the view while pending.
   getEvents() {
     const { viewprereset: _discardTiles, ...events } = GridLayer.prototype.getEvents.call(this);
-    return events;
+    return { ...events, moveend: events.viewreset };
   },
 });
 
@@ -59,7 +60,8 @@ export function createBaseLayer(parent, { tileLoader }) {
     if (steppedSize.equals(containerSize)) return;
     containerSize = steppedSize;
     Object.assign(container.style, { width: `${steppedSize.x}px`, height: `${steppedSize.y}px` });
-    leafletMap.invalidateSize({ animate: false });
+    // Without the delay, Leaflet would request tiles for the new size at the old view.
+    leafletMap.invalidateSize({ animate: false, debounceMoveend: true });
   }
 
   // Rotated or scaled tiles have antialiased edges, which show as seams unless they overlap.

@@ -12,8 +12,6 @@ import { createRaster } from './raster.js';
 import { planRaster } from './rasterPlan.js';
 
 const MAX_PIXEL_RATIO = 2;
-// The canvas reaches this far beyond the view, so that most frames of a pan only move it.
-const RASTER_MARGIN_PX = 100;
 // Rounding leaves terms of about 1e-16, which would cost the compositor its axis-aligned path.
 const MIN_MATRIX_TERM = 1e-10;
 
@@ -43,7 +41,8 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
   const element = appendElement(parent, 'div', 'overlay');
   let overview = { key: null, image: null };
   let raster = null;
-  let contentKey = null;
+  let cropKey = null;
+  let isRasterOutdated = false;
 
   // The ready level is part of the key because a rebuilt pyramid replaces files that failed to load.
   async function loadOverview({ directoryUri, extension, finestReadyLevel }) {
@@ -55,9 +54,13 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
     const image = await loadImage(uri);
     if (key !== overview.key) return;
     overview = { key, image };
-    contentKey = null;
-    if (image) requestRender();
+    if (image) invalidateRaster();
     else releaseRaster();
+  }
+
+  function invalidateRaster() {
+    isRasterOutdated = true;
+    requestRender();
   }
 
   function releaseRaster() {
@@ -77,6 +80,9 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
     });
     releaseRaster();
     raster = next;
+    isRasterOutdated = false;
+    // The system can discard a canvas's pixels while the app is in the background.
+    raster.element.addEventListener('contextrestored', invalidateRaster);
     const { width, height } = computeCssSize(plan.rectangle);
     Object.assign(raster.element.style, { width: `${width}px`, height: `${height}px` });
     raster.element.dataset.imageCorners = JSON.stringify(listCanvasCorners(plan));
@@ -87,20 +93,19 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
     });
   }
 
-  function drawImage(source, screenCorners, { frame, isMoving }) {
+  function drawImage(source, screenCorners, { frame, isMoving, isTurning }) {
     const imageCorners = listRectangleCorners({ width: source.widthPx, height: source.heightPx });
     const imageToScreen = computeHomography(imageCorners, screenCorners);
     const screenToImage = invertHomography(imageToScreen);
     // Corners beyond the latitude limit of the projection can coincide.
     if (!screenToImage.every(Number.isFinite)) return releaseRaster();
-    const [visiblePolygon, paddedPolygon] = [0, RASTER_MARGIN_PX].map((marginPx) =>
+    const clipToView = (marginPx) =>
       clipPolygonToFrame(screenCorners, frame, marginPx).map((point) =>
         applyHomography(screenToImage, point),
-      ),
-    );
-    const pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
-    const view = { imageToScreen, visiblePolygon, paddedPolygon, pixelRatio, isMoving };
-    const plan = planRaster(raster?.plan, view);
+      );
+    const pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO) * (source.resolution ?? 1);
+    const view = { imageToScreen, clipToView, pixelRatio, isMoving, isTurning };
+    const plan = planRaster(isRasterOutdated ? null : raster?.plan, view);
     if (plan !== raster?.plan) replaceRaster(source, plan);
 
     const canvasToScreen = computeHomography(
@@ -120,15 +125,15 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
     element,
     dispose,
 
-    /** `source` is a MapImage with `opacity`, and optionally a `backgroundColor`. */
+    /** `source` is a MapImage with `opacity`, and optionally `backgroundColor` and `resolution`. */
     render(source, screenCorners, viewport) {
       const isInView = clipPolygonToFrame(screenCorners, viewport.frame, 0).length >= 3;
       if (!isInView || !Number.isInteger(source.image?.finestReadyLevel)) return dispose();
       loadOverview(source.image);
       if (!overview.image) return;
-      const nextContentKey = JSON.stringify(source.cropPolygon ?? []);
-      if (nextContentKey !== contentKey) releaseRaster();
-      contentKey = nextContentKey;
+      const nextCropKey = JSON.stringify(source.cropPolygon ?? []);
+      if (nextCropKey !== cropKey) releaseRaster();
+      cropKey = nextCropKey;
       drawImage(source, screenCorners, viewport);
     },
   };

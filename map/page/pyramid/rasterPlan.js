@@ -21,6 +21,10 @@ import { listRectangleCorners, measureBounds } from '../planeGeometry.js';
 
 // Half of what an iOS canvas can hold. Only a steep perspective on a tablet reaches it.
 const MAX_PIXEL_COUNT = 8_400_000;
+// The canvas reaches this far beyond the view, so that most frames of a pan only move it.
+const MARGIN_PX = 100;
+// While zooming out, it has half the resolution and covers the next whole zoom.
+const ZOOM_OUT_MARGIN_PX = 400;
 // How far the screen's scale and rotation may differ from the basis before it is chosen anew.
 const RESTING_TOLERANCE = 0.12;
 const MAX_MOVING_MAGNIFICATION = 2.5;
@@ -70,32 +74,42 @@ export function containsRectangle(outer, inner, slackPx = 0) {
   return Math.max(...overhangs) <= slackPx;
 }
 
-function chooseBasis({ imageToScreen, paddedPolygon, visiblePolygon, pixelRatio }) {
-  const center = measureBounds(visiblePolygon).center;
-  const basis = multiplyBasis(computeBasis(imageToScreen, center), pixelRatio);
-  const { width, height } = encloseInRectangle(basis, paddedPolygon);
-  return multiplyBasis(basis, Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (width * height))));
+function createPlan(basis, polygon) {
+  const rectangle = encloseInRectangle(basis, polygon);
+  const excess = (rectangle.width * rectangle.height) / MAX_PIXEL_COUNT;
+  if (excess <= 1) return { basis, rectangle };
+  return createPlan(multiplyBasis(basis, 0.99 / Math.sqrt(excess)), polygon);
+}
+
+function isUsableInMotion(magnification, { isMoving, isTurning }) {
+  if (isMoving) return magnification < MAX_MOVING_MAGNIFICATION;
+  return isTurning && Math.abs(magnification - 1) < RESTING_TOLERANCE;
 }
 
 /**
  * Returns `currentPlan` while its canvas can be transformed to show the view, else a new plan.
- * `visiblePolygon` is the part of the image in view and `paddedPolygon` the part worth drawing.
+ * `clipToView(marginPx)` returns the polygon of image points within `marginPx` of the view.
  * @returns {RasterPlan}
  */
 export function planRaster(currentPlan, view) {
-  const { visiblePolygon, paddedPolygon, isMoving } = view;
-  const idealBasis = chooseBasis(view);
-  const createPlan = (basis) => ({ basis, rectangle: encloseInRectangle(basis, paddedPolygon) });
-  if (!currentPlan) return createPlan(idealBasis);
+  const { imageToScreen, clipToView, pixelRatio, isMoving } = view;
+  const visiblePolygon = clipToView(0);
+  const screenBasis = computeBasis(imageToScreen, measureBounds(visiblePolygon).center);
+  const idealPlan = createPlan(multiplyBasis(screenBasis, pixelRatio), clipToView(MARGIN_PX));
+  if (!currentPlan) return idealPlan;
 
   const { basis, rectangle } = currentPlan;
-  const residual = multiplyHomographies(idealBasis, invertHomography(basis));
+  const residual = multiplyHomographies(idealPlan.basis, invertHomography(basis));
   const [a, b, , d, e] = residual;
+  const magnification = measureScale(residual);
   const isSharp = Math.max(...[a - 1, b, d, e - 1].map(Math.abs)) < RESTING_TOLERANCE;
-  const isUsable = isSharp || (isMoving && measureScale(residual) < MAX_MOVING_MAGNIFICATION);
+  const isUsable = isSharp || isUsableInMotion(magnification, view);
   const isCovered = containsRectangle(rectangle, encloseInRectangle(basis, visiblePolygon), 1);
   if (isUsable && isCovered) return currentPlan;
-  return createPlan(isSharp ? basis : idealBasis);
+  if (isSharp) return createPlan(basis, clipToView(MARGIN_PX));
+  const isZoomingOut = isMoving && magnification < 1 - RESTING_TOLERANCE;
+  if (!isZoomingOut) return idealPlan;
+  return createPlan(multiplyBasis(idealPlan.basis, 0.5), clipToView(ZOOM_OUT_MARGIN_PX));
 }
 
 /**

@@ -147,6 +147,7 @@ button:active > :first-child {
   height: 36px;
   padding: 0 5px;
   background: var(--card);
+  box-shadow: 0 0 0 1px var(--shadow);
 }
 
 .pin {

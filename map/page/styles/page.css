@@ -149,6 +149,10 @@ body {
   line-height: 13px;
 }
 
+.attribution:empty {
+  display: none;
+}
+
 .attribution a {
   color: inherit;
   text-decoration: none;
