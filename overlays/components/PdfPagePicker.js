@@ -55,6 +55,7 @@ export default function PdfPagePicker({ name, pageCount, loadThumbnail, onClose 
             value={filterText}
             error={pageNumbers.length === 0 ? `Enter a number from 1 to ${pageCount}` : null}
             onChangeText={setFilterText}
+            style={styles.filter}
           />
         )}
       </View>
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flex: 1 },
   header: { padding: spacing.page, paddingBottom: spacing.small, gap: 4 },
+  filter: { marginTop: spacing.small },
   grid: { paddingHorizontal: spacing.page - 6 },
   cancel: { margin: 4 },
 });

@@ -4,7 +4,7 @@ import { fitTransform } from '../../geodesy/transform.js';
 /** @typedef {{ points?: object[], alignmentNotice?: string }} FileAlignment */
 
 export function createManualAlignment(reason) {
-  return { alignmentNotice: `${reason}, so it has to be aligned by hand.` };
+  return { alignmentNotice: `${reason}.` };
 }
 
 /**

@@ -86,7 +86,7 @@ const MENU_ITEMS = [
   { label: 'Re-align', icon: 'locate-outline', value: openAlign, condition: 'isDrawable' },
   { label: 'Align', icon: 'locate-outline', value: openAlign, condition: 'needsAlignment' },
   { label: 'Crop', icon: 'crop-outline', value: openCrop, condition: 'isUsable' },
-  { label: 'Rename', icon: 'pencil-outline', value: renameOverlay },
+  { label: 'Rename', icon: 'create-outline', value: renameOverlay },
   {
     label: 'Move up',
     icon: 'arrow-up-outline',
