@@ -1,5 +1,5 @@
 import { DEFAULT_GROUP, RECORD_LIMITS } from '../records.js';
-import { cleanLine, cleanParagraphs, parseDecimal } from './fieldValues.js';
+import { cleanLine, cleanParagraphs, normalizeSpelling, parseDecimal } from './fieldValues.js';
 
 /**
  * @typedef {Omit<import('../records.js').Waypoint, 'id' | 'createdAt'>} ImportedWaypoint
@@ -50,7 +50,9 @@ export function createGeocache({ cacheType, containerSize, difficulty, terrain, 
 
 /** @returns {ImportedWaypoint} With every text shortened to its limit. */
 export function createImportedWaypoint({ lat, lon }, fields) {
-  const { name, note, group, symbol, source, externalCode, geocache } = fields;
+  const { note, group, symbol, source, externalCode, geocache } = fields;
+  // The name identifies an entry that has no code. The app's own files spell it as it is stored.
+  const name = source === 'shared' ? fields.name : normalizeSpelling(fields.name);
   const waypoint = {
     // A name made from the position is the same in every import, so duplicates are recognised.
     name:

@@ -45,6 +45,11 @@ export function cleanParagraphs(text, maxLength) {
   return truncateText(paragraphs.trim(), maxLength);
 }
 
+/** Gives text that looks the same one spelling: composed accents and ordinary spaces. */
+export function normalizeSpelling(text) {
+  return PRINTABLE_ASCII_PATTERN.test(text) ? text : text.normalize().replaceAll('\u00a0', ' ');
+}
+
 /** Reduces HTML to its text and line breaks. Text without a common HTML tag stays as it is. */
 export function convertHtmlToText(text) {
   if (!text.includes('<')) return text;

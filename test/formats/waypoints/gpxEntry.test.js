@@ -100,6 +100,7 @@ describe('name', () => {
     ['is made from the position when missing', '<ele>3</ele>', 'Waypoint 47.50000, 10.50000'],
     ['is one line', '<name>\n  Old\r\n  mill\n</name>', 'Old mill'],
     ['joins text and CDATA', '<name>Tom <![CDATA[&amp; Jo]]> &amp; Al</name>', 'Tom &amp; Jo & Al'],
+    ['has composed accents and ordinary spaces', '<name>Cafe\u0301\u00a0Blau</name>', 'Café Blau'],
     ['loses illegal character references', '<name>Old&#x15; mill</name>', 'Old mill'],
     ['is shortened between code points', `<name>${'🦆'.repeat(81)}</name>`, `${'🦆'.repeat(79)}…`],
   ])('%s', async (_, content, expected) => {
