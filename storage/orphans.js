@@ -12,11 +12,8 @@ function listChunkKeys(snapshot) {
   return Object.values(snapshot.chunks).flatMap((chunks) => chunks.map(({ key }) => key));
 }
 
-function listFilePaths(snapshot) {
-  return flattenChunks(snapshot.chunks.overlays).flatMap(({ filePath }) => [
-    filePath,
-    getPyramidDirectory(filePath),
-  ]);
+function listFilePaths(overlays) {
+  return overlays.flatMap(({ filePath }) => [filePath, getPyramidDirectory(filePath)]);
 }
 
 function subtractItems(items, excludedItems) {
@@ -32,11 +29,11 @@ async function removeDocuments(fileStore, paths) {
   for (const path of paths) await fileStore.remove(fileStore.getDocumentUri(path));
 }
 
-/** Returns the paths in `directory` that no overlay of `snapshot` refers to. */
-export async function listOrphanedPaths(fileStore, snapshot, directory) {
+/** Returns the paths in `directory` that none of `overlays` refers to. */
+export async function listOrphanedPaths(fileStore, overlays, directory) {
   const entries = await fileStore.listDirectory(fileStore.getDocumentUri(directory));
   const paths = entries.map(({ name }) => `${directory}/${name}`);
-  return subtractItems(paths, listFilePaths(snapshot));
+  return subtractItems(paths, listFilePaths(overlays));
 }
 
 /** Removes the chunks and files that `previous` refers to and `current` does not. */
@@ -44,7 +41,10 @@ export async function removeSuperseded({ keyValueStore, fileStore }, previous, c
   const keys = subtractItems(listChunkKeys(previous), listChunkKeys(current));
   await attemptCleanup(() => removeKeys(keyValueStore, keys));
   if (previous.chunks.overlays === current.chunks.overlays) return;
-  const paths = subtractItems(listFilePaths(previous), listFilePaths(current));
+  const paths = subtractItems(
+    listFilePaths(flattenChunks(previous.chunks.overlays)),
+    listFilePaths(flattenChunks(current.chunks.overlays)),
+  );
   await attemptCleanup(() => removeDocuments(fileStore, paths));
 }
 
@@ -56,10 +56,10 @@ export function removeOrphanedChunks(keyValueStore, snapshot) {
 }
 
 /** Safe only when every record has loaded and no import is running. */
-export function removeOrphanedFiles(fileStore, snapshot) {
+export function removeOrphanedFiles(fileStore, overlays) {
   return attemptCleanup(async () => {
     for (const directory of [IMAGE_DIRECTORY, PYRAMID_DIRECTORY]) {
-      await removeDocuments(fileStore, await listOrphanedPaths(fileStore, snapshot, directory));
+      await removeDocuments(fileStore, await listOrphanedPaths(fileStore, overlays, directory));
     }
   });
 }

@@ -54,6 +54,32 @@ async function readRoot(keyValueStore) {
   }
 }
 
+async function salvageChunk(keyValueStore, collectionName, key) {
+  try {
+    const values = JSON.parse(await keyValueStore.getItem(key));
+    return values.filter((value) => v.is(COLLECTION_SCHEMAS[collectionName], value));
+  } catch (error) {
+    console.warn(`The value of ${key} holds no usable record.`, error);
+    return [];
+  }
+}
+
+/**
+ * Returns every valid record of `snapshot` by collection name. Damaged chunks are read once more,
+ * because the first failure may have been transient or limited to one record.
+ */
+export async function salvageRecords(keyValueStore, snapshot) {
+  const records = mapCollections(() => []);
+  for (const name of COLLECTION_NAMES) {
+    for (const chunk of snapshot.chunks[name]) {
+      records[name].push(
+        ...(chunk.isDamaged ? await salvageChunk(keyValueStore, name, chunk.key) : chunk.records),
+      );
+    }
+  }
+  return records;
+}
+
 // An interrupted commit can leave two versions of a record, and only the root tells them apart.
 function removeRepeatedRecords(chunks) {
   const seenIds = new Set();

@@ -12,7 +12,7 @@ import {
   removeSuperseded,
   removeTemporaryFiles,
 } from './orphans.js';
-import { readSnapshot } from './readSnapshot.js';
+import { readSnapshot, salvageRecords } from './readSnapshot.js';
 import { findOverlay } from './recordQueries.js';
 import { recoverImages } from './recoverImages.js';
 import { mapCollections } from './storageKeys.js';
@@ -91,7 +91,7 @@ function createRecordStore(drivers, initialSnapshot, initialState) {
   async function saveRecordSet({ settings, ...put }, signal) {
     const hasUnknownFiles = getState().status !== 'ready';
     await saveChange(EMPTY_SNAPSHOT, { put, settings }, signal);
-    if (hasUnknownFiles) await removeOrphanedFiles(drivers.fileStore, snapshot);
+    if (hasUnknownFiles) await removeOrphanedFiles(drivers.fileStore, getState().overlays);
   }
 
   /**
@@ -141,13 +141,17 @@ function createRecordStore(drivers, initialSnapshot, initialState) {
 
     deleteAllData: () => enqueue(() => saveRecordSet({})),
 
-    /** Keeps what loaded, recovers the images that lost their record and drops damaged values. */
+    /** Keeps every valid record, recovers the images that lost their record and drops damaged values. */
     discardDamagedData: () =>
       enqueue(async () => {
-        const { overlays, controlPoints, waypoints } = getState();
+        const { keyValueStore } = drivers;
+        const { overlays, controlPoints, waypoints } = await salvageRecords(
+          keyValueStore,
+          snapshot,
+        );
         const overlayIds = new Set(overlays.map(({ id }) => id));
         await saveRecordSet({
-          overlays: [...overlays, ...(await recoverImages(drivers, snapshot))],
+          overlays: [...overlays, ...(await recoverImages(drivers, overlays))],
           controlPoints: controlPoints.filter(({ overlayId }) => overlayIds.has(overlayId)),
           waypoints,
           settings: snapshot.settings,
@@ -171,13 +175,14 @@ export async function openRecordStore(drivers) {
   }
   if (rootState === 'missing') {
     // AsyncStorage erases itself when its file is corrupt, which looks like a first start.
-    const overlays = await recoverImages(drivers, snapshot);
+    const overlays = await recoverImages(drivers, []);
     const store = createRecordStore(drivers, snapshot, { recoveredImageCount: overlays.length });
     await store.commit(() => ({ put: { overlays } }));
     return store;
   }
   const store = createRecordStore(drivers, snapshot, { recoveredImageCount: 0 });
   await removeOrphanedChunks(keyValueStore, snapshot);
-  if (store.getState().status === 'ready') await removeOrphanedFiles(fileStore, snapshot);
+  const { status, overlays } = store.getState();
+  if (status === 'ready') await removeOrphanedFiles(fileStore, overlays);
   return store;
 }

@@ -1,5 +1,4 @@
 import { overlaySchema, parseRecord, RECORD_LIMITS } from '../formats/records.js';
-import { flattenChunks } from './chunks.js';
 import { listOrphanedPaths } from './orphans.js';
 import { IMAGE_DIRECTORY } from './overlayPaths.js';
 import { getNextSortOrder } from './recordQueries.js';
@@ -25,11 +24,12 @@ async function recoverImage({ fileStore, imageProcessor, system }, filePath, fie
   });
 }
 
-/** Returns an unaligned overlay for each readable image that has lost its record. */
-export async function recoverImages(drivers, snapshot) {
-  const firstSortOrder = getNextSortOrder(flattenChunks(snapshot.chunks.overlays));
+/** Returns an unaligned overlay for each readable image that none of `knownOverlays` refers to. */
+export async function recoverImages(drivers, knownOverlays) {
+  const firstSortOrder = getNextSortOrder(knownOverlays);
   const overlays = [];
-  for (const filePath of await listOrphanedPaths(drivers.fileStore, snapshot, IMAGE_DIRECTORY)) {
+  const filePaths = await listOrphanedPaths(drivers.fileStore, knownOverlays, IMAGE_DIRECTORY);
+  for (const filePath of filePaths) {
     const fields = {
       name: `Recovered map ${overlays.length + 1}`,
       sortOrder: firstSortOrder + overlays.length,

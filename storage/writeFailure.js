@@ -31,8 +31,9 @@ export function explainWriteFailure(error) {
       error,
     );
   }
+  console.warn('A storage operation failed.', error);
   return new RefusalError('writeFailed', 'Could not save', {
-    detail: "The phone's storage reported an error. Nothing was changed. Try again.",
+    detail: 'Nothing was changed. Check that this phone has free space, and try again.',
     cause: error,
   });
 }

@@ -4,6 +4,11 @@ import { encodeRecords, exceedsValueLimit } from './chunks.js';
 import { createChunkKey, mapCollections, ROOT_KEY } from './storageKeys.js';
 import { attemptCleanup, explainWriteFailure } from './writeFailure.js';
 
+// On iOS, AsyncStorage keeps a value of up to 1,024 characters in a shared manifest, where a write
+// that was rejected still takes effect with the next one. A longer value is a file of its own,
+// replaced atomically (RNCAsyncStorage.mm, _writeEntry).
+const MIN_ROOT_LENGTH = 1025;
+
 function encodeRoot({ chunks, settings }) {
   const chunkKeys = mapCollections((name) => chunks[name].map(({ key }) => key));
   const text = JSON.stringify({ version: 1, chunkKeys, settings });
@@ -12,7 +17,7 @@ function encodeRoot({ chunks, settings }) {
       detail: 'Show some groups on the map again, or merge them.',
     });
   }
-  return text;
+  return text.padEnd(MIN_ROOT_LENGTH);
 }
 
 /**

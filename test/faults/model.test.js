@@ -38,6 +38,9 @@ const arbitraryStep = fc.record({
   fault: fc.option(arbitraryFault, { freq: 2 }),
 });
 
+// Too slow to be likely in a short run.
+const EXAMPLES = [[[{ actionName: 'addLongWaypoints', seed: 0, fault: null }]]];
+
 async function restartApp(device, startFault) {
   if (startFault) await startApp(device, startFault);
   const app = await startApp(device);
@@ -87,7 +90,7 @@ test(
         fc.array(arbitraryStep, { minLength: 1, maxLength: 30, size: 'max' }),
         runSequence,
       ),
-      { seed: SEED, numRuns: SEQUENCE_COUNT },
+      { seed: SEED, numRuns: SEQUENCE_COUNT + EXAMPLES.length, examples: EXAMPLES },
     ),
   TIMEOUT_MS,
 );

@@ -2,6 +2,7 @@ import { createFakeDrivers } from '../../dev/fakes/createFakeDrivers.js';
 import { CancellationError } from '../../formats/taskControl.js';
 import { createAlignmentChange } from '../../storage/alignmentChange.js';
 import { openRecordStore } from '../../storage/recordStore.js';
+import { ROOT_KEY } from '../../storage/storageKeys.js';
 import { createFullRecordSet } from '../support/fullRecordSet.js';
 import {
   createAlignedOverlay,
@@ -85,6 +86,11 @@ describe('commit', () => {
       expect(Buffer.byteLength(value)).toBeLessThanOrEqual(500_000);
     }
     expect((await reloadState(drivers)).waypoints).toEqual(waypoints);
+  });
+
+  test('the root is longer than the values that iOS keeps in its shared manifest', async () => {
+    const { drivers } = await createDevice();
+    expect((await drivers.keyValueStore.getItem(ROOT_KEY)).length).toBeGreaterThan(1024);
   });
 
   test('deleting most records merges their chunks', async () => {

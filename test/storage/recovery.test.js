@@ -79,6 +79,14 @@ describe('a corrupt chunk', () => {
     expect(await listImageNames(drivers)).toHaveLength(2);
   });
 
+  test('loses only its invalid record when discarded', async () => {
+    const waypoints = createWaypoints(3);
+    const corrupt = (value) => value.replace('47.6205', '147.6205');
+    const { drivers, recordStore } = await openDamagedStore({ waypoints }, 'waypoints', corrupt);
+    await recordStore.discardDamagedData();
+    expect((await reloadState(drivers)).waypoints).toEqual(waypoints.slice(1));
+  });
+
   test('can be discarded, which brings its images back as unaligned overlays', async () => {
     const records = createFullRecordSet();
     const { drivers, recordStore } = await openDamagedStore(records, 'overlays');
