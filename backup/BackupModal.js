@@ -30,6 +30,10 @@ function OmittedOverlaysNotice({ names = [] }) {
   );
 }
 
+function getButtonProps(isMain) {
+  return isMain ? { style: styles.mainAction } : { variant: 'outline' };
+}
+
 export default function BackupModal() {
   const { filePicker } = useDrivers();
   const routeFile = useFileRouter();
@@ -40,6 +44,7 @@ export default function BackupModal() {
 
   const isDamaged = state.status !== 'ready';
   const isEmpty = state.overlays.length + state.waypoints.length === 0;
+  const isRestoreMain = isEmpty || isDamaged;
 
   async function handleRestore() {
     const file = await filePicker.pickFile();
@@ -52,17 +57,17 @@ export default function BackupModal() {
       actions={<HelpButton page="backup" />}
       footer={
         <>
-          <Button label="Restore" variant="outline" onPress={handleRestore} />
+          <Button label="Restore" {...getButtonProps(isRestoreMain)} onPress={handleRestore} />
           <Button
             label="Create backup"
+            {...getButtonProps(!isRestoreMain)}
             isDisabled={isEmpty}
             onPress={createBackup}
-            style={styles.mainAction}
           />
         </>
       }
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, isEmpty && styles.centered]}>
         <BackupStatus
           outcome={outcome}
           damageText={isDamaged ? describeDamage(state) : null}
@@ -74,16 +79,18 @@ export default function BackupModal() {
         )}
         <OmittedOverlaysNotice names={summary?.omittedOverlayNames} />
         {!isEmpty && (
-          <BackupContents
-            overlayCount={state.overlays.length}
-            waypointCount={state.waypoints.length}
-            summary={summary}
-          />
+          <>
+            <BackupContents
+              overlayCount={state.overlays.length}
+              waypointCount={state.waypoints.length}
+              summary={summary}
+            />
+            <AppText variant="label" color={colors.textMuted}>
+              A backup is one zip file, and you choose where it goes: Drive, email or Files.
+              Restoring one replaces everything in Groundsheet, and asks you first.
+            </AppText>
+          </>
         )}
-        <AppText variant="label" color={colors.textMuted} isCentered={isEmpty}>
-          You choose where a backup goes: Drive, e-mail or Files. Restoring one replaces everything
-          in Groundsheet, and asks you first.
-        </AppText>
       </ScrollView>
     </ModalScreen>
   );
@@ -91,5 +98,6 @@ export default function BackupModal() {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.page, gap: spacing.page },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   mainAction: { flex: 1 },
 });

@@ -52,7 +52,7 @@ export default function BackupContents({ overlayCount, waypointCount, summary })
       <ContentRow
         icon="archive-outline"
         title="File size"
-        subtitle="One zip, with your settings"
+        subtitle="With your settings"
         value={describeSize(summary)}
         isLast
       />

@@ -21,7 +21,7 @@ const OUTCOME_DESCRIBERS = {
     tone: 'success',
     icon: 'checkmark',
     title: 'Backup restored',
-    message: `${formatCount(overlayCount, 'overlay')} and ${formatCount(waypointCount, 'waypoint')} are back.`,
+    message: `${formatCount(overlayCount, 'overlay')} and ${formatCount(waypointCount, 'waypoint')}`,
   }),
   repaired: () => ({
     tone: 'success',
@@ -50,7 +50,7 @@ function describeStatus({ outcome, damageText, lastBackupAt, isEmpty }) {
     tone: 'warning',
     icon: 'archive-outline',
     title: 'No backup yet',
-    message: 'Create one in case this phone is lost or replaced.',
+    message: 'Create one in case you lose this phone.',
   };
 }
 
