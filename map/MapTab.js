@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -51,6 +51,8 @@ export default function MapTab() {
     selection: interaction.selection,
     onFocus: closeSearch,
   });
+
+  useEffect(() => camera.repeatRequest(), [camera, layout.panelHeight]);
 
   function handleSearchSelect(result) {
     closeSearch();

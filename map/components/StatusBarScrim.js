@@ -17,7 +17,7 @@ export default function StatusBarScrim() {
         <Defs>
           <LinearGradient id="statusBarFade" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={mapColors.surface} stopOpacity={0.9} />
-            <Stop offset="0.55" stopColor={mapColors.surface} stopOpacity={0.6} />
+            <Stop offset="0.6" stopColor={mapColors.surface} stopOpacity={0.7} />
             <Stop offset="1" stopColor={mapColors.surface} stopOpacity={0} />
           </LinearGradient>
         </Defs>

@@ -32,10 +32,10 @@ export default function MapControls({ camera, interaction, layout, onSearchPress
           <BaseMapOfflineNotice />
           <LocationNotice isCompact={isCompact} />
         </View>
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, isCompact && styles.buttonRow]}>
+          <BaseViewButton />
           {!isCompact && (
             <>
-              <BaseViewButton />
               <MapButton
                 icon="add-circle-outline"
                 label="Mark my position"
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.small, pointerEvents: 'box-none' },
   notices: { flex: 1, alignItems: 'flex-start', gap: spacing.small, pointerEvents: 'box-none' },
   buttons: { gap: spacing.small, pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row-reverse' },
   locate: { position: 'absolute', right: 0, bottom: spacing.medium },
 });

@@ -9,7 +9,7 @@ const MARKER_MARGIN = 16;
 
 /** The one panel at the bottom of the map: the ruler, else the selection, else the opacity card. */
 export default function MapPanel({ camera, interaction, activeOverlay, opacityPreview, layout }) {
-  const { ruler, selection } = interaction;
+  const { ruler, selection, closeSheet } = interaction;
   const { mapHeight, panelHeight, onPanelHeightChange } = layout;
   const sheetProps = {
     maxHeight: mapHeight * MAX_SHEET_FRACTION,
@@ -26,7 +26,7 @@ export default function MapPanel({ camera, interaction, activeOverlay, opacityPr
         ruler={ruler}
         onChange={interaction.changeRuler}
         onPointAdded={(point) => revealCoordinate(point, panelHeight)}
-        onClose={interaction.closeRuler}
+        onClose={closeSheet}
         {...sheetProps}
       />
     );
@@ -35,7 +35,7 @@ export default function MapPanel({ camera, interaction, activeOverlay, opacityPr
     ...sheetProps,
     camera,
     onFirstLayout: (height) => revealCoordinate(selection.spot ?? selection.waypoint, height),
-    onClose: selection.clearSelection,
+    onClose: closeSheet,
   };
   if (selection.spot) return <SpotSheet selection={selection} {...selectionProps} />;
   if (selection.waypoint)

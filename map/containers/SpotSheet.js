@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useWaypointPicker } from '../../location/useWaypointPicker.js';
 import AppText from '../../ui/AppText.js';
@@ -10,6 +10,9 @@ import MapSheet from '../components/MapSheet.js';
 import MeasurementReadout from '../components/MeasurementReadout.js';
 import SheetDetailButton from '../components/SheetDetailButton.js';
 import { useMapPosition } from '../hooks/useMapPosition.js';
+
+// Below this width, the two labels fit on one line only without their icons.
+const MIN_WIDTH_FOR_ICONS = 360;
 
 function SpotHeader({ spot, measurement, camera }) {
   return (
@@ -36,6 +39,8 @@ export default function SpotSheet({ selection, camera, ...sheetProps }) {
   const navigation = useNavigation();
   const position = useMapPosition();
   const pickWaypoint = useWaypointPicker();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const coordinate = { lat: spot.lat, lon: spot.lon };
   const measurement = position
     ? { from: position, to: spot }
@@ -70,16 +75,16 @@ export default function SpotSheet({ selection, camera, ...sheetProps }) {
       <View style={styles.actions}>
         <Button
           label="Save as waypoint"
-          icon="bookmark-outline"
+          icon={hasIcons && 'bookmark-outline'}
           variant="secondary"
           onPress={handleSave}
           style={styles.action}
         />
         <Button
           label="Compass"
-          icon="compass-outline"
+          icon={hasIcons && 'compass-outline'}
           onPress={() => navigation.navigate('Compass', { coordinate })}
-          style={styles.action}
+          style={[styles.action, styles.mainAction]}
         />
       </View>
     </MapSheet>
@@ -90,4 +95,5 @@ const styles = StyleSheet.create({
   name: { marginTop: spacing.small },
   actions: { marginTop: 4, flexDirection: 'row', gap: spacing.medium },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.small, gap: 6 },
+  mainAction: { flexShrink: 0 },
 });

@@ -2,9 +2,7 @@ import { computeCorners } from '../../geodesy/transform.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { findOverlay, findWaypoint } from '../../storage/recordQueries.js';
 import { useRouteParam } from '../../ui/navigation.js';
-import { STREET_ZOOM } from '../services/cameraStore.js';
-
-const PLACE_ZOOMS = { town: 13, park: 10, lake: 10, peak: 13, landmark: 15 };
+import { getSearchResultZoom, STREET_ZOOM } from '../services/cameraStore.js';
 
 /**
  * Shows what the route parameter `focus` names, after calling `onFocus`. Returns the function that
@@ -44,6 +42,6 @@ export function useMapFocus({ camera, selection, onFocus }) {
       return;
     }
     selection.selectSpot({ lat, lon, name: kind === 'coordinate' ? undefined : name });
-    camera.showCoordinate({ lat, lon }, PLACE_ZOOMS[kind] ?? STREET_ZOOM);
+    camera.showCoordinate({ lat, lon }, getSearchResultZoom({ kind }));
   };
 }

@@ -36,18 +36,18 @@ export function useMapInteraction(camera) {
 
   const mapHandlers = {
     onTap(point) {
-      camera.cancelFirstFix();
+      camera.keepView();
       if (ruler) addPoint(point);
       else selection.selectSpot(point);
     },
     onWaypointPress(id) {
-      camera.cancelFirstFix();
+      camera.keepView();
       const waypoint = findWaypoint(recordStore.getState(), id);
       if (ruler && waypoint) addPoint(waypoint);
       else selection.selectWaypoint(id);
     },
     onLongPress(coordinate) {
-      camera.cancelFirstFix();
+      camera.keepView();
       playHaptic();
       navigation.navigate('WaypointEdit', { coordinate });
     },
@@ -68,7 +68,8 @@ export function useMapInteraction(camera) {
     selection.clearSelection();
   }
 
-  function closeRuler() {
+  function closeSheet() {
+    camera.keepView();
     setRuler(null);
     selection.clearSelection();
   }
@@ -81,7 +82,7 @@ export function useMapInteraction(camera) {
     hasSheet,
     changeRuler,
     openRuler,
-    closeRuler,
+    closeSheet,
     mapHandlers,
   };
 }

@@ -10,12 +10,17 @@ import { isCoordinateInView } from './viewportGeometry.js';
  *   the next fix. 'heading' also turns the map.
  */
 
-const WORLD_VIEW = { lat: 20, lon: 0, zoom: 1 };
+export const WORLD_VIEW = { lat: 20, lon: 0, zoom: 1 };
 export const STREET_ZOOM = 16;
 const APPROXIMATE_POSITION_ZOOM = 12;
+const PLACE_ZOOMS = { town: 13, park: 10, lake: 10, peak: 13, landmark: 15 };
 const MAX_FIT_ZOOM = 18;
 // Locating keeps the user's own zoom unless it is this many levels too wide to walk by.
 const ZOOM_TOLERANCE = 2;
+
+export function getSearchResultZoom({ kind }) {
+  return PLACE_ZOOMS[kind] ?? STREET_ZOOM;
+}
 
 export function isFollowing({ followMode }) {
   return followMode === 'position' || followMode === 'heading';
@@ -23,6 +28,11 @@ export function isFollowing({ followMode }) {
 
 function createViewRequest({ lat, lon, zoom }) {
   return { center: { lat, lon }, zoom };
+}
+
+function choosePositionZoom({ isApproximate }, currentZoom) {
+  const idealZoom = isApproximate ? APPROXIMATE_POSITION_ZOOM : STREET_ZOOM;
+  return currentZoom < idealZoom - ZOOM_TOLERANCE ? idealZoom : currentZoom;
 }
 
 /** The camera of the Map tab. It lives outside React so that a heading re-renders little. */
@@ -38,23 +48,31 @@ export function createCameraStore(lastMapView) {
   let restingCamera = null;
   let position = null;
   let isZoomPending = true;
+  let canRepeatRequest = false;
 
   function centerOnPosition({ isAnimated }) {
     if (!position) return;
-    const idealZoom = position.isApproximate ? APPROXIMATE_POSITION_ZOOM : STREET_ZOOM;
-    const zoom = isZoomPending && view.zoom < idealZoom - ZOOM_TOLERANCE ? idealZoom : undefined;
+    const zoom = isZoomPending ? choosePositionZoom(position, view.zoom) : undefined;
     isZoomPending = false;
     setState({ cameraRequest: { ...createViewRequest({ ...position, zoom }), isAnimated } });
   }
 
-  function startFollowing(followMode) {
+  function followPosition() {
     isZoomPending = true;
-    setState({ followMode });
+    canRepeatRequest = false;
+    setState({ followMode: 'position' });
     centerOnPosition({ isAnimated: true });
   }
 
   function stopFollowing() {
+    canRepeatRequest = false;
     setState({ followMode: 'off' });
+  }
+
+  /** The user has begun to work with this view: only following may still move it. */
+  function keepView() {
+    canRepeatRequest = false;
+    if (getState().followMode === 'firstFix') stopFollowing();
   }
 
   function showCoordinate({ lat, lon }, zoom) {
@@ -63,27 +81,29 @@ export function createCameraStore(lastMapView) {
 
   function requestCamera(request) {
     restingCamera = null;
+    canRepeatRequest = true;
     setState({ followMode: 'off', cameraRequest: { ...request, isAnimated: true } });
   }
 
   return {
     ...store,
     stopFollowing,
-    followPosition: () => startFollowing('position'),
+    keepView,
+    followPosition,
     followHeading: () => setState({ followMode: 'heading' }),
     showCoordinate,
     showPoints: (fitPoints) => requestCamera({ fitPoints, maxZoom: MAX_FIT_ZOOM }),
+
+    /** Aims again at what was last shown, whose panel has only now got its height. */
+    repeatRequest() {
+      if (canRepeatRequest) requestCamera(getState().cameraRequest);
+    },
 
     /** Centres on `coordinate` only when the view hides it. A movement under way has priority. */
     revealCoordinate(coordinate, coveredFraction) {
       if (restingCamera && !isCoordinateInView(restingCamera, coordinate, coveredFraction)) {
         showCoordinate(coordinate);
       }
-    },
-
-    /** Keeps the opening view from moving once the user has begun to work with it. */
-    cancelFirstFix() {
-      if (getState().followMode === 'firstFix') stopFollowing();
     },
 
     /** Turns the map by hand, which ends heading-up. */
@@ -99,7 +119,7 @@ export function createCameraStore(lastMapView) {
       if (!position && followMode === 'heading') setState({ followMode: 'position' });
       if (!position || followMode === 'off') return;
       centerOnPosition({ isAnimated: followMode !== 'firstFix' });
-      if (followMode === 'firstFix') stopFollowing();
+      keepView();
     },
 
     receiveHeading(headingDeg) {
@@ -110,6 +130,8 @@ export function createCameraStore(lastMapView) {
 
     /** Records where MapView came to rest. */
     receiveCamera(mapCamera) {
+      // A pinch in place is not reported as a pan.
+      if (restingCamera && restingCamera.zoom !== mapCamera.zoom) keepView();
       restingCamera = mapCamera;
       view = { ...mapCamera.center, zoom: mapCamera.zoom };
     },

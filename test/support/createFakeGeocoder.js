@@ -3,14 +3,16 @@ export const FAKE_PLACES = [
   { name: 'Alder Peak', lat: 46.5, lon: 9.8, region: 'Switzerland', kind: 'peak' },
 ];
 
-/** A Geocoder over fixed records. `setFailure` makes it throw and `setDelay` makes it wait. */
+/** A Geocoder over fixed records. `setFailure` makes it throw and `delayNextSearch` wait. */
 export function createFakeGeocoder(places = FAKE_PLACES) {
   let failure = null;
-  let delayMs = 0;
+  let nextDelay = null;
 
   return {
     async search(text) {
-      if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+      const delay = nextDelay;
+      nextDelay = null;
+      await delay;
       if (failure) throw failure;
       const query = text.toLowerCase();
       return query ? places.filter(({ name }) => name.toLowerCase().startsWith(query)) : [];
@@ -18,8 +20,13 @@ export function createFakeGeocoder(places = FAKE_PLACES) {
     setFailure(error) {
       failure = error;
     },
-    setDelay(milliseconds) {
-      delayMs = milliseconds;
+    /** Returns the function that ends the delay. */
+    delayNextSearch() {
+      let endDelay;
+      nextDelay = new Promise((resolve) => {
+        endDelay = resolve;
+      });
+      return endDelay;
     },
   };
 }

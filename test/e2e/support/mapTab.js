@@ -1,0 +1,30 @@
+import { findMap } from './mapProbe.js';
+
+/** Resolves to the probe of the Map tab, once it has centred on the position. */
+export async function findLocatedMap(app) {
+  const map = await findMap(app.page, 'Map view');
+  await map.locatePositionDot();
+  return map;
+}
+
+export function denyLocation(app) {
+  return app.control('setLocationAccess', { permission: 'denied', canAskAgain: false });
+}
+
+export async function openTool(app, name) {
+  await app.pressButton('Tools');
+  await app.pressButton(name);
+  await app.findButton('Close sheet').waitFor({ state: 'detached' });
+}
+
+export async function searchFor(app, text) {
+  await app.pressButton('Search');
+  await app.fillField('Place, waypoint or coordinates', text);
+}
+
+/** The text of the open map sheet named `label`, with its lines joined by spaces. */
+export async function readSheet(app, label) {
+  const text = await app.findByRole('region', label).innerText();
+  // Icons are glyphs in the private use area.
+  return text.replace(/[\s\ue000-\uf8ff]+/g, ' ').trim();
+}
