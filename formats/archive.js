@@ -78,7 +78,8 @@ function requireImage(overlay, image) {
 }
 
 async function readManifest(zip, entry, taskOptions) {
-  return decodeManifest(await zip.readEntry(entry, { ...taskOptions, maxSize: MAX_MANIFEST_SIZE }));
+  const bytes = await zip.readEntry(entry, { ...taskOptions, maxSize: MAX_MANIFEST_SIZE });
+  return decodeManifest(bytes, taskOptions);
 }
 
 /** @returns {Promise<import('./manifest.js').ArchiveKind | null>} Null for any other zip. */

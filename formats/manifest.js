@@ -20,6 +20,7 @@ import { createCheckpoint } from './taskControl.js';
 
 const FORMAT_VERSION = 1;
 const ENCODE_BATCH_SIZE = 200;
+const DECODE_CHUNK_SIZE = 64 * 1024;
 const RECORD_LABELS = {
   overlays: 'Overlay',
   controlPoints: 'Control point',
@@ -51,10 +52,24 @@ function parseLabelledRecord(schema, value, label) {
   }
 }
 
-/** Returns the JSON value of a manifest's bytes, not yet validated. */
-export function decodeManifest(bytes) {
+// On the phone, TextDecoder is Expo's JavaScript implementation: one call would block for seconds.
+async function decodeText(bytes, signal) {
+  const awaitCheckpoint = createCheckpoint(signal);
+  const decoder = new TextDecoder();
+  const parts = [];
+  for (let offset = 0; offset < bytes.length; offset += DECODE_CHUNK_SIZE) {
+    const end = offset + DECODE_CHUNK_SIZE;
+    parts.push(decoder.decode(bytes.subarray(offset, end), { stream: end < bytes.length }));
+    await awaitCheckpoint();
+  }
+  return parts.join('');
+}
+
+/** Resolves to the JSON value of a manifest's bytes, not yet validated. */
+export async function decodeManifest(bytes, { signal } = {}) {
+  const text = await decodeText(bytes, signal);
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(text);
   } catch (error) {
     throw new RefusalError('unreadableManifest', 'The file is damaged', {
       detail: 'Its manifest.json cannot be read.',

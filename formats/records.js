@@ -180,7 +180,7 @@ export const overlaySchema = v.object({
   imageCrc32: v.optional(defineInteger(0, 0xffffffff)),
 });
 
-export const controlPointSchema = v.object({
+const controlPointSchema = v.object({
   id,
   overlayId: id,
   index: defineInteger(0),

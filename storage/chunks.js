@@ -10,7 +10,7 @@
  */
 
 // Android cannot read a value above about 2 MB.
-export const MAX_VALUE_BYTE_COUNT = 500_000;
+const MAX_VALUE_BYTE_COUNT = 500_000;
 // Bounds the work of one edit, which rewrites the chunk that holds the record.
 const MAX_CHUNK_RECORD_COUNT = 400;
 
@@ -27,7 +27,7 @@ export function flattenChunks(chunks) {
 }
 
 /** Splits `records` into unwritten chunks. */
-export function createChunks(records) {
+function createChunks(records) {
   const chunks = [];
   for (let start = 0; start < records.length; start += MAX_CHUNK_RECORD_COUNT) {
     chunks.push({ key: null, records: records.slice(start, start + MAX_CHUNK_RECORD_COUNT) });

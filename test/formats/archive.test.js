@@ -7,6 +7,7 @@ import { RefusalError } from '../../formats/RefusalError.js';
 import { openZip } from '../../formats/zip/openZip.js';
 import { createArchiveBytes } from '../support/archiveBytes.js';
 import { createFullRecordSet } from '../support/fullRecordSet.js';
+import { createWaypoints } from '../support/records.js';
 import { editArchive } from '../support/zipFiles.js';
 
 const records = createFullRecordSet();
@@ -46,6 +47,12 @@ test('an overlay package carries the crop, the extra points and their accuracies
     kind: 'overlayPackage',
     records: { overlays: [{ cropPolygon: overlay.cropPolygon }], controlPoints, waypoints: [] },
   });
+});
+
+test('a manifest of several megabytes keeps its multi-byte text', async () => {
+  const waypoints = createWaypoints(450, () => ({ note: '山🌲é'.repeat(600) }));
+  const zip = await openBytes(await createArchiveBytes({ waypoints }));
+  expect((await readArchive(zip)).records.waypoints).toEqual(waypoints);
 });
 
 test('a refusal names the record and its field', async () => {
