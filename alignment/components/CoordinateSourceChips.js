@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { parseCoordinates } from '../../geodesy/coordinateText.js';
 import { usePositionCapture } from '../../location/usePositionCapture.js';
@@ -8,10 +8,12 @@ import { spacing } from '../../ui/theme.js';
 import { useDialogs } from '../../ui/useDialogs.js';
 
 export const CHIP_ROW_HEIGHT = 56;
+const MIN_WIDTH_FOR_ICONS = 360;
 
 /** The ways to set the map side of a point without a base map. `onPick` gets the coordinate. */
 export default function CoordinateSourceChips({ pointLabel, onPick }) {
   const { promptText } = useDialogs();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const capturePosition = usePositionCapture();
   const pickWaypoint = useWaypointPicker();
 
@@ -60,7 +62,7 @@ export default function CoordinateSourceChips({ pointLabel, onPick }) {
           key={label}
           isOnMap
           label={label}
-          icon={icon}
+          icon={hasIcons ? icon : undefined}
           onPress={() => handlePress(requestCoordinate)}
         />
       ))}

@@ -4,7 +4,7 @@ import AppText from '../../ui/AppText.js';
 import { colors, spacing } from '../../ui/theme.js';
 
 /** The instruction of a step. With `stepCount` it also shows the progress through the steps. */
-export default function StepHeader({ title, advice, stepIndex, stepCount = 0 }) {
+export default function StepHeader({ title, advice, isError = false, stepIndex, stepCount = 0 }) {
   return (
     <View aria-live="polite" style={styles.header}>
       {stepCount > 0 && (
@@ -17,7 +17,7 @@ export default function StepHeader({ title, advice, stepIndex, stepCount = 0 }) 
       <AppText role="heading" variant="rowTitle">
         {title}
       </AppText>
-      <AppText variant="label" color={colors.textMuted}>
+      <AppText variant="label" color={isError ? colors.error : colors.textMuted}>
         {stepCount > 0 ? `Step ${stepIndex + 1} of ${stepCount} · ${advice}` : advice}
       </AppText>
     </View>

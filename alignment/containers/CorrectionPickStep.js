@@ -49,7 +49,7 @@ export default function CorrectionPickStep({ overlay, image, previousPoint, scre
     <ModalScreen {...screenProps} footer={footer}>
       <StepHeader
         title="Show where you really are"
-        advice="Put the cross on the spot where you stand"
+        advice="Put the cross where you stand"
         stepIndex={0}
         stepCount={2}
       />

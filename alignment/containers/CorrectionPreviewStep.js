@@ -14,6 +14,7 @@ import StepButton from '../components/StepButton.js';
 import { useAlignmentStore } from '../hooks/useAlignmentStore.js';
 import { listSavedPoints, replaceSavedPoints } from '../services/alignmentRecords.js';
 import { describeCorrection, planCorrection } from '../services/correction.js';
+import { createMapCamera } from '../services/pickCameras.js';
 
 /** Shows the alignment with `newPoint` added, and saves it with a way to undo. */
 export default function CorrectionPreviewStep({ overlay, image, newPoint, screenProps, onBack }) {
@@ -30,6 +31,9 @@ export default function CorrectionPreviewStep({ overlay, image, newPoint, screen
   const correction = useMemo(
     () => planCorrection({ ...original, newPoint, isTranslated }),
     [original, newPoint, isTranslated],
+  );
+  const [cameraRequest] = useState(() =>
+    createMapCamera(correction.points, correction.points.length - 1, overlay),
   );
   useBackHandler(true, onBack);
 
@@ -70,6 +74,7 @@ export default function CorrectionPreviewStep({ overlay, image, newPoint, screen
         image={image}
         points={correction.points}
         analysis={correction.analysis}
+        cameraRequest={cameraRequest}
       />
       <Notice
         isFlat

@@ -6,9 +6,7 @@ import { listImageCorners } from '../../geodesy/transform.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import Button from '../../ui/Button.js';
 import HelpButton from '../../ui/HelpButton.js';
-import MapNotice from '../../ui/MapNotice.js';
 import ModalScreen from '../../ui/ModalScreen.js';
-import { spacing } from '../../ui/theme.js';
 import { useAsyncAction } from '../../ui/useAsyncAction.js';
 import { useBackHandler } from '../../ui/useBackHandler.js';
 import { useDialogs } from '../../ui/useDialogs.js';
@@ -20,6 +18,13 @@ import {
   isSameOutline,
   moveCorner,
 } from '../services/crop.js';
+
+const CORNER_LABELS = [
+  'Top left corner',
+  'Top right corner',
+  'Bottom right corner',
+  'Bottom left corner',
+];
 
 export default function CropEditor({ overlay, image }) {
   const navigation = useNavigation();
@@ -36,6 +41,7 @@ export default function CropEditor({ overlay, image }) {
   const markers = useMemo(
     () =>
       corners.map((point, index) => ({
+        accessibilityLabel: CORNER_LABELS[index],
         id: String(index),
         kind: 'handle',
         point,
@@ -98,7 +104,8 @@ export default function CropEditor({ overlay, image }) {
     >
       <StepHeader
         title="Drag the corners around the map"
-        advice="The rest is only hidden. The alignment stays as it is."
+        advice={problem ?? 'The rest is hidden, not deleted'}
+        isError={problem !== null}
       />
       <ImagePane
         overlay={overlay}
@@ -108,22 +115,11 @@ export default function CropEditor({ overlay, image }) {
         lines={lines}
         onMarkerDrag={(markerId, point) => handleCornerMove(Number(markerId), point)}
         onTap={(point) => handleCornerMove(findNearestCornerIndex(corners, point), point)}
-      >
-        {problem && (
-          <MapNotice icon="alert-circle-outline" title={problem} style={styles.problem} />
-        )}
-      </ImagePane>
+      />
     </ModalScreen>
   );
 }
 
 const styles = StyleSheet.create({
   saveButton: { flex: 1 },
-  problem: {
-    position: 'absolute',
-    top: spacing.mapEdge,
-    left: spacing.mapEdge,
-    right: spacing.mapEdge,
-    pointerEvents: 'none',
-  },
 });

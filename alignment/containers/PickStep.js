@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDrivers } from '../../drivers/DriversContext.js';
@@ -41,7 +41,7 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
   const { points } = wizard;
   const step = getCurrentStep(wizard);
   const isImageStep = step.side === 'image';
-  const violation = describeViolation(points, overlay);
+  const violation = useMemo(() => describeViolation(points, overlay), [points, overlay]);
   const getPaneStyle = (side) => isShortWindow && step.side === side && styles.enlargedPane;
   const [mapCamera, requestMapCamera] = usePaneCamera(
     step,

@@ -13,8 +13,10 @@ import { useDialogs } from '../../ui/useDialogs.js';
 import OverlayPreviewPane from '../components/OverlayPreviewPane.js';
 import PointList from '../components/PointList.js';
 import StepButton from '../components/StepButton.js';
+import { usePaneCamera } from '../hooks/usePaneCamera.js';
 import { describeAlignment } from '../services/alignmentText.js';
 import { getPointLabel } from '../services/controlPoints.js';
+import { createPreviewCamera } from '../services/pickCameras.js';
 import {
   canGoBack,
   createWizard,
@@ -44,6 +46,9 @@ export default function PreviewStep({ overlay, image, wizard, screenProps, onCha
   const analysis = useMemo(
     () => analyzeAlignment(points, { widthPx, heightPx }),
     [points, widthPx, heightPx],
+  );
+  const [cameraRequest] = usePaneCamera(points, () =>
+    createPreviewCamera(points, analysis.transform, overlay),
   );
   const { formatLength, formatCoordinates } = formatters;
 
@@ -100,7 +105,8 @@ export default function PreviewStep({ overlay, image, wizard, screenProps, onCha
         image={image}
         points={points}
         analysis={analysis}
-        onPointPress={handlePointPress}
+        cameraRequest={cameraRequest}
+        onMarkerPress={(markerId) => handlePointPress(Number(markerId))}
       />
       <View style={styles.panel}>
         <ScrollView alwaysBounceVertical={false}>

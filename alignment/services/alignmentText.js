@@ -69,7 +69,7 @@ function describeHint(points, overlay) {
     return {
       tone: 'info',
       title: 'Photos fit best with four points',
-      message: 'One near each corner corrects for the tilt of the camera. You can also save now.',
+      message: 'One near each corner corrects for the tilt of the camera.',
     };
   }
   return null;
@@ -108,9 +108,9 @@ function describeImageAdvice(pointIndex, overlay) {
   if (overlay.sourceKind === 'camera' && pointIndex < SUGGESTED_PHOTO_POINT_COUNT) {
     return [
       'Pick a landmark near a corner',
-      'Pick one near the opposite corner',
-      'Pick one near a third corner',
-      'Pick one near the last corner',
+      'Now near the opposite corner',
+      'Pick a landmark near a third corner',
+      'Pick a landmark near the last corner',
     ][pointIndex];
   }
   if (pointIndex === 0) return 'Put the cross on a landmark';

@@ -50,7 +50,7 @@ export function describeCorrection(correction, { overlay, formatLength }) {
     return describeAlignment(analysis, { points, overlay, formatLength });
   }
   const remainingM = analysis.errorsM?.[points.length - 1];
-  let message = 'It now passes through your position.';
+  let message = 'The spot you picked is now at your position.';
   if (isTranslated) message = 'All of it has moved by that much.';
   else if (remainingM !== undefined) {
     message = `It is now ${formatPointError(remainingM, formatLength)} off, balanced with the other points.`;

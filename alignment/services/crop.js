@@ -23,8 +23,8 @@ export function findCropProblem(corners) {
   const hasShortEdge = corners.some(
     (corner, index) => measurePixelDistance(corner, corners[(index + 1) % 4]) < MIN_EDGE_LENGTH_PX,
   );
-  if (hasShortEdge) return 'Two corners are too close. Move them apart.';
+  if (hasShortEdge) return 'Two corners are too close together';
   return isConvexQuadrilateral(corners.map(({ imgX, imgY }) => ({ x: imgX, y: imgY })))
     ? null
-    : 'The outline crosses itself or bends inward. Move a corner back out.';
+    : 'The outline must not cross or bend inward';
 }

@@ -1,7 +1,7 @@
 // Decides whether the points can support a model and whether its fit is physically plausible.
 import { SingularValueDecomposition } from 'ml-matrix';
 import { applyHomography, computeHomogeneousWeight } from '../homography.js';
-import { createNormalization } from './models.js';
+import { createNormalization, createNormalMatrix } from './models.js';
 import { computeCentroid } from './planeGeometry.js';
 
 /**
@@ -15,7 +15,8 @@ export function computeDilution(model, sources, probes) {
     const normalized = applyHomography(normalization, point);
     return model.createRows(normalized, normalized);
   };
-  const decomposition = new SingularValueDecomposition(sources.flatMap(createRows), {
+  const normalMatrix = createNormalMatrix(sources.flatMap(createRows));
+  const decomposition = new SingularValueDecomposition(normalMatrix, {
     computeLeftSingularVectors: false,
   });
   const singularVectors = decomposition.rightSingularVectors.transpose().to2DArray();
@@ -24,7 +25,7 @@ export function computeDilution(model, sources, probes) {
   for (const row of probes.flatMap(createRows)) {
     singularVectors.forEach((vector, index) => {
       const component = row.reduce((sum, element, column) => sum + element * vector[column], 0);
-      varianceSum += (component / Math.max(decomposition.diagonal[index], Number.EPSILON)) ** 2;
+      varianceSum += component ** 2 / Math.max(decomposition.diagonal[index], Number.EPSILON);
     });
   }
   return Math.sqrt(varianceSum / (2 * probes.length));

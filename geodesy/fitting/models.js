@@ -1,6 +1,6 @@
 // Weighted least-squares fits of the three nested plane models. Hartley and Zisserman, "Multiple
 // View Geometry in Computer Vision" (2nd edition), sections 2.4 (models) and 4.1 to 4.5 (fitting).
-import { solve } from 'ml-matrix';
+import { Matrix, solve } from 'ml-matrix';
 import {
   applyHomography,
   computeHomogeneousWeight,
@@ -56,7 +56,7 @@ export const PROJECTIVE = {
 /** Simplest first. */
 export const MODELS = [SIMILARITY, AFFINE, PROJECTIVE];
 
-const GAUSS_NEWTON_STEP_COUNT = 3;
+const GAUSS_NEWTON_STEP_COUNT = 2;
 
 /** Returns the similarity that centres `points` on the origin at a mean distance of 1. */
 export function createNormalization(points) {
@@ -66,13 +66,23 @@ export function createNormalization(points) {
   return [scale, 0, -scale * centroid.x, 0, scale, -scale * centroid.y, 0, 0, 1];
 }
 
-/** Solves by singular value decomposition, which also accepts a rank-deficient system. */
+/** Returns AᵀA for the matrix A that has these `rows`. */
+export function createNormalMatrix(rows) {
+  const matrix = new Matrix(rows);
+  return matrix.transpose().mmul(matrix);
+}
+
+/**
+ * Solves the normal equations, which normalised coordinates keep well conditioned, by singular value
+ * decomposition, which also accepts a rank-deficient system.
+ */
 function solveEquations(equations) {
   const designRows = equations.flatMap(({ rows, weight }) =>
     rows.map((row) => row.map((element) => element * weight)),
   );
-  const values = equations.flatMap(({ value, weight }) => [[value.x * weight], [value.y * weight]]);
-  return solve(designRows, values, true).to1DArray();
+  const values = equations.flatMap(({ value, weight }) => [value.x * weight, value.y * weight]);
+  const rightSide = Matrix.rowVector(values).mmul(designRows).transpose();
+  return solve(createNormalMatrix(designRows), rightSide, true).to1DArray();
 }
 
 /** The linear projective solution minimises an algebraic error; this step reduces the distances. */

@@ -13,7 +13,13 @@ export function computeCentroid(points) {
 
 /** Returns the largest value that `measure(a, b)` takes over all pairs of `points`. */
 export function measureWidestSeparation(points, measure = measurePlaneDistance) {
-  return Math.max(...points.map((a) => Math.max(...points.map((b) => measure(a, b)))));
+  let widest = 0;
+  for (let first = 0; first < points.length; first += 1) {
+    for (let second = 0; second < first; second += 1) {
+      widest = Math.max(widest, measure(points[first], points[second]));
+    }
+  }
+  return widest;
 }
 
 function listEdges(vertices) {

@@ -86,9 +86,24 @@ function evaluateModel(model, pairs, { corners, limits }) {
   return { model, matrix, chiSquare, degreesOfFreedom, isExplanatory };
 }
 
-function evaluateModels(pairs, context, sparePointCount = 0) {
-  return MODELS.filter((model) => model.minPointCount + sparePointCount <= pairs.length).map(
-    (model) => evaluateModel(model, pairs, context),
+function findExplanatoryFit(models, pairs, context) {
+  for (const model of models) {
+    const fit = evaluateModel(model, pairs, context);
+    if (fit.isExplanatory) return fit;
+  }
+  return null;
+}
+
+/** Lists the models with which leaving a point out would beat `explanatoryFit`, if there is one. */
+function listMismatchModels(otherPointCount, explanatoryFit) {
+  // Leaving a point out costs two parameters, as much as the next richer model does.
+  const maxPointCount = explanatoryFit ? explanatoryFit.model.minPointCount - 2 : Infinity;
+  return MODELS.filter(
+    (model) =>
+      model.minPointCount < otherPointCount &&
+      model.minPointCount <= maxPointCount &&
+      // Four points of a tilted photo that include the mismatched one can pass for an affine fit.
+      (model === SIMILARITY || otherPointCount > 4),
   );
 }
 
@@ -97,9 +112,8 @@ function fitWithoutSuspect(observations, suspectIndex, context) {
   const { pairs, weighObservation } = createPairs(
     observations.filter((_, index) => index !== suspectIndex),
   );
-  const fit = evaluateModels(pairs, context, 1).find(({ isExplanatory }) => isExplanatory);
-  // Four points of a tilted photo that include the mismatched one can pass for an affine fit.
-  if (!fit || (fit.model !== SIMILARITY && pairs.length <= 4)) return null;
+  const fit = findExplanatoryFit(context.mismatchModels, pairs, context);
+  if (!fit) return null;
 
   const suspect = weighObservation(observations[suspectIndex]);
   const sources = pairs.map((pair) => pair.source);
@@ -134,15 +148,12 @@ function findMismatch(observations, residuals, context) {
 /** Returns the simplest explanation of the points, which can leave one of them out. */
 function selectSimplestFit(observations, pairs, fits, context) {
   const explanatoryFit = fits.find(({ isExplanatory }) => isExplanatory);
-  if (explanatoryFit?.model === SIMILARITY) return explanatoryFit;
+  const mismatchModels = listMismatchModels(pairs.length - 1, explanatoryFit);
+  if (mismatchModels.length === 0) return explanatoryFit;
 
   const { matrix } = fits[fits.length - 1];
   const residuals = pairs.map((pair) => computeStandardizedResidual(matrix, pair));
-  const mismatch = findMismatch(observations, residuals, context);
-  if (!mismatch || !explanatoryFit) return mismatch ?? explanatoryFit;
-  // Leaving a point out costs two parameters, as much as the next richer model does.
-  const isSimpler = mismatch.model.minPointCount + 1 < explanatoryFit.model.minPointCount;
-  return isSimpler ? mismatch : explanatoryFit;
+  return findMismatch(observations, residuals, { ...context, mismatchModels }) ?? explanatoryFit;
 }
 
 /** With the stated accuracies disproved, the F-test compares the fits by their own scatter. */
@@ -165,7 +176,9 @@ export function selectFit(observations, corners) {
   const limits = observations.some(({ isExact }) => isExact) ? EXACT_LIMITS : PICKED_LIMITS;
   const context = { corners, limits };
   const { pairs } = createPairs(observations);
-  const evaluations = evaluateModels(pairs, context);
+  const evaluations = MODELS.filter((model) => model.minPointCount <= pairs.length).map((model) =>
+    evaluateModel(model, pairs, context),
+  );
   const fits = evaluations.filter(({ rejection }) => !rejection);
   const rejection = evaluations.find((evaluation) => evaluation.rejection)?.rejection;
   const richestFit = fits[fits.length - 1];

@@ -57,6 +57,6 @@ test('an outline that bends inward cannot be saved', async () => {
   const { app, pane } = await openCrop(createParkRecords());
   await pane.drag(await pane.locateMarker('0'), { imgX: 1400, imgY: 1800 });
 
-  await app.waitForText('The outline crosses itself or bends inward. Move a corner back out.');
+  await app.waitForText('The outline must not cross or bend inward');
   expect(await app.findButton('Save').isDisabled()).toBe(true);
 });
