@@ -48,7 +48,7 @@ export default function WaypointPicker({ title, origin, onClose }) {
             key={waypoint.id}
             waypoint={waypoint}
             origin={origin}
-            onPress={() => onClose(waypoint)}
+            onSelect={onClose}
           />
         ))}
         <View style={styles.footer}>

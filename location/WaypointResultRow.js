@@ -1,10 +1,12 @@
+import { memo } from 'react';
+
 import { computeDistance } from '../geodesy/greatCircle.js';
 import { useFormatters } from '../storage/useFormatters.js';
 import ListRow from '../ui/ListRow.js';
 import SymbolBadge from '../ui/SymbolBadge.js';
 
 /** A waypoint among search results, with its distance when `origin` is given. */
-export default function WaypointResultRow({ waypoint, origin, onPress }) {
+function WaypointResultRow({ waypoint, origin, onSelect }) {
   const { formatLength } = useFormatters();
   return (
     <ListRow
@@ -13,7 +15,9 @@ export default function WaypointResultRow({ waypoint, origin, onPress }) {
       subtitle={[waypoint.group, waypoint.externalCode].filter(Boolean).join(' · ')}
       value={origin && formatLength(computeDistance(origin, waypoint))}
       trailing={null}
-      onPress={onPress}
+      onPress={() => onSelect(waypoint)}
     />
   );
 }
+
+export default memo(WaypointResultRow);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { computeDistance } from '../../geodesy/greatCircle.js';
@@ -15,7 +16,7 @@ const KIND_ICONS = {
   landmark: 'star-outline',
 };
 
-export default function PlaceResultRow({ place, subtitle = place.region, origin, onPress }) {
+function PlaceResultRow({ place, subtitle = place.region, origin, onSelect }) {
   const { formatLength } = useFormatters();
   return (
     <ListRow
@@ -28,10 +29,12 @@ export default function PlaceResultRow({ place, subtitle = place.region, origin,
       subtitle={subtitle}
       value={origin && formatLength(computeDistance(origin, place))}
       trailing={null}
-      onPress={onPress}
+      onPress={() => onSelect(place)}
     />
   );
 }
+
+export default memo(PlaceResultRow);
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import WaypointResultRow from '../../location/WaypointResultRow.js';
@@ -50,10 +50,18 @@ export default function PlaceSearchPanel({ origin, position, onSelect, onClose }
   };
   const firstResult = coordinateResult ?? [...waypoints.map(createWaypointResult), ...places][0];
 
-  function selectResult(result) {
-    Keyboard.dismiss();
-    onSelect(result);
-  }
+  // Stable handlers, so that a keystroke renders a row only when its result changes.
+  const selectResult = useCallback(
+    (result) => {
+      Keyboard.dismiss();
+      onSelect(result);
+    },
+    [onSelect],
+  );
+  const selectWaypoint = useCallback(
+    (waypoint) => selectResult(createWaypointResult(waypoint)),
+    [selectResult],
+  );
 
   function handleSubmit() {
     const isCurrent = coordinateResult || !search.isPending;
@@ -78,7 +86,7 @@ export default function PlaceSearchPanel({ origin, position, onSelect, onClose }
             place={coordinateResult}
             subtitle="Go to these coordinates"
             origin={initial.position}
-            onPress={() => selectResult(coordinateResult)}
+            onSelect={selectResult}
           />
         )}
         {waypoints.map((waypoint) => (
@@ -86,7 +94,7 @@ export default function PlaceSearchPanel({ origin, position, onSelect, onClose }
             key={waypoint.id}
             waypoint={waypoint}
             origin={initial.position}
-            onPress={() => selectResult(createWaypointResult(waypoint))}
+            onSelect={selectWaypoint}
           />
         ))}
         {places.map((place, index) => (
@@ -94,7 +102,7 @@ export default function PlaceSearchPanel({ origin, position, onSelect, onClose }
             key={index}
             place={place}
             origin={initial.position}
-            onPress={() => selectResult(place)}
+            onSelect={selectResult}
           />
         ))}
         <PlaceSearchStatus query={query} search={search} hasResults={Boolean(firstResult)} />

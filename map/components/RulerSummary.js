@@ -16,7 +16,7 @@ function describeRuler({ pointCount, totalM, outline }, { formatLength, formatAr
   if (outline.isSelfCrossing) {
     return {
       title: 'The outline crosses itself',
-      detail: `Move a point to get an area · Perimeter ${lengthText}`,
+      detail: `Perimeter ${lengthText} · Drag a point for an area`,
       color: mapColors.warningMarker,
     };
   }

@@ -1,9 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDrivers } from '../../drivers/DriversContext.js';
-import { useHeadingDeg } from '../../location/locationHooks.js';
+import { useHeadingState } from '../../location/locationHooks.js';
 import { useRecords, useSetting } from '../../storage/recordHooks.js';
 import { useMapPosition } from '../hooks/useMapPosition.js';
 import { listLines, listMarkers } from '../services/mapAnnotations.js';
@@ -13,7 +14,9 @@ export default function LiveMapView({ camera, interaction, ...mapViewProps }) {
   const { MapView } = useDrivers();
   const { cameraRequest, bearingDeg, followMode } = useStore(camera);
   const position = useMapPosition();
-  const headingDeg = useHeadingDeg();
+  // The compass screen keeps the sensor running above this one.
+  const isFocused = useIsFocused();
+  const headingDeg = useHeadingState((state) => (isFocused ? state.headingDeg : null));
   const baseView = useSetting('baseView');
   const units = useSetting('units');
   const hiddenGroups = useSetting('hiddenGroups');

@@ -30,7 +30,7 @@ export default function MapControls({ camera, interaction, layout, onSearchPress
         <View style={styles.notices}>
           {navigationTarget && <NavigationCard target={navigationTarget} />}
           <BaseMapOfflineNotice />
-          <LocationNotice isCompact={isCompact} />
+          <LocationNotice isCompact={hasSheet} />
         </View>
         <View style={[styles.buttons, isCompact && styles.buttonRow]}>
           <BaseViewButton />

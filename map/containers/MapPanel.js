@@ -4,8 +4,8 @@ import SpotSheet from './SpotSheet.js';
 import WaypointSheet from './WaypointSheet.js';
 
 const MAX_SHEET_FRACTION = 0.58;
-// A marker this close above a sheet is partly hidden.
-const MARKER_MARGIN = 16;
+// The scale bar and the attribution hide a marker this close above a sheet.
+const MARKER_MARGIN = 48;
 
 /** The one panel at the bottom of the map: the ruler, else the selection, else the opacity card. */
 export default function MapPanel({ camera, interaction, activeOverlay, opacityPreview, layout }) {

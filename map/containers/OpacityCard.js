@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useOverlayImage } from '../../storage/overlayImageState.js';
 import AppText from '../../ui/AppText.js';
 import Icon from '../../ui/Icon.js';
 import OpacitySlider from '../../ui/OpacitySlider.js';
+import OverlayThumbnail from '../../ui/OverlayThumbnail.js';
 import PressableSurface from '../../ui/PressableSurface.js';
 import { mapColors, mapShadow, radii, sizes, spacing } from '../../ui/theme.js';
-import { useOverlayImage } from '../../storage/overlayImageState.js';
-import OverlayThumbnail from '../../ui/OverlayThumbnail.js';
 import { useOverlayChooser } from '../hooks/useOverlayChooser.js';
 
 /** The opacity slider of the active overlay. `preview` is the result of useOpacityPreview. */
 export default function OpacityCard({ overlay, preview, camera, onHeightChange }) {
   const chooseOverlay = useOverlayChooser(camera);
   const image = useOverlayImage(overlay.id);
-  const opacity = preview.draftOpacity ?? overlay.opacity;
+  const opacity = preview.getOpacity(overlay);
 
   return (
     <View

@@ -1,35 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useWaypointPicker } from '../../location/useWaypointPicker.js';
 import AppText from '../../ui/AppText.js';
-import Button from '../../ui/Button.js';
 import { colors, mapColors, spacing } from '../../ui/theme.js';
 import CopyCoordinatesButton from '../components/CopyCoordinatesButton.js';
 import MapSheet from '../components/MapSheet.js';
 import MeasurementReadout from '../components/MeasurementReadout.js';
 import SheetDetailButton from '../components/SheetDetailButton.js';
+import SpotActions from '../components/SpotActions.js';
 import { useMapPosition } from '../hooks/useMapPosition.js';
 
-// Below this width, the two labels fit on one line only without their icons.
-const MIN_WIDTH_FOR_ICONS = 360;
-
-function SpotHeader({ spot, measurement, camera }) {
+function SpotTitle({ name = 'Selected spot', isMeasured }) {
   return (
-    <>
-      {(spot.name || !measurement) && (
-        <AppText variant="section" color={mapColors.text} numberOfLines={2} style={styles.name}>
-          {spot.name ?? 'Marked spot'}
-        </AppText>
-      )}
-      {measurement ? (
-        <MeasurementReadout {...measurement} camera={camera} />
-      ) : (
+    <View style={styles.title}>
+      <AppText role="heading" variant="section" color={mapColors.text} numberOfLines={2}>
+        {name}
+      </AppText>
+      {!isMeasured && (
         <AppText variant="label" color={mapColors.textMuted}>
           A distance needs your position or a waypoint.
         </AppText>
       )}
-    </>
+    </View>
   );
 }
 
@@ -39,29 +32,25 @@ export default function SpotSheet({ selection, camera, ...sheetProps }) {
   const navigation = useNavigation();
   const position = useMapPosition();
   const pickWaypoint = useWaypointPicker();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const coordinate = { lat: spot.lat, lon: spot.lon };
   const measurement = position
     ? { from: position, to: spot }
     : referenceWaypoint && { from: spot, to: referenceWaypoint };
+  const readout = measurement && <MeasurementReadout {...measurement} camera={camera} />;
+  const hasTitle = Boolean(spot.name) || !readout;
 
   async function handleChangeReference() {
     const waypoint = await pickWaypoint({ title: 'Measure to', origin: coordinate });
     if (waypoint) selection.chooseReference(waypoint.id);
   }
 
-  function handleSave() {
-    navigation.navigate('WaypointEdit', { coordinate, name: spot.name });
-    selection.clearSelection();
-  }
-
   return (
     <MapSheet
       label="Spot details"
-      header={<SpotHeader spot={spot} measurement={measurement} camera={camera} />}
+      header={hasTitle ? <SpotTitle name={spot.name} isMeasured={Boolean(readout)} /> : readout}
       {...sheetProps}
     >
+      {hasTitle && readout}
       {referenceWaypoint && (
         <SheetDetailButton
           label="Change the waypoint to measure to"
@@ -72,28 +61,14 @@ export default function SpotSheet({ selection, camera, ...sheetProps }) {
         />
       )}
       <CopyCoordinatesButton prefix={position?.originLabel} coordinate={coordinate} />
-      <View style={styles.actions}>
-        <Button
-          label="Save as waypoint"
-          icon={hasIcons && 'bookmark-outline'}
-          variant="secondary"
-          onPress={handleSave}
-          style={styles.action}
-        />
-        <Button
-          label="Compass"
-          icon={hasIcons && 'compass-outline'}
-          onPress={() => navigation.navigate('Compass', { coordinate })}
-          style={[styles.action, styles.mainAction]}
-        />
-      </View>
+      <SpotActions
+        onSave={() => navigation.navigate('WaypointEdit', { coordinate, name: spot.name })}
+        onOpenCompass={() => navigation.navigate('Compass', { coordinate })}
+      />
     </MapSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { marginTop: spacing.small },
-  actions: { marginTop: 4, flexDirection: 'row', gap: spacing.medium },
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.small, gap: 6 },
-  mainAction: { flexShrink: 0 },
+  title: { paddingVertical: spacing.small },
 });

@@ -8,16 +8,24 @@ import { useWaypoint } from './useWaypoint.js';
 
 const NO_SELECTION = { spot: null, waypointId: null };
 
+/** Saving a spot appends a waypoint at its exact coordinates, whose pin then replaces the marker. */
+function findSavedSpot(spot, waypoints) {
+  const newest = waypoints.at(-1);
+  return spot && newest?.lat === spot.lat && newest.lon === spot.lon ? newest : null;
+}
+
 /**
  * The spot (a tapped or found point, `{ lat, lon, name? }`) or the waypoint whose sheet is open.
  * Without a position, a spot is measured to `referenceWaypoint`: the one that the user chose, else
  * the navigation target, else the nearest.
  */
 export function useMapSelection(navigationTarget) {
-  const [{ spot, waypointId }, setSelection] = useState(NO_SELECTION);
+  const [selection, setSelection] = useState(NO_SELECTION);
   const [chosenReferenceId, setChosenReferenceId] = useState(null);
   const waypoints = useRecords((state) => state.waypoints);
-  const waypoint = useWaypoint(waypointId);
+  const savedSpot = findSavedSpot(selection.spot, waypoints);
+  const spot = savedSpot ? null : selection.spot;
+  const waypoint = useWaypoint(selection.waypointId) ?? savedSpot;
   const chosenReference = useWaypoint(chosenReferenceId);
   const isPositionKnown = useStore(useLocationService().store, (state) => state.position !== null);
 

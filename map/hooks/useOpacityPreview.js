@@ -30,7 +30,7 @@ export function useOpacityPreview() {
 
   return {
     overlays,
-    draftOpacity: draft?.opacity,
+    getOpacity: (overlay) => (overlay.id === draft?.id ? draft : overlay).opacity,
     previewOpacity: (id, opacity) => setDraft({ id, opacity }),
     saveOpacity,
   };

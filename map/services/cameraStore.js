@@ -10,7 +10,8 @@ import { isCoordinateInView } from './viewportGeometry.js';
  *   the next fix. 'heading' also turns the map.
  */
 
-export const WORLD_VIEW = { lat: 20, lon: 0, zoom: 1 };
+// The widest whole zoom at which the world fills the height of a phone.
+export const WORLD_VIEW = { lat: 15, lon: -25, zoom: 2 };
 export const STREET_ZOOM = 16;
 const APPROXIMATE_POSITION_ZOOM = 12;
 const PLACE_ZOOMS = { town: 13, park: 10, lake: 10, peak: 13, landmark: 15 };

@@ -10,12 +10,12 @@ import { createLandmarkWaypoint, createParkRecords } from '../../test/e2e/suppor
 
 const LONG_NAME =
   'Under the old footbridge beside the north-west corner pin of the upper hay meadow';
-const SPOT = { x: 200, y: 210 };
+const SPOT = { x: 220, y: 215 };
 const SQUARE = [
-  { x: 50, y: 130 },
-  { x: 200, y: 110 },
+  { x: 110, y: 150 },
+  { x: 210, y: 135 },
   { x: 220, y: 230 },
-  { x: 70, y: 250 },
+  { x: 120, y: 245 },
 ];
 
 function createRecords({ settings, ...records } = {}) {

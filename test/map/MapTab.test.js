@@ -76,6 +76,15 @@ describe('the sheet of a spot', () => {
     expect(await drivers.clipboard.getText()).toBe('N 47° 36.600 W 122° 18.000');
   });
 
+  test('becomes the sheet of the waypoint that is saved from it', async () => {
+    await renderLocatedApp();
+    await sendMapEvent('onTap', { lat: 47.6123456789, lon: -122.3123456789 });
+    await pressButton('Save as waypoint');
+    await pressButton('Save');
+    expect(await screen.findByLabelText('Waypoint details')).toBeOnTheScreen();
+    expect(getMapProps().markers).toEqual([]);
+  });
+
   test('opens the compass for the unsaved spot', async () => {
     await renderLocatedApp();
     await sendMapEvent('onTap', SPOT);

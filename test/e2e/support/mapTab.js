@@ -1,4 +1,6 @@
+import { computeDistance } from '../../../geodesy/greatCircle.js';
 import { findMap } from './mapProbe.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Resolves to the probe of the Map tab, once it has centred on the position. */
 export async function findLocatedMap(app) {
@@ -27,4 +29,10 @@ export async function readSheet(app, label) {
   const text = await app.findByRole('region', label).innerText();
   // Icons are glyphs in the private use area.
   return text.replace(/[\s\ue000-\uf8ff]+/g, ' ').trim();
+}
+
+export function waitForCenter(map, expected) {
+  return waitUntil(async () =>
+    expect(computeDistance((await map.getCamera()).center, expected)).toBeLessThan(3),
+  );
 }

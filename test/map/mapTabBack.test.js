@@ -1,0 +1,32 @@
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { renderApp } from '../support/renderApp.js';
+import { getMapProps, pressButton, sendMapEvent } from './mapTabSupport.js';
+
+const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
+
+const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+describeOnAndroid("Android's Back", () => {
+  test('closes the search first and the sheet below it next', async () => {
+    await renderApp();
+    await sendMapEvent('onTap', { lat: 1, lon: 2 });
+    await pressButton('Search');
+    await pressBack();
+    expect(screen.queryByLabelText('Close search')).toBeNull();
+    expect(getMapProps().markers).toHaveLength(1);
+    await pressBack();
+    expect(getMapProps().markers).toEqual([]);
+  });
+
+  test('asks before it discards an outline', async () => {
+    await renderApp();
+    await pressButton('Tools');
+    await pressButton('Ruler and area');
+    for (const lat of [1, 2, 3]) await sendMapEvent('onTap', { lat, lon: lat * lat });
+    await pressBack();
+    expect(screen.getByText('Discard this measurement?')).toBeOnTheScreen();
+    expect(getMapProps().markers).toHaveLength(3);
+  });
+});
