@@ -31,6 +31,7 @@ export function createTileIndex() {
 
     loadEntries(text) {
       for (const [name, size, expiresAtMs] of JSON.parse(text)) {
+        if (!Number.isInteger(size)) throw new TypeError(`Entry ${name} has size ${size}.`);
         appendEntry(name, { size, expiresAtMs });
       }
     },

@@ -1,7 +1,5 @@
 // Reads what the map page has drawn, and touches it as a finger would. A point is { lat, lon }, or
 // { imgX, imgY } in image mode. A screen point is { x, y } in CSS pixels of the map view.
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { computeAngleDifference, unwrapLongitude } from '../../../geodesy/angles.js';
 import { applyHomography, computeHomography } from '../../../geodesy/homography.js';
 import { projectToMercator } from '../../../geodesy/mercator.js';
@@ -11,6 +9,9 @@ import { createTouchscreen } from './touchscreen.js';
 const FINGER_OFFSET_PX = 50;
 // Longer than the page waits for the second tap of a double tap.
 const TAP_DELAY_MS = 300;
+const LONG_PRESS_MS = 600;
+// A finger that rests this long before it lifts leaves no inertia.
+const REST_MS = 150;
 
 // Runs in the page: asks for the camera as the app does, and intercepts the answer.
 function queryCamera() {
@@ -24,10 +25,10 @@ function queryCamera() {
 }
 
 // Runs in the page. Returns null until the overlay has drawn all its tiles.
-function readOverlayCanvas(id) {
+function readOverlayCanvas({ id, isMoving }) {
   const selector = id ? `[data-overlay-id="${id}"]` : '.overlay';
   const canvas = document.querySelector(
-    `[aria-busy="false"] ${selector}[aria-busy="false"] canvas`,
+    isMoving ? `${selector} canvas` : `[aria-busy="false"] ${selector}[aria-busy="false"] canvas`,
   );
   if (!canvas) return null;
   const matrix = canvas.computedStyleMap().get('transform').toMatrix();
@@ -87,8 +88,8 @@ function createReaders(frame) {
   }
 
   /** Waits until the overlay, or with no `id` the only image, has drawn all its visible tiles. */
-  async function waitForOverlay(id) {
-    return (await frame.waitForFunction(readOverlayCanvas, id)).jsonValue();
+  async function waitForOverlay(id, { isMoving } = {}) {
+    return (await frame.waitForFunction(readOverlayCanvas, { id, isMoving })).jsonValue();
   }
 
   return {
@@ -100,8 +101,8 @@ function createReaders(frame) {
     locatePoint: async (point) =>
       'x' in point ? point : projectThroughCamera(await getCamera(), point),
     /** Where the overlay draws each of `imagePoints`, such as its corners. */
-    async locateOverlayPoints(id, imagePoints) {
-      const { imageCorners, screenCorners } = await waitForOverlay(id);
+    async locateOverlayPoints(id, imagePoints, options) {
+      const { imageCorners, screenCorners } = await waitForOverlay(id, options);
       const imageToScreen = computeHomography(imageCorners, screenCorners);
       return imagePoints.map(({ imgX, imgY }) =>
         applyHomography(imageToScreen, { x: imgX, y: imgY }),
@@ -134,6 +135,10 @@ function createReaders(frame) {
 function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
   const locateMiddle = async () => locatePoint((await getCamera()).center);
 
+  // The page's own timers keep their order with this one, however busy the computer is.
+  const waitInPage = (durationMs) =>
+    frame.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), durationMs);
+
   async function runTouches(performTouches) {
     const touchscreen = await createTouchscreen(frame);
     await performTouches(touchscreen);
@@ -144,22 +149,22 @@ function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
     async tap(point) {
       const screenPoint = await locatePoint(point);
       await (await createTouchscreen(frame)).tap(screenPoint);
-      await frame.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), TAP_DELAY_MS);
+      await waitInPage(TAP_DELAY_MS);
     },
 
     longPress: (point) =>
       runTouches(async (touchscreen) => {
         await touchscreen.press([await locatePoint(point)]);
-        await delay(900);
+        await waitInPage(LONG_PRESS_MS);
       }),
 
     /** Pans the map, or moves the draggable marker at `from`. It leaves no inertia. */
     async drag(from, to) {
       const [start, end] = [await locatePoint(from), await locatePoint(to)];
       await runTouches(async (touchscreen) => {
-        await touchscreen.press([start]);
-        await touchscreen.move([end]);
-        await delay(150);
+        // Queued together, so that a busy computer cannot turn the press into a long press.
+        await Promise.all([touchscreen.press([start]), touchscreen.move([end])]);
+        await waitInPage(REST_MS);
       });
       await waitForRest();
     },
