@@ -18,9 +18,22 @@ const GPX_OMITTED_NAMES = [
   ...['description', 'CacheImages', 'LogImages', 'placed_by', 'owner', 'country', 'state'],
 ];
 
+const GPX_SPLITTING = {
+  entryName: 'wpt',
+  omittedNames: GPX_OMITTED_NAMES,
+  bareNames: ['cache'],
+  notedNames: ['gpx', 'trk', 'rte'],
+};
+const LOC_SPLITTING = {
+  entryName: 'waypoint',
+  omittedNames: [],
+  bareNames: [],
+  notedNames: ['loc'],
+};
+
 const FORMATS = new Map([
-  ['gpx', { entryName: 'wpt', omittedNames: GPX_OMITTED_NAMES, readEntry: readGpxEntry }],
-  ['loc', { entryName: 'waypoint', omittedNames: [], readEntry: readLocEntry }],
+  ['gpx', { splitting: GPX_SPLITTING, readEntry: readGpxEntry }],
+  ['loc', { splitting: LOC_SPLITTING, readEntry: readLocEntry }],
 ]);
 
 function identifyDocument(headerBytes) {
@@ -49,16 +62,14 @@ function identifyDocument(headerBytes) {
  * @param {() => Promise<void>} options.awaitCheckpoint
  */
 export function createDocumentReader(headerBytes, { onEntry, awaitCheckpoint }) {
-  const { rootName, entryName, omittedNames, readEntry, creator, isEmptyElement } =
-    identifyDocument(headerBytes);
+  const { rootName, splitting, readEntry, creator, isEmptyElement } = identifyDocument(headerBytes);
   const decoder = createXmlDecoder(headerBytes);
-  const notedNames = [rootName, 'trk', 'rte'];
-  const splitter = createEntrySplitter({ entryName, omittedNames, notedNames });
+  const splitter = createEntrySplitter(splitting);
   let batch = [];
   let batchLength = 0;
 
   function flushBatch() {
-    for (const element of parseEntries(batch, entryName)) {
+    for (const element of parseEntries(batch, splitting.entryName)) {
       onEntry(element ? readEntry(element, creator) : { skipReason: 'malformed' });
     }
     batch = [];

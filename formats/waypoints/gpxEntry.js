@@ -61,8 +61,8 @@ function readSharedEntry(coordinate, fields) {
   return hasAccuracy ? { ...waypoint, accuracyM: parsedAccuracyM } : waypoint;
 }
 
-function findCacheCode({ children, name, sym, gsak }, symbol) {
-  const isCache = symbol === 'cache' || sym === 'Waymark';
+function findCacheCode({ children, name, sym, type, gsak }, symbol) {
+  const isCache = symbol === 'cache' || /waymark/i.test(sym + type);
   const gsakCode = getText(gsak.Code);
   if (gsakCode) return gsakCode;
   if (isCacheCode(name, { isCache })) return name;

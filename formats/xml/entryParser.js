@@ -10,11 +10,15 @@ import { XML_PARSER_OPTIONS } from './parserOptions.js';
 const ATTRIBUTES_KEY = ':@';
 const TEXT_KEY = '#text';
 const NO_ATTRIBUTES = {};
+const CDATA_PATTERN = /(<!\[CDATA\[[^]*?(?:\]\]>|$))/;
+const PREFIX_PATTERN = /(<\/?)[\w.-]+:/g;
+const INDENTATION_PATTERN = />\r?\n\s*</g;
 
 const parser = new XMLParser({
   ...XML_PARSER_OPTIONS,
   attributeNamePrefix: '',
   preserveOrder: true,
+  removeNSPrefix: false,
   trimValues: false,
 });
 
@@ -22,12 +26,25 @@ function createElement(node, name) {
   return { attributes: node[ATTRIBUTES_KEY] ?? NO_ATTRIBUTES, nodes: node[name] };
 }
 
+function compactTags(markup) {
+  return markup.replace(INDENTATION_PATTERN, '><').replace(PREFIX_PATTERN, '$1');
+}
+
+// Removes indentation and namespace prefixes, which costs less here than in the parser.
+function compactMarkup(markup) {
+  if (!markup.includes('<![CDATA[')) return compactTags(markup);
+  // The parts at odd indexes are the CDATA sections, where the same text is content.
+  const parts = markup.split(CDATA_PATTERN);
+  return parts.map((part, index) => (index % 2 === 0 ? compactTags(part) : part)).join('');
+}
+
 // The parser does not match end tags with start tags. The markup is balanced only if every entry
 // and the trailing sentinel come out as children of the wrapper.
 function parseBalancedEntries(markups, entryName) {
   let nodes;
   try {
-    nodes = parser.parse(`<batch>${markups.join('')}<sentinel/></batch>`)[0].batch;
+    nodes = parser.parse(`<batch>${markups.map(compactMarkup).join('')}<sentinel/></batch>`)[0]
+      .batch;
   } catch {
     // The parser reports malformed markup with a plain Error. The caller counts the entry.
     return null;

@@ -8,6 +8,7 @@ const SECTION_TERMINATORS = { '<![CDATA[': '\\]\\]>', '<!--': '-->' };
  * @typedef {object} SplitterOptions Element names have no namespace prefix.
  * @property {string} entryName
  * @property {string[]} omittedNames Descendants of an entry that are cut from its markup.
+ * @property {string[]} bareNames Descendants of an entry whose attributes are cut.
  * @property {string[]} notedNames Elements outside entries whose end tag is recorded.
  */
 
@@ -42,12 +43,23 @@ function findSectionEnd(patterns, text, contentIndex, isFinal) {
   return second[1] ? second.index + second[1].length : first.index;
 }
 
+function replaceTag(entry, text, token, replacement) {
+  entry.markup += text.slice(entry.keptFromIndex, token.index) + replacement;
+  entry.keptFromIndex = token.index + token[0].length;
+}
+
+function cutAttributes(entry, text, token) {
+  const [tag, slash] = token;
+  if (entry.omittedName !== null || slash || tag.endsWith('/>')) return;
+  replaceTag(entry, text, token, tag.replace(/\s[^>]*/, ''));
+}
+
 /** Cuts an omitted element from the markup of `entry` when `token` is its start or end tag. */
 function applyOmission(entry, text, token) {
   const [tag, slash, name] = token;
-  if (entry.omittedName === null && !slash && !tag.endsWith('/>')) {
-    entry.markup += text.slice(entry.keptFromIndex, token.index);
-    entry.omittedName = name;
+  if (entry.omittedName === null && !slash) {
+    replaceTag(entry, text, token, '');
+    if (!tag.endsWith('/>')) entry.omittedName = name;
   } else if (entry.omittedName === name && slash) {
     entry.keptFromIndex = token.index + tag.length;
     entry.omittedName = null;
@@ -64,8 +76,8 @@ function closeEntry(entry, text, endIndex) {
 }
 
 /** @param {SplitterOptions} options */
-export function createEntrySplitter({ entryName, omittedNames, notedNames }) {
-  const nameSource = [entryName, ...omittedNames, ...notedNames].join('|');
+export function createEntrySplitter({ entryName, omittedNames, bareNames, notedNames }) {
+  const nameSource = [entryName, ...omittedNames, ...bareNames, ...notedNames].join('|');
   const tokenPattern = new RegExp(
     `<(?:(/?)${PREFIX_SOURCE}(${nameSource})(?:>|[\\s/][^<>]*>?)|!\\[CDATA\\[|!--)`,
     'g',
@@ -87,11 +99,9 @@ export function createEntrySplitter({ entryName, omittedNames, notedNames }) {
 
   function handleOtherTag(text, token) {
     const [, slash, name] = token;
-    if (omittedNames.includes(name)) {
-      if (entry !== null) applyOmission(entry, text, token);
-    } else if (slash) {
-      closedNames.add(name);
-    }
+    if (entry !== null && omittedNames.includes(name)) applyOmission(entry, text, token);
+    else if (entry !== null && bareNames.includes(name)) cutAttributes(entry, text, token);
+    else if (slash) closedNames.add(name);
   }
 
   /** Returns the index up to which `text` is scanned. */
@@ -111,7 +121,7 @@ export function createEntrySplitter({ entryName, omittedNames, notedNames }) {
   }
 
   return {
-    /** The `notedNames` whose end tag has been seen. */
+    /** Has each of `notedNames` whose end tag has been seen. */
     closedNames,
 
     /** Yields the markup of each entry that `text` completes, or null for a broken one. */

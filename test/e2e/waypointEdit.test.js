@@ -1,5 +1,6 @@
 import { PARK_CENTER } from '../../dev/sample/samplePark.js';
 import { createWaypoint } from '../support/records.js';
+import { findMap } from './support/mapProbe.js';
 import { waitUntil } from './support/waitUntil.js';
 import { openWaypointsTab, pressRow } from './support/waypointScreens.js';
 
@@ -168,6 +169,15 @@ describe('projection', () => {
       lat: expect.closeTo(0, 6),
       lon: expect.closeTo(-179.9960068, 6),
     });
+  });
+
+  test('offers to show the new waypoint on the map', async () => {
+    const app = await openAddOption('Project a waypoint');
+    await app.fillField('Distance', '100');
+    await app.fillField('Bearing, true', '90');
+    const { id } = await saveWaypoint(app);
+    await app.pressButton('Show on map');
+    expect(await (await findMap(app.page)).locatePin(id)).toMatchObject({ x: expect.any(Number) });
   });
 
   test('from a waypoint', async () => {

@@ -65,6 +65,8 @@ test('rows keep their order under a finger, and follow the position once it lift
 
   await app.control('setPosition', goNorth(1450));
   await app.waitForText('50 m');
+  // Longer than the list waits between two sorts.
+  await app.page.waitForTimeout(7000);
   expect(await readRowNames(app)).toEqual(['Hole 10', 'Hole 2', 'Café']);
   await touchscreen.release();
   await waitForRows(app, ['Café', 'Hole 2', 'Hole 10']);

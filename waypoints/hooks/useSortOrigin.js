@@ -6,10 +6,13 @@ import { useLocationService } from '../../location/locationHooks.js';
 
 // More than a stationary fix wanders, so the order holds while the user stands still.
 const MIN_MOVE_M = 10;
+// In a car, every fix would otherwise cancel a long sort before it finishes.
+const MIN_INTERVAL_MS = 5000;
 
 function chooseOrigin(origin, position) {
-  const isNear = origin && position && computeDistance(origin, position) < MIN_MOVE_M;
-  return isNear ? origin : position;
+  if (!origin || !position) return position;
+  const isRecent = Math.abs(position.timestamp - origin.timestamp) < MIN_INTERVAL_MS;
+  return isRecent || computeDistance(origin, position) < MIN_MOVE_M ? origin : position;
 }
 
 /** Follows the position in steps while the screen is focused, unless `isFrozen`. */

@@ -59,6 +59,7 @@ describe('code', () => {
       `<name>My label</name>${createGsak('<gsak:Code>GC3A5N1</gsak:Code>')}`,
       'GC3A5N1',
     ],
+    ['a waymark', '<name>WM7BK7</name><type>Waymark</type>', 'WM7BK7'],
     ['the URL', `<name>Old mill</name>${CACHE_URL}`, 'GC77XY'],
     ['a GPX 1.1 link', '<name>Old mill</name><link href="https://coord.info/gc77xy"/>', 'GC77XY'],
     ['a parking waypoint', '<name>PK1ABCD</name><type>Waypoint|Parking Area</type>', 'PK1ABCD'],

@@ -6,6 +6,7 @@ function splitChunks(...chunks) {
   const splitter = createEntrySplitter({
     entryName: 'wpt',
     omittedNames: ['logs'],
+    bareNames: ['cache'],
     notedNames: [],
   });
   return [
@@ -24,6 +25,12 @@ test('yields prefixed, plain and empty entries', () => {
 test('cuts an omitted element, whatever it holds', () => {
   expect(splitChunks('<wpt>a<x:logs id="1"><br><![CDATA[</logs>]]></x:logs>b</wpt>')).toEqual([
     '<wpt>ab</wpt>',
+  ]);
+});
+
+test('cuts the attributes of a bare element', () => {
+  expect(splitChunks('<wpt a="1"><x:cache id="1">b</x:cache></wpt>')).toEqual([
+    '<wpt a="1"><x:cache>b</x:cache></wpt>',
   ]);
 });
 
