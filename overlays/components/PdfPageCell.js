@@ -4,7 +4,7 @@ import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import AppText from '../../ui/AppText.js';
 import PressableSurface from '../../ui/PressableSurface.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
-import { PageError } from '../pdf/pageConnection.js';
+import { PageError } from '../pdf/rendererConnection.js';
 
 function PagePreview({ uri, hasFailed }) {
   if (uri) return <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.image} />;

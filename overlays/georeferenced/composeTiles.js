@@ -1,7 +1,7 @@
 import { createByteSource } from '../../formats/byteSource.js';
 import { detectImageType, isOpaqueImage } from '../../formats/imageType.js';
 import { RECORD_LIMITS } from '../../formats/records.js';
-import { PageError } from '../pdf/pageConnection.js';
+import { PageError } from '../pdf/rendererConnection.js';
 import { receiveImage } from '../pdf/receiveImage.js';
 import { createUnreadableImageError } from '../services/encodeImage.js';
 import { JPEG_ENCODING, PNG_ENCODING } from '../services/imageEncoding.js';

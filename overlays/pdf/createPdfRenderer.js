@@ -3,7 +3,7 @@ import { createStore, useStore } from 'zustand';
 
 import { installWebPage } from '../../drivers/installWebPage.js';
 import { CancellationError, throwIfCancelled } from '../../formats/taskControl.js';
-import { createPageConnection } from './pageConnection.js';
+import { createRendererConnection } from './rendererConnection.js';
 
 const PAGE_DIRECTORY = 'pdf-page';
 
@@ -12,7 +12,7 @@ const PAGE_DIRECTORY = 'pdf-page';
  * @property {import('react').ComponentType} Host Holds the WebView while a session is open.
  * @property {<T>(task: (session: RendererSession) => Promise<T>) => Promise<T>} withSession
  *
- * @typedef {ReturnType<typeof createPageConnection> & { cancelOn(signal?: AbortSignal): void }} RendererSession
+ * @typedef {ReturnType<typeof createRendererConnection> & { cancelOn(signal?: AbortSignal): void }} RendererSession
  *   `cancelOn` ends the session when `signal` aborts, the only way to stop pdf.js in mid-parse.
  */
 
@@ -24,7 +24,7 @@ export function createPdfRenderer({ fileStore, WebViewHost }) {
   async function withSession(task) {
     const webPage = (await import('./generated/pdfPage.json')).default;
     const uri = await installWebPage(fileStore, PAGE_DIRECTORY, webPage);
-    const connection = createPageConnection();
+    const connection = createRendererConnection();
     const page = { key: nextKey++, props: { uri, ...connection.webViewProps } };
     const cancel = () => connection.close(new CancellationError());
 

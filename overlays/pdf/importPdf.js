@@ -6,7 +6,7 @@ import { JPEG_ENCODING } from '../services/imageEncoding.js';
 import { MAX_PDF_BYTE_COUNT, requireFileWithinLimit } from '../services/importLimits.js';
 import { withImportWorkspace } from '../services/importWorkspace.js';
 import { narrowProgress } from '../services/narrowProgress.js';
-import { PageError } from './pageConnection.js';
+import { PageError } from './rendererConnection.js';
 import { receiveImage } from './receiveImage.js';
 
 const PAGE_LONG_SIDE_PX = 4000;

@@ -13,14 +13,21 @@ export class PageError extends Error {
   }
 }
 
-function createTerminationError() {
+function createOutOfMemoryError(cause) {
   return new RefusalError('rendererStopped', 'The phone stopped drawing this file', {
     detail: 'It probably ran out of memory. Close other apps and try again, or use a smaller file.',
+    cause,
   });
 }
 
+// A failed allocation raises RangeError; pdf.js wraps its own parse errors in other types.
+function convertPageError(description) {
+  const error = new PageError(description);
+  return description.name === 'RangeError' ? createOutOfMemoryError(error) : error;
+}
+
 /** The app's end of the request protocol of page/index.js, for the life of one WebView. */
-export function createPageConnection() {
+export function createRendererConnection() {
   const pendingRequests = new Map();
   let webView = null;
   let isReady = false;
@@ -46,7 +53,7 @@ export function createPageConnection() {
     }
     const request = pendingRequests.get(message.id);
     pendingRequests.delete(message.id);
-    if (message.error) request?.reject(new PageError(message.error));
+    if (message.error) request?.reject(convertPageError(message.error));
     else request?.resolve(message.result);
   }
 
@@ -84,7 +91,7 @@ export function createPageConnection() {
         webView = handle;
       },
       onMessage: handleMessage,
-      onTerminate: () => close(createTerminationError()),
+      onTerminate: () => close(createOutOfMemoryError()),
     },
   };
 }

@@ -1,0 +1,102 @@
+import {
+  createBlankPdf,
+  createColorPdf,
+  createEncryptedPdf,
+  createScanPdf,
+  createUnembeddedFontPdf,
+} from '../support/pdfFixtures.js';
+import { openApp } from './support/openApp.js';
+import { addFile, listOverlayFiles, readStoredColors } from './support/overlayFlows.js';
+import { waitUntil } from './support/waitUntil.js';
+
+// Clockwise from the top left.
+const QUARTER_CENTERS = [
+  [0.25, 0.25],
+  [0.75, 0.25],
+  [0.75, 0.75],
+  [0.25, 0.75],
+];
+
+const countRenderers = (app) => app.page.locator('iframe[title="PDF renderer"]').count();
+
+async function openPdf(bytes) {
+  const app = await openApp();
+  const filesBefore = await listOverlayFiles(app);
+  await addFile(app, { name: 'Survey.pdf', bytes });
+
+  async function expectNothingLeft() {
+    await waitUntil(async () => expect(await listOverlayFiles(app)).toEqual(filesBefore));
+    expect((await app.readRecords()).overlays).toEqual([]);
+    expect(await countRenderers(app)).toBe(0);
+  }
+  return { ...app, expectNothingLeft };
+}
+
+async function waitForOverlay(app) {
+  await app.findByRole('heading', /^Align Survey/).waitFor();
+  return (await app.readRecords()).overlays[0];
+}
+
+test('a single page is rendered at 4,000 px on white, without a question', async () => {
+  const app = await openPdf(await createColorPdf());
+  const overlay = await waitForOverlay(app);
+  expect(overlay).toMatchObject({ sourceKind: 'pdf', pdfPage: 1, widthPx: 4000, heightPx: 2000 });
+  const colors = await readStoredColors(app, overlay, QUARTER_CENTERS);
+  expect(colors).toEqual(['red', 'white', 'blue', 'white']);
+});
+
+test("the page's rotation is applied", async () => {
+  const app = await openPdf(await createColorPdf({ rotationDeg: 90 }));
+  const colors = await readStoredColors(app, await waitForOverlay(app), QUARTER_CENTERS);
+  expect(colors).toEqual(['white', 'red', 'white', 'blue']);
+});
+
+test('a fax-compressed scan is rendered', async () => {
+  const app = await openPdf(await createScanPdf());
+  const colors = await readStoredColors(app, await waitForOverlay(app), QUARTER_CENTERS);
+  expect(colors).toEqual(['black', 'white', 'white', 'black']);
+});
+
+test('text in an unembedded font is rendered', async () => {
+  const app = await openPdf(await createUnembeddedFontPdf());
+  expect(await readStoredColors(app, await waitForOverlay(app), [[0.5, 0.5]])).toEqual(['black']);
+});
+
+test('a page far into a long document is found by its number', async () => {
+  const app = await openPdf(await createColorPdf({ pageCount: 200 }));
+  await app.fillField('Page number', '187');
+  await app.pressButton('Page 187');
+  expect(await waitForOverlay(app)).toMatchObject({ name: 'Survey, page 187', pdfPage: 187 });
+});
+
+test('the picker renders thumbnails only near the visible pages', async () => {
+  const app = await openPdf(await createColorPdf({ pageCount: 200 }));
+  await app.findButton('Page 6').locator('img').waitFor({ state: 'attached' });
+  expect(await app.page.getByRole('button', { name: /^Page \d/ }).count()).toBeLessThan(30);
+});
+
+test('cancelling the picker leaves nothing behind', async () => {
+  const app = await openPdf(await createColorPdf({ pageCount: 3 }));
+  await app.findButton('Page 3').waitFor();
+  await app.pressButton('Cancel');
+  await app.expectNothingLeft();
+});
+
+test.each([
+  ['a password', createEncryptedPdf, /needs a password/],
+  ['a missing end', async () => (await createColorPdf()).subarray(0, 300), /damaged or incomplete/],
+  ['a blank page', createBlankPdf, /page is blank/],
+])('a PDF with %s names the cause and leaves nothing behind', async (_, createBytes, cause) => {
+  const app = await openPdf(await createBytes());
+  await app.page.getByText(cause).waitFor();
+  await app.expectNothingLeft();
+});
+
+test('a killed renderer names the cause and leaves nothing behind', async () => {
+  const app = await openPdf(await createColorPdf({ pageCount: 2 }));
+  await app.findButton('Page 2').locator('img').waitFor({ state: 'attached' });
+  await app.control('terminateWebViews');
+  await app.pressButton('Page 2');
+  await app.waitForText('The phone stopped drawing this file');
+  await app.expectNothingLeft();
+});
