@@ -3,11 +3,12 @@ import { DEFAULT_GROUP } from '../formats/records.js';
 import { useLocationTracking } from '../location/locationHooks.js';
 import { useRecordStore, useSetting } from '../storage/recordHooks.js';
 import { useFormatters } from '../storage/useFormatters.js';
+import Button from '../ui/Button.js';
 import ModalScreen from '../ui/ModalScreen.js';
 import TextField from '../ui/TextField.js';
 import { useDialogs } from '../ui/useDialogs.js';
 import FormFooter from './components/FormFooter.js';
-import FormHeaderActions from './components/FormHeaderActions.js';
+import FormHelpLink from './components/FormHelpLink.js';
 import FormScrollView from './components/FormScrollView.js';
 import NotationField from './components/NotationField.js';
 import OriginField from './components/OriginField.js';
@@ -55,7 +56,7 @@ export default function ProjectWaypointModal({ navigation, route: { params = {} 
   return (
     <ModalScreen
       title="Project waypoint"
-      actions={<FormHeaderActions helpPage="tools" onSave={handleSave} />}
+      actions={<Button variant="link" isCompact label="Save" onPress={handleSave} />}
       footer={<FormFooter onNavigate={handleNavigate} />}
     >
       <FormScrollView findFocusedInput={form.findFocusedInput}>
@@ -71,11 +72,12 @@ export default function ProjectWaypointModal({ navigation, route: { params = {} 
         />
         <NotationField
           label={`Bearing, ${northLabel}`}
-          hint="In degrees, such as 135, or as surveyed: N 45°30' E"
+          hint="In degrees, or as surveyed: N 45°30' E"
           {...form.bindField('bearingText')}
         />
         <ProjectionPreview origin={form.origin} projection={form.projection} />
         <TextField label="Name" selectTextOnFocus enterKeyHint="done" {...form.bindField('name')} />
+        <FormHelpLink page="tools" />
       </FormScrollView>
     </ModalScreen>
   );

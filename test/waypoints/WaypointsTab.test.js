@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { createWaypoint } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { silenceWarnings } from '../support/silenceWarnings.js';
 import { createCacheWpt, createGpx, encodeText } from '../support/waypointFiles.js';
 
 const GATE = createWaypoint({ name: 'Gate', lat: 47.6205, lon: -122.3493 });
@@ -31,6 +32,7 @@ async function renderEditor(drivers) {
   return app;
 }
 
+silenceWarnings();
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

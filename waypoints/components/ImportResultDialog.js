@@ -19,7 +19,7 @@ export default function ImportResultDialog({ result, fileName, onClose }) {
         <Button
           label="Move to group"
           icon="folder-outline"
-          variant="outline"
+          variant="selected"
           onPress={() => onClose('moveToGroup')}
         />
         <Button label="Done" variant="link" onPress={() => onClose()} />

@@ -3,29 +3,46 @@ import { StyleSheet } from 'react-native';
 import Button from '../../ui/Button.js';
 import HelpButton from '../../ui/HelpButton.js';
 import IconButton from '../../ui/IconButton.js';
+import { useTextWidth } from '../hooks/useTextWidth.js';
+
+// Below these widths the title would be cut short. The Add sheet also offers the import.
+const MIN_ADD_LABEL_WIDTH = 345;
+const MIN_IMPORT_BUTTON_WIDTH = 260;
 
 export default function ListHeaderActions({ isEmpty, onImport, onSelect, onAdd }) {
+  const textWidth = useTextWidth();
   return (
     <>
-      {isEmpty ? (
-        <HelpButton page="waypoints" />
-      ) : (
-        <>
-          <IconButton icon="download-outline" label="Import file" onPress={onImport} />
-          <IconButton icon="checkmark-circle-outline" label="Select" onPress={onSelect} />
-        </>
+      {isEmpty && <HelpButton page="waypoints" />}
+      {!isEmpty && textWidth >= MIN_IMPORT_BUTTON_WIDTH && (
+        <IconButton icon="download-outline" label="Import file" onPress={onImport} />
       )}
-      <Button
-        variant="outline"
-        isCompact
-        icon="add"
-        label="Add"
-        accessibilityLabel="Add waypoint"
-        onPress={onAdd}
-        style={styles.add}
-      />
+      {!isEmpty && <IconButton icon="checkmark-circle-outline" label="Select" onPress={onSelect} />}
+      {isEmpty || textWidth >= MIN_ADD_LABEL_WIDTH ? (
+        <Button
+          variant="outline"
+          isCompact
+          icon="add"
+          label="Add"
+          accessibilityLabel="Add waypoint"
+          onPress={onAdd}
+          style={styles.addButton}
+        />
+      ) : (
+        <IconButton
+          icon="add"
+          size={28}
+          label="Add waypoint"
+          onPress={onAdd}
+          style={styles.addIcon}
+        />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ add: { marginLeft: 4 } });
+const styles = StyleSheet.create({
+  addButton: { marginLeft: 4 },
+  // In line with the help button below it.
+  addIcon: { marginRight: -10 },
+});

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../storage/useFormatters.js';
 import AppText from '../../ui/AppText.js';
 import Chip from '../../ui/Chip.js';
 import { colors, spacing } from '../../ui/theme.js';
+import { useTextWidth } from '../hooks/useTextWidth.js';
 import { createPositionValues } from '../services/waypointForm.js';
 import NotationField from './NotationField.js';
 
@@ -17,8 +18,7 @@ const MIN_TWO_COLUMN_WIDTHS = { decimal: 300, degreesMinutes: 350, degreesMinute
 export default function PositionFields({ form, onUsePosition, onPaste }) {
   const { coordinateFormat, values, errors, accuracyM } = form;
   const { formatAccuracy } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTHS[coordinateFormat];
+  const hasColumns = useTextWidth() >= MIN_TWO_COLUMN_WIDTHS[coordinateFormat];
   const examples = createPositionValues(EXAMPLE_POSITION, coordinateFormat).texts;
 
   return (

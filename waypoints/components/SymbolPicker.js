@@ -1,17 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SYMBOLS } from '../../formats/records.js';
 import AppText from '../../ui/AppText.js';
 import Icon from '../../ui/Icon.js';
 import PressableSurface from '../../ui/PressableSurface.js';
 import { colors, radii, spacing, symbolStyles } from '../../ui/theme.js';
+import { useTextWidth } from '../hooks/useTextWidth.js';
 
 // Below this, "Parking" does not fit a sixth of the screen.
 const MIN_ONE_ROW_WIDTH = 360;
 
 export default function SymbolPicker({ value, onChange }) {
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= MIN_ONE_ROW_WIDTH ? 0 : '30%';
+  const flexBasis = useTextWidth() >= MIN_ONE_ROW_WIDTH ? 0 : '30%';
   return (
     <View style={styles.field}>
       <AppText variant="label" color={colors.textMuted}>

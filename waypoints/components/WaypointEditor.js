@@ -3,12 +3,13 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useRecords } from '../../storage/recordHooks.js';
 import { findWaypoint } from '../../storage/recordQueries.js';
+import Button from '../../ui/Button.js';
 import ModalScreen from '../../ui/ModalScreen.js';
 import Notice from '../../ui/Notice.js';
 import { useEditActions } from '../hooks/useEditActions.js';
 import { useWaypointForm } from '../hooks/useWaypointForm.js';
 import FormFooter from './FormFooter.js';
-import FormHeaderActions from './FormHeaderActions.js';
+import FormHelpLink from './FormHelpLink.js';
 import FormScrollView from './FormScrollView.js';
 import GeocacheCard from './GeocacheCard.js';
 import WaypointActionRows from './WaypointActionRows.js';
@@ -39,7 +40,7 @@ export default function WaypointEditor({ params }) {
   return (
     <ModalScreen
       title={waypointId ? 'Edit waypoint' : 'New waypoint'}
-      actions={<FormHeaderActions helpPage="waypoints" onSave={onSave} />}
+      actions={<Button variant="link" isCompact label="Save" onPress={onSave} />}
       footer={<FormFooter onNavigate={onNavigate} onDelete={openedWaypoint && onDelete} />}
     >
       <FormScrollView findFocusedInput={form.findFocusedInput}>
@@ -53,6 +54,7 @@ export default function WaypointEditor({ params }) {
             <WaypointActionRows {...rowHandlers} />
           </>
         )}
+        <FormHelpLink page="waypoints" />
       </FormScrollView>
     </ModalScreen>
   );

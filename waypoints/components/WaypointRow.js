@@ -23,14 +23,16 @@ function WaypointRow({ waypoint, height, isSelected, onPress, onLongPress, ...di
       onLongPress={() => onLongPress(waypoint.id)}
       style={[styles.row, { height }, isSelected && styles.selected]}
     >
-      {isSelecting && (
+      {isSelecting ? (
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
+          size={28}
+          style={styles.checkbox}
           color={isSelected ? colors.link : colors.textMuted}
         />
+      ) : (
+        <SymbolBadge symbol={waypoint.symbol} />
       )}
-      <SymbolBadge symbol={waypoint.symbol} />
       <View style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={1}>
           {waypoint.name}
@@ -61,5 +63,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   selected: { backgroundColor: colors.selected },
+  // As wide as the badge that it replaces, so that the text stays where it is.
+  checkbox: { width: 40, textAlign: 'center' },
   text: { flex: 1, gap: 2 },
 });
