@@ -1,7 +1,7 @@
 import { useRouteParam } from '../ui/navigation.js';
 import { useDialogs } from '../ui/useDialogs.js';
 import AlignWizard from './containers/AlignWizard.js';
-import OverlayGate from './containers/OverlayGate.js';
+import OverlayGuard from './containers/OverlayGuard.js';
 
 /** Route parameters: `overlayId`, and a `notice` that says why a file did not align itself. */
 export default function AlignModal({ route }) {
@@ -12,8 +12,8 @@ export default function AlignModal({ route }) {
   );
 
   return (
-    <OverlayGate overlayId={overlayId} title="Align">
+    <OverlayGuard overlayId={overlayId} title="Align">
       {(overlayProps) => <AlignWizard key={overlayId} {...overlayProps} />}
-    </OverlayGate>
+    </OverlayGuard>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import HelpButton from '../ui/HelpButton.js';
 import CorrectionPickStep from './containers/CorrectionPickStep.js';
 import CorrectionPreviewStep from './containers/CorrectionPreviewStep.js';
-import OverlayGate from './containers/OverlayGate.js';
+import OverlayGuard from './containers/OverlayGuard.js';
 
 const TITLE = 'I am here';
 
@@ -19,7 +19,7 @@ export default function CorrectAlignmentModal({ route }) {
   }
 
   return (
-    <OverlayGate overlayId={route.params.overlayId} title={TITLE}>
+    <OverlayGuard overlayId={route.params.overlayId} title={TITLE}>
       {(overlayProps) =>
         isPreviewing ? (
           <CorrectionPreviewStep
@@ -37,6 +37,6 @@ export default function CorrectAlignmentModal({ route }) {
           />
         )
       }
-    </OverlayGate>
+    </OverlayGuard>
   );
 }

@@ -1,10 +1,10 @@
 import CropEditor from './containers/CropEditor.js';
-import OverlayGate from './containers/OverlayGate.js';
+import OverlayGuard from './containers/OverlayGuard.js';
 
 export default function CropModal({ route }) {
   return (
-    <OverlayGate overlayId={route.params.overlayId} title="Crop">
+    <OverlayGuard overlayId={route.params.overlayId} title="Crop">
       {(overlayProps) => <CropEditor {...overlayProps} />}
-    </OverlayGate>
+    </OverlayGuard>
   );
 }

@@ -103,7 +103,7 @@ export default function CropEditor({ overlay, image }) {
       onClose={handleClose}
     >
       <StepHeader
-        title="Drag the corners around the map"
+        title="Drag the four corners"
         advice={problem ?? 'The rest is hidden, not deleted'}
         isError={problem !== null}
       />

@@ -21,7 +21,12 @@ import {
   createStartCamera,
   createStreetCamera,
 } from '../services/pickCameras.js';
-import { canGoBack, completeStep, getCurrentStep, goBack } from '../services/wizard.js';
+import {
+  canGoBack,
+  completeStep,
+  getCurrentStep,
+  returnToPreviousStep,
+} from '../services/wizard.js';
 import ImagePickPane from './ImagePickPane.js';
 import MapPickPane from './MapPickPane.js';
 
@@ -76,7 +81,11 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
   const footer = (
     <>
       {canGoBack(wizard) && (
-        <Button label="Back" variant="outline" onPress={() => onChange(goBack(wizard))} />
+        <Button
+          label="Back"
+          variant="outline"
+          onPress={() => onChange(returnToPreviousStep(wizard))}
+        />
       )}
       <StepButton
         stepKey={step}
@@ -131,6 +140,6 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   violation: { borderRadius: 0 },
-  enlargedPane: { flex: 1.7 },
+  enlargedPane: { flex: 1.7, minHeight: 160 },
   divider: { height: 3, backgroundColor: colors.primary },
 });

@@ -20,7 +20,7 @@ import { createPreviewCamera } from '../services/pickCameras.js';
 import {
   canGoBack,
   createWizard,
-  goBack,
+  returnToPreviousStep,
   removePoint,
   startAddingPoint,
   startMovingPoint,
@@ -77,7 +77,7 @@ export default function PreviewStep({ overlay, image, wizard, screenProps, onCha
         <IconButton
           icon="chevron-back"
           label="Back"
-          onPress={() => onChange(goBack(wizard))}
+          onPress={() => onChange(returnToPreviousStep(wizard))}
           style={styles.backButton}
         />
       )}

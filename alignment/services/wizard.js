@@ -82,7 +82,7 @@ export function canGoBack(wizard) {
 }
 
 /** Going back from the first step of a new point drops that point. */
-export function goBack(wizard) {
+export function returnToPreviousStep(wizard) {
   return wizard.stepIndex > 0
     ? { ...wizard, stepIndex: wizard.stepIndex - 1 }
     : goToPreview(wizard.points);

@@ -20,7 +20,7 @@ const displace = (point, distanceM, bearingDeg) => ({
   ...computeDestination(point, distanceM, bearingDeg),
 });
 
-async function openDraft(openApp, points, { fields, sampleName, setUp } = {}) {
+async function openDraft(openApp, points, { fields, sampleName, setUp, isRefused } = {}) {
   const { overlays } = createUnalignedParkRecords({
     ...(points.length > 0 && { alignmentDraft: { points } }),
     ...fields,
@@ -31,12 +31,9 @@ async function openDraft(openApp, points, { fields, sampleName, setUp } = {}) {
     setUp,
   });
   await openOverlayAction(app, 'Align');
-  await (
-    await findMap(
-      app.page,
-      points.length < 2 || !points.at(-1).lat ? IMAGE_PANE : 'Alignment preview',
-    )
-  ).waitForOverlay();
+  const isPicking = points.length < 2 || points.at(-1).lat === undefined;
+  const pane = await findMap(app.page, isPicking ? IMAGE_PANE : 'Alignment preview');
+  if (!isRefused) await pane.waitForOverlay();
   return app;
 }
 
@@ -101,7 +98,9 @@ export default {
     openDraft(openApp, [oldOak, { imgX: oldOak.imgX + 5, imgY: oldOak.imgY }]),
   'align-preview': ({ openApp }) => openDraft(openApp, [oldOak, { ...picnicMeadow, accuracyM: 4 }]),
   'align-preview-refused': ({ openApp }) =>
-    openDraft(openApp, [oldOak, { ...picnicMeadow, imgX: oldOak.imgX + 5, imgY: oldOak.imgY }]),
+    openDraft(openApp, [oldOak, { ...picnicMeadow, imgX: oldOak.imgX + 5, imgY: oldOak.imgY }], {
+      isRefused: true,
+    }),
   'align-preview-photo': ({ openApp }) =>
     openDraft(openApp, [TILTED_PHOTO.landmarks.oldOak, TILTED_PHOTO.landmarks.picnicMeadow], {
       fields: { sourceKind: 'camera' },

@@ -99,3 +99,21 @@ test("Android's Back returns to the previous step", async () => {
   await act(async () => listeners.some((listener) => listener()));
   expect(screen.getByText('Pick point A on the image')).toBeOnTheScreen();
 });
+
+test('"Start over" clears the points after a confirmation', async () => {
+  const { controlPoints: points } = createAlignedOverlay();
+  const { drivers } = await openAlign({ alignmentDraft: { points } });
+  await pressButton('Start over');
+  await screen.findByText('Start over?');
+  await pressButton('Start over');
+  await screen.findByText('Pick point A on the image');
+  expect(await readDraft(drivers)).toBeUndefined();
+});
+
+test('closing a half-finished first alignment keeps its draft and says so', async () => {
+  const { drivers } = await openAlign();
+  await setFirstPixel();
+  await pressButton('Close');
+  expect(await screen.findByText('Your points are kept as a draft')).toBeOnTheScreen();
+  expect(await readDraft(drivers)).toEqual({ points: [FIRST_PIXEL] });
+});

@@ -4,7 +4,7 @@ import {
   completeStep,
   createWizard,
   getCurrentStep,
-  goBack,
+  returnToPreviousStep,
   removePoint,
   startAddingPoint,
   startMovingPoint,
@@ -36,14 +36,16 @@ test.each([
 });
 
 test('going back from the preview reaches the first step with every pick intact', () => {
-  const wizard = goBack(goBack(goBack(goBack(createWizard([A, B])))));
+  const wizard = returnToPreviousStep(
+    returnToPreviousStep(returnToPreviousStep(returnToPreviousStep(createWizard([A, B])))),
+  );
   expect(wizard).toMatchObject({ points: [A, B], stepIndex: 0 });
   expect(canGoBack(wizard)).toBe(false);
 });
 
 test('going back out of a new point drops it', () => {
   const wizard = completeStep(startAddingPoint(createWizard([A, B])), NEW_PIXEL);
-  expect(goBack(goBack(wizard)).points).toEqual([A, B]);
+  expect(returnToPreviousStep(returnToPreviousStep(wizard)).points).toEqual([A, B]);
 });
 
 test('removing a point keeps the order of the others', () => {

@@ -74,13 +74,45 @@ test('acceptance check 4: Alignment validation', async () => {
   expect(await app.findButton('Save').isDisabled()).toBe(true);
 });
 
+test.each([
+  [390, 844],
+  [320, 568],
+])(
+  'the point that is set is the one drawn under the crosshair at %i × %i',
+  async (width, height) => {
+    const app = await openApp({
+      records: createUnalignedParkRecords(),
+      viewport: { width, height },
+    });
+    await openOverlayAction(app, 'Align');
+
+    for (const paneLabel of [IMAGE_PANE, MAP_PANE]) {
+      await waitUntil(async () => {
+        const pane = await findMap(app.page, paneLabel);
+        const center = await pane.locatePoint((await pane.getCamera()).center);
+        const paneBox = await app.page.getByTitle(paneLabel).boundingBox();
+        const box = await app.page.getByTestId('crosshair').boundingBox();
+        const dx = box.x + box.width / 2 - paneBox.x - center.x;
+        const dy = box.y + box.height / 2 - paneBox.y - center.y;
+        expect(Math.hypot(dx, dy)).toBeLessThanOrEqual(0.5);
+      });
+      await app.pressButton('Set point A');
+    }
+  },
+);
+
 test('the preview draws the overlay at 50%', async () => {
   const app = await openAlign(createParkRecords({ opacity: 0.9 }), 'Re-align');
   expect(await (await findMap(app.page, 'Alignment preview')).getOverlayOpacity()).toBe(0.5);
 });
 
 test('going back through every step shows the saved picks and leaves them unchanged', async () => {
-  const app = await openAlign(createParkRecords(), 'Re-align');
+  // On a short screen the panes also change size between steps.
+  const app = await openApp({
+    records: createParkRecords(),
+    viewport: { width: 320, height: 568 },
+  });
+  await openOverlayAction(app, 'Re-align');
   for (let count = 0; count < 4; count += 1) await app.pressButton('Back');
   await app.waitForText('Pick point A on the image');
   const { center } = await (await findMap(app.page, IMAGE_PANE)).getCamera();

@@ -8,7 +8,7 @@ import EmptyState from '../../ui/EmptyState.js';
 import ModalScreen from '../../ui/ModalScreen.js';
 import { isImageViewable } from '../components/ImagePane.js';
 
-function describeObstacle(overlay, image) {
+function describeUnavailability(overlay, image) {
   if (!overlay) return { title: 'Overlay not found', message: 'It has been deleted or replaced.' };
   if (image?.status === 'missing') {
     return {
@@ -26,16 +26,16 @@ function describeObstacle(overlay, image) {
 }
 
 /** Renders `children({ overlay, image })`, or says why the overlay cannot be worked on. */
-export default function OverlayGate({ overlayId, title, children }) {
+export default function OverlayGuard({ overlayId, title, children }) {
   const navigation = useNavigation();
   const overlay = useRecords((state) => findOverlay(state, overlayId));
   const image = useOverlayImage(overlayId);
-  const obstacle = describeObstacle(overlay, image);
-  if (!obstacle) return children({ overlay, image });
+  const unavailability = describeUnavailability(overlay, image);
+  if (!unavailability) return children({ overlay, image });
 
   return (
     <ModalScreen title={title}>
-      <EmptyState icon="image-outline" {...obstacle}>
+      <EmptyState icon="image-outline" {...unavailability}>
         <Button label="Go back" onPress={() => navigation.goBack()} />
       </EmptyState>
     </ModalScreen>

@@ -18,7 +18,8 @@ import { waitUntil } from './support/waitUntil.js';
 const { oldOak, picnicMeadow, lookoutTower, carPark } = LANDMARKS;
 const ALL_LANDMARKS = Object.values(LANDMARKS);
 
-const standAt = (app, { lat, lon }) => app.control('setPosition', { lat, lon, accuracyM: 4 });
+const setDevicePosition = (app, { lat, lon }) =>
+  app.control('setPosition', { lat, lon, accuracyM: 4 });
 
 async function setPointFromPosition(app, label, landmark) {
   await pickOnImage(app, label, landmark);
@@ -31,7 +32,7 @@ test('aligns offline from two GPS positions, across a restart', async () => {
     records: createUnalignedParkRecords(),
     setUp: async (newApp) => {
       await newApp.control('setConnected', false);
-      await standAt(newApp, carPark);
+      await setDevicePosition(newApp, carPark);
     },
   });
   await openOverlayAction(app, 'Align');
@@ -42,7 +43,7 @@ test('aligns offline from two GPS positions, across a restart', async () => {
     expect(overlay.alignmentDraft.points[0].accuracyM).toBeGreaterThan(0);
   });
 
-  await app.restart(() => standAt(app, lookoutTower));
+  await app.restart(() => setDevicePosition(app, lookoutTower));
   await openOverlayAction(app, 'Align');
   await setPointFromPosition(app, 'B', lookoutTower);
   await saveAlignment(app);
@@ -79,7 +80,7 @@ describe('I am here', () => {
     );
     const app = await openApp({
       records: { overlays: [overlay], controlPoints },
-      setUp: (newApp) => standAt(newApp, lookoutTower),
+      setUp: (newApp) => setDevicePosition(newApp, lookoutTower),
     });
     await openCorrection(app);
     await moveUnderCrosshair(app, IMAGE_PANE, lookoutTower);
