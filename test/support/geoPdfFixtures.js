@@ -1,6 +1,6 @@
 import { degrees, PDFDocument, PDFName, PDFString } from 'pdf-lib';
 
-export const WGS84_WKT =
+const WGS84_WKT =
   'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137,298.257223563]],' +
   'PRIMEM["Greenwich",0],UNIT["Degree",0.017453292519943295]]';
 

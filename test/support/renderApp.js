@@ -2,18 +2,10 @@ import { render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import App from '../../App.js';
-import { createFakeDrivers, createFakeImageBytes } from '../../dev/fakes/createFakeDrivers.js';
+import { createFakeDrivers } from '../../dev/fakes/createFakeDrivers.js';
 import FakeMapView from '../../dev/fakes/FakeMapView.js';
 import { addAppDrivers } from '../../shell/addAppDrivers.js';
-import { openRecordStore } from '../../storage/recordStore.js';
-
-async function writeRecords(drivers, records) {
-  await (await openRecordStore(drivers)).replaceAllRecords(records);
-  for (const overlay of records.overlays ?? []) {
-    const uri = drivers.fileStore.getDocumentUri(overlay.filePath);
-    await drivers.fileStore.writeFile(uri, createFakeImageBytes(overlay));
-  }
-}
+import { storeRecords } from './storedData.js';
 
 /**
  * Renders the real App over fake drivers and waits for its tabs, unless `shouldWaitForTabs` is
@@ -31,7 +23,7 @@ export async function renderApp({
     MapView: FakeMapView,
     ...replacedDrivers,
   };
-  if (records) await writeRecords(drivers, records);
+  if (records) await storeRecords(drivers, records);
   await setUp?.({ drivers, controls });
   render(
     <SafeAreaProvider>
