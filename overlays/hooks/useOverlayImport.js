@@ -47,7 +47,7 @@ export function useOverlayImport() {
     if (warnings.length > 0) {
       await showMessage({
         tone: 'warning',
-        title: 'Added, with changes',
+        title: 'Added, but not in full',
         message: warnings.join('\n\n'),
       });
     }

@@ -10,6 +10,8 @@ import { PageError } from './rendererConnection.js';
 import { receiveImage } from './receiveImage.js';
 
 const PAGE_LONG_SIDE_PX = 4000;
+const SKIPPED_CONTENT_WARNING =
+  'Part of this page is damaged and could not be drawn. Compare it with the original before you rely on it.';
 
 async function callPdfMethod(session, method, params) {
   try {
@@ -45,7 +47,7 @@ export async function openPdf({ fileStore }, session, uri, taskOptions = {}) {
 async function renderPage(session, pageNumber) {
   const params = { pageNumber, longSidePx: PAGE_LONG_SIDE_PX, encoding: JPEG_ENCODING };
   const output = await callPdfMethod(session, 'renderPage', params);
-  // pdf.js skips content that it cannot parse, so a damaged page renders as an empty one.
+  // pdf.js skips content that it cannot parse, so a damaged page can render as an empty one.
   if (output.isBlank) {
     throw new RefusalError('blankPage', 'This page is blank', {
       detail: 'It is empty, or its content is damaged. Check it in a PDF app.',
@@ -72,6 +74,10 @@ export function importPdfPage(context, session, { uri, name, pageNumber }, taskO
     const storedImage = await workspace.storeImage(image, narrowProgress(taskOptions, 0.7, 0.9));
     const { points, alignmentNotice } = await readPdfAlignment(fileStore, uri, pageNumber, image);
     const fields = { ...storedImage, name, sourceKind: 'pdf', pdfPage: pageNumber };
-    return { overlays: await addOverlays(context, [{ fields, points }], signal), alignmentNotice };
+    return {
+      overlays: await addOverlays(context, [{ fields, points }], signal),
+      alignmentNotice,
+      warnings: output.hasSkippedContent ? [SKIPPED_CONTENT_WARNING] : [],
+    };
   });
 }

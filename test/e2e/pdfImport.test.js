@@ -2,6 +2,8 @@ import {
   createBlankPdf,
   createColorPdf,
   createEncryptedPdf,
+  createPagelessPdf,
+  createPartlyDamagedPdf,
   createScanPdf,
   createUnembeddedFontPdf,
 } from '../support/pdfFixtures.js';
@@ -85,11 +87,19 @@ test('cancelling the picker leaves nothing behind', async () => {
 test.each([
   ['a password', createEncryptedPdf, /needs a password/],
   ['a missing end', async () => (await createColorPdf()).subarray(0, 300), /damaged or incomplete/],
+  ['no page', createPagelessPdf, /damaged or incomplete/],
   ['a blank page', createBlankPdf, /page is blank/],
 ])('a PDF with %s names the cause and leaves nothing behind', async (_, createBytes, cause) => {
   const app = await openPdf(await createBytes());
   await app.page.getByText(cause).waitFor();
   await app.expectNothingLeft();
+});
+
+test('a page that is only partly drawn is added with a warning', async () => {
+  const app = await openPdf(await createPartlyDamagedPdf());
+  await app.page.getByText(/Part of this page is damaged/).waitFor();
+  await app.pressButton('OK');
+  expect(await waitForOverlay(app)).toMatchObject({ sourceKind: 'pdf' });
 });
 
 test('a killed renderer names the cause and leaves nothing behind', async () => {

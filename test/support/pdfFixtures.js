@@ -33,6 +33,18 @@ export function createBlankPdf() {
   return createSinglePagePdf(() => {});
 }
 
+/** Its content has one rectangle and then more operands than any operator takes. */
+export function createPartlyDamagedPdf() {
+  return createSinglePagePdf((page, { context }) => {
+    const content = `0 0 50 50 re f ${'1 '.repeat(120)}0 0 200 100 re f`;
+    page.node.addContentStream(context.register(context.stream(content)));
+  });
+}
+
+export async function createPagelessPdf() {
+  return (await PDFDocument.create()).save({ addDefaultPage: false });
+}
+
 /** A black square glyph of a font that the file does not embed covers the centre of the page. */
 export function createUnembeddedFontPdf() {
   return createSinglePagePdf(async (page, document) => {

@@ -19,13 +19,20 @@ function postToApp(message) {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
-async function handleMessage(event) {
-  const { id, method, params } = JSON.parse(event.data);
+async function answerRequest({ id, method, params }) {
   try {
     postToApp({ id, result: await METHODS[method](params) });
   } catch (error) {
     postToApp({ id, error: { name: error.name, message: error.message } });
   }
+}
+
+// One request at a time, so that a thumbnail never overlaps the render of the chosen page.
+let queueTail = Promise.resolve();
+
+function handleMessage(event) {
+  const request = JSON.parse(event.data);
+  queueTail = queueTail.then(() => answerRequest(request));
 }
 
 // pdf.js continues a render on each animation frame, and a hidden WebView receives none. Its timers

@@ -6,6 +6,7 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 import { mapColors } from '../../../ui/theme.js';
 import { isCanvasWhite, withCanvas } from './canvas.js';
+import { detectSkippedContent } from './skippedContent.js';
 import { setOutput, takeInput } from './transferBuffers.js';
 
 /** Serves the fonts, character maps and image decoders that the build embeds in the page. */
@@ -27,6 +28,7 @@ export async function openDocument() {
     // The embedded standard fonts give the same picture on every phone.
     useSystemFonts: false,
   }).promise;
+  if (pdfDocument.numPages === 0) throw new Error('The document has no page.');
   return { pageCount: pdfDocument.numPages };
 }
 
@@ -37,14 +39,17 @@ async function withRenderedPage(pageNumber, longSidePx, encode) {
   return withCanvas({ widthPx: viewport.width, heightPx: viewport.height }, async (canvas) => {
     // Georeferencing needs the page to fill the canvas exactly, whose size is rounded.
     const transform = [canvas.width / viewport.width, 0, 0, canvas.height / viewport.height, 0, 0];
-    await page.render({ canvas, viewport, transform, background: mapColors.paper }).promise;
+    const hasSkippedContent = await detectSkippedContent(
+      () => page.render({ canvas, viewport, transform, background: mapColors.paper }).promise,
+    );
     page.cleanup();
-    return encode(canvas);
+    return encode(canvas, hasSkippedContent);
   });
 }
 
 export function renderPage({ pageNumber, longSidePx, encoding }) {
-  return withRenderedPage(pageNumber, longSidePx, async (canvas) => ({
+  return withRenderedPage(pageNumber, longSidePx, async (canvas, hasSkippedContent) => ({
+    hasSkippedContent,
     isBlank: isCanvasWhite(canvas),
     ...(await setOutput(canvas, encoding)),
   }));
