@@ -2,13 +2,13 @@ import { useCallback, useMemo } from 'react';
 
 import { useRecords } from '../storage/recordHooks.js';
 import TabScreen from '../ui/TabScreen.js';
-import ListBody from './components/ListBody.js';
 import ListControls from './components/ListControls.js';
 import ListHeaderActions from './components/ListHeaderActions.js';
 import LocationStatusBar from './components/LocationStatusBar.js';
 import NoWaypoints from './components/NoWaypoints.js';
 import SelectionBar from './components/SelectionBar.js';
 import SelectionHeaderActions from './components/SelectionHeaderActions.js';
+import WaypointListArea from './components/WaypointListArea.js';
 import { useAddWaypoint } from './hooks/useAddWaypoint.js';
 import { useListView } from './hooks/useListView.js';
 import { useSelection } from './hooks/useSelection.js';
@@ -66,7 +66,7 @@ export default function WaypointsTab({ navigation }) {
       actions={actions}
     >
       <ListControls view={view} waypointCount={waypoints.length} />
-      <ListBody
+      <WaypointListArea
         viewKey={JSON.stringify([view.sortMode, view.group, view.query])}
         rows={rows}
         isFiltered={view.isFiltered}

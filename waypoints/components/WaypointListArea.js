@@ -7,7 +7,7 @@ import { colors } from '../../ui/theme.js';
 import WaypointList from './WaypointList.js';
 
 /** The list, or what stands in for it while `rows` is null or empty. */
-export default function ListBody({ rows, isFiltered, onClearFilters, ...listProps }) {
+export default function WaypointListArea({ rows, isFiltered, onClearFilters, ...listProps }) {
   useLocationTracking({ hasHeading: true });
   if (rows?.length > 0) return <WaypointList rows={rows} {...listProps} />;
   if (rows === null || !isFiltered) {
