@@ -7,6 +7,8 @@ import Icon from '../../ui/Icon.js';
 import ListRow from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
 
+// Further away, the country says enough and the figure would crowd the name.
+const MAX_SHOWN_DISTANCE_M = 500_000;
 const KIND_ICONS = {
   coordinate: 'locate-outline',
   town: 'business-outline',
@@ -18,6 +20,7 @@ const KIND_ICONS = {
 
 function PlaceResultRow({ place, subtitle = place.region, origin, onSelect }) {
   const { formatLength } = useFormatters();
+  const distanceM = origin ? computeDistance(origin, place) : Infinity;
   return (
     <ListRow
       leading={
@@ -27,7 +30,7 @@ function PlaceResultRow({ place, subtitle = place.region, origin, onSelect }) {
       }
       title={place.name}
       subtitle={subtitle}
-      value={origin && formatLength(computeDistance(origin, place))}
+      value={distanceM <= MAX_SHOWN_DISTANCE_M && formatLength(distanceM)}
       trailing={null}
       onPress={() => onSelect(place)}
     />

@@ -8,7 +8,7 @@ import { MIN_PLACE_QUERY_LENGTH } from '../services/gazetteer.js';
 const INSTRUCTIONS = {
   title: 'Search works offline',
   message:
-    'Type a town, a national park or a peak, one of your waypoints, or coordinates such as N 47° 37.230 W 122° 20.958.',
+    'Type a town, a national park or a peak, one of your waypoints, or coordinates such as\nN 47° 37.230 W 122° 20.958',
 };
 
 function describeNoResults(coordinateError) {

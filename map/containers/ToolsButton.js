@@ -12,7 +12,7 @@ function listTools(activeOverlay) {
     {
       value: 'ruler',
       label: 'Ruler and area',
-      subtitle: 'Measure a route, a fence or a field',
+      subtitle: 'Measure a route or a field',
       icon: 'analytics-outline',
     },
     {

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useDrivers } from '../../drivers/DriversContext.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
-import { createCameraStore, isFollowing } from '../services/cameraStore.js';
+import { createCameraStore, isLockedToPosition } from '../services/cameraStore.js';
 
 const SAVE_DELAY_MS = 1500;
 
@@ -43,7 +43,7 @@ export function useMapCamera() {
   function handleCameraChange(mapCamera) {
     camera.receiveCamera(mapCamera);
     clearTimeout(saveTimerRef.current);
-    if (isFollowing(camera.getState())) return;
+    if (isLockedToPosition(camera.getState())) return;
     saveTimerRef.current = setTimeout(() => saveView(recordStore, camera), SAVE_DELAY_MS);
   }
 

@@ -23,7 +23,7 @@ export function getSearchResultZoom({ kind }) {
   return PLACE_ZOOMS[kind] ?? STREET_ZOOM;
 }
 
-export function isFollowing({ followMode }) {
+export function isLockedToPosition({ followMode }) {
   return followMode === 'position' || followMode === 'heading';
 }
 
@@ -109,7 +109,7 @@ export function createCameraStore(lastMapView) {
 
     /** Turns the map by hand, which ends heading-up. */
     setBearing(bearingDeg) {
-      const followMode = isFollowing(getState()) ? 'position' : 'off';
+      const followMode = isLockedToPosition(getState()) ? 'position' : 'off';
       setState({ bearingDeg, followMode });
     },
 

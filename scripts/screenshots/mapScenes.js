@@ -149,6 +149,15 @@ export default {
   ),
   'map-search-bad-coordinates': defineSearchScene('95.2, 10.5', 'Check the coordinates'),
   'map-search-nothing': defineSearchScene('qqzzx', 'Nothing found'),
+  'map-search-unavailable': defineScene({
+    async act(app) {
+      await app.page.evaluate(() => {
+        window.previewDrivers.geocoder.search = () => Promise.reject(new Error('Load failed.'));
+      });
+      await searchFor(app, 'ca');
+      await app.waitForText('Search unavailable');
+    },
+  }),
   'map-search-place': defineScene({
     async act(app) {
       await searchFor(app, 'banff national');

@@ -1,4 +1,4 @@
-export const FAKE_PLACES = [
+const FAKE_PLACES = [
   { name: 'Alderton', lat: 51.2, lon: -114.1, region: 'Alberta, Canada', kind: 'town' },
   { name: 'Alder Peak', lat: 46.5, lon: 9.8, region: 'Switzerland', kind: 'peak' },
 ];

@@ -16,7 +16,8 @@ export function denyLocation(app) {
 export async function openTool(app, name) {
   await app.pressButton('Tools');
   await app.pressButton(name);
-  await app.findButton('Close sheet').waitFor({ state: 'detached' });
+  // The backdrop takes touches until the sheet has slid out, when it already has no role.
+  await app.page.getByLabel('Close sheet').waitFor({ state: 'detached' });
 }
 
 export async function searchFor(app, text) {
