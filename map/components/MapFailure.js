@@ -1,19 +1,38 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
-import EmptyState from '../../ui/EmptyState.js';
-import { colors } from '../../ui/theme.js';
+import Icon from '../../ui/Icon.js';
+import { mapColors, sizes, spacing } from '../../ui/theme.js';
 
 export default function MapFailure({ failure, padding, onReload }) {
   return (
-    <View style={[styles.panel, { paddingTop: padding.top, paddingBottom: padding.bottom }]}>
-      <EmptyState icon="map-outline" title={failure.message} message={failure.detail}>
-        <Button label="Reload map" icon="refresh" onPress={onReload} />
-      </EmptyState>
-    </View>
+    <ScrollView
+      style={[styles.panel, { paddingTop: padding.top, paddingBottom: padding.bottom }]}
+      contentContainerStyle={styles.content}
+    >
+      <Icon name="map-outline" size={40} color={mapColors.textMuted} />
+      <AppText role="heading" variant="section" color={mapColors.text} isCentered>
+        {failure.message}
+      </AppText>
+      <AppText color={mapColors.noticeText} isCentered>
+        {failure.detail}
+      </AppText>
+      <Button label="Reload map" icon="refresh" style={styles.button} onPress={onReload} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, backgroundColor: colors.page },
+  panel: { backgroundColor: mapColors.background },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingVertical: spacing.page,
+    // Clears the column of buttons that floats over the map.
+    paddingHorizontal: sizes.button + 2 * spacing.mapEdge,
+  },
+  button: { marginTop: spacing.small },
 });

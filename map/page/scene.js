@@ -8,7 +8,7 @@ import { createLegendLayer } from './layers/legendLayer.js';
 import { createLineLayer } from './layers/lineLayer.js';
 import { createMarkerLayer } from './layers/markerLayer.js';
 import { createOverlayLayer } from './layers/overlayLayer.js';
-import { createPositionLayer } from './layers/positionLayer.js';
+import { createPositionAreaLayer, createPositionDotLayer } from './layers/positionLayer.js';
 import { createWaypointLayer } from './layers/waypointLayer.js';
 import { createDrawThrottle } from './pyramid/imageLoading.js';
 import { createImageSpace, MAP_SPACE } from './spaces.js';
@@ -19,8 +19,9 @@ const LAYER_FACTORIES = {
     createBaseLayer,
     createOverlayLayer,
     createLineLayer,
-    createPositionLayer,
+    createPositionAreaLayer,
     createWaypointLayer,
+    createPositionDotLayer,
     createLegendLayer,
     createMarkerLayer,
   ],

@@ -10,6 +10,19 @@ const PINCH_PAN_THRESHOLD_PX = 60;
 const WHEEL_PX_PER_ZOOM = 200;
 const NO_VELOCITY = { x: 0, y: 0 };
 
+function isControlEvent(event) {
+  return Boolean(event.target.closest('button, a'));
+}
+
+function attachMouseControls(element, zoomAround) {
+  function handleWheel(event) {
+    event.preventDefault();
+    zoomAround(getScreenPoint(event), -event.deltaY / WHEEL_PX_PER_ZOOM, { isAnimated: false });
+  }
+  element.addEventListener('wheel', handleWheel, { passive: false });
+  element.addEventListener('contextmenu', (event) => event.preventDefault());
+}
+
 /** Pan with inertia, pinch, rotation, tap, double tap, long press and wheel. */
 export function attachMapGestures(element, { camera, getProps, emitEvent }) {
   const pointsByPointerId = new Map();
@@ -36,10 +49,16 @@ export function attachMapGestures(element, { camera, getProps, emitEvent }) {
   function startGesture(event) {
     const screenPoint = getScreenPoint(event);
     const viewport = camera.getViewport();
-    const point = viewport.unprojectPoint(screenPoint);
-    const isOnControl = Boolean(event.target.closest('button, a'));
-    const startCenter = viewport.unprojectPoint(viewport.frame.focus);
-    gesture = { screenPoint, point, startCenter, isOnControl, isTap: !camera.stopInertia() };
+    const [point, startCenter] = [screenPoint, viewport.frame.focus].map(viewport.unprojectPoint);
+    const isOnControl = isControlEvent(event);
+    gesture = {
+      screenPoint,
+      point,
+      startCenter,
+      isOnControl,
+      isTap: !camera.stopInertia(),
+      controlPointerIds: [],
+    };
     tapRecognizer.handlePress(screenPoint);
     if (isOnControl) return;
     gesture.longPressTimeoutId = setTimeout(() => {
@@ -81,6 +100,7 @@ export function attachMapGestures(element, { camera, getProps, emitEvent }) {
       excludeTap();
       gesture.hasPinched = true;
     }
+    if (isControlEvent(event)) gesture.controlPointerIds.push(event.pointerId);
     restartManipulation();
   }
 
@@ -91,6 +111,10 @@ export function attachMapGestures(element, { camera, getProps, emitEvent }) {
     const isWithinSlop = measurePlaneDistance(gesture.screenPoint, screenPoint) < TAP_SLOP_PX;
     if (!gesture.hasMoved && !gesture.hasPinched && isWithinSlop) return;
     gesture.hasMoved = true;
+    // A pin can be removed during the gesture, and the events of the finger on it would be lost.
+    for (const pointerId of gesture.controlPointerIds.splice(0)) {
+      if (pointsByPointerId.has(pointerId)) element.setPointerCapture(pointerId);
+    }
     excludeTap();
     gesture.velocityTracker.addSample(screenPoint, event.timeStamp);
     const anchor = gesture.computeAnchor(listPoints());
@@ -114,15 +138,9 @@ export function attachMapGestures(element, { camera, getProps, emitEvent }) {
     else tapRecognizer.cancelTap();
   }
 
-  function handleWheel(event) {
-    event.preventDefault();
-    zoomAround(getScreenPoint(event), -event.deltaY / WHEEL_PX_PER_ZOOM, { isAnimated: false });
-  }
-
   element.addEventListener('pointerdown', handlePointerDown);
   window.addEventListener('pointermove', handlePointerMove);
   window.addEventListener('pointerup', handlePointerEnd);
   window.addEventListener('pointercancel', handlePointerEnd);
-  element.addEventListener('wheel', handleWheel, { passive: false });
-  element.addEventListener('contextmenu', (event) => event.preventDefault());
+  attachMouseControls(element, zoomAround);
 }

@@ -12,7 +12,9 @@ function isSourceInView({ minZoom = 0, bounds }, { lat, lon }, zoom) {
 }
 
 function createCreditElement({ text, url }) {
-  const element = Object.assign(document.createElement(url ? 'a' : 'span'), { textContent: text });
+  const element = Object.assign(document.createElement(url ? 'a' : 'span'), {
+    textContent: text.replace('© ', '©\u00a0'),
+  });
   if (url) {
     element.href = url;
     addPressListener(element, () => postMessage({ type: 'openUrl', url }));
@@ -25,10 +27,13 @@ export function createLegendLayer(parent) {
   const container = appendElement(parent, 'div', 'legend');
   const scaleBar = appendElement(container, 'div', 'scale-bar');
   const attribution = appendElement(container, 'div', 'attribution');
+  let shownCreditsKey = null;
 
   function showCredits(credits) {
     const uniqueCredits = [...new Map(credits.map((credit) => [credit.text, credit])).values()];
-    if (uniqueCredits.map(({ text }) => text).join(' · ') === attribution.textContent) return;
+    const creditsKey = JSON.stringify(uniqueCredits);
+    if (creditsKey === shownCreditsKey) return;
+    shownCreditsKey = creditsKey;
     const nodes = uniqueCredits.flatMap((credit) => [' · ', createCreditElement(credit)]);
     attribution.replaceChildren(...nodes.slice(1));
   }

@@ -10,29 +10,41 @@ function getPositionLook({ isStale, isApproximate }) {
   return { state: 'current', label: 'Your position' };
 }
 
-export function createPositionLayer(parent) {
+function createLayerAtPosition(parent, fillElement) {
   const element = appendElement(appendElement(parent, 'div', 'layer'), 'div', 'position');
-  const circle = appendElement(element, 'div', 'accuracy-circle');
-  const cone = appendElement(element, 'div', 'heading-cone');
-  const dot = appendElement(element, 'div', 'position-dot');
-  dot.setAttribute('role', 'img');
-
+  const renderContent = fillElement(element);
   return {
-    render(viewport, { position, headingDeg }) {
-      element.hidden = !position;
-      if (!position) return;
-      const { state, label } = getPositionLook(position);
-      element.dataset.state = state;
-      dot.ariaLabel = label;
-      moveElement(element, viewport.projectPoint(position));
+    render(viewport, props) {
+      element.hidden = !props.position;
+      if (!props.position) return;
+      const look = getPositionLook(props.position);
+      element.dataset.state = look.state;
+      moveElement(element, viewport.projectPoint(props.position));
+      renderContent(look, viewport, props);
+    },
+  };
+}
 
+/** The accuracy circle and the heading cone, which belong below the pins. */
+export function createPositionAreaLayer(parent) {
+  return createLayerAtPosition(parent, (element) => {
+    const circle = appendElement(element, 'div', 'accuracy-circle');
+    const cone = appendElement(element, 'div', 'heading-cone');
+    return ({ state }, viewport, { position, headingDeg }) => {
       const radiusPx = position.accuracyM / computeMetersPerPixel(position.lat, viewport.zoom);
       const { min, max } = ACCURACY_RADIUS_RANGE_PX;
       circle.hidden = !(radiusPx >= min && radiusPx <= max);
       if (!circle.hidden) circle.style.setProperty('--size', `${2 * radiusPx}px`);
-
       cone.hidden = headingDeg === null || state !== 'current';
       cone.style.transform = `rotate(${headingDeg - viewport.bearingDeg}deg)`;
-    },
-  };
+    };
+  });
+}
+
+export function createPositionDotLayer(parent) {
+  return createLayerAtPosition(parent, (element) => {
+    const dot = appendElement(element, 'div', 'position-dot');
+    dot.setAttribute('role', 'img');
+    return ({ label }) => dot.setAttribute('aria-label', label);
+  });
 }

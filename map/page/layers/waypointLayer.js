@@ -7,6 +7,8 @@ import { fillClusterElement, fillPinElement } from './pinElements.js';
 
 const MIN_NAME_ZOOM = 16;
 const MAX_CLUSTER_ZOOM = 20;
+// A rotation also changes the zoom a little, which must not regroup the pins of a whole zoom.
+const ZOOM_SLACK = 0.2;
 const VIEW_MARGIN_PX = 70;
 // Clustering more waypoints than this takes longer than a frame, so it waits for the camera to rest.
 const MAX_LIVE_CLUSTERING_COUNT = 5000;
@@ -85,7 +87,7 @@ export function createWaypointLayer(parent, { camera, waypointIndex, getProps })
   }
 
   function listItems(viewport, selectedWaypoint) {
-    const zoom = Math.min(Math.floor(viewport.zoom), MAX_CLUSTER_ZOOM);
+    const zoom = Math.min(Math.floor(viewport.zoom + ZOOM_SLACK), MAX_CLUSTER_ZOOM);
     const isDeferred =
       viewport.isMoving && waypointIndex.getShownCount() > MAX_LIVE_CLUSTERING_COUNT;
     if (!isDeferred || clusterZoom === null) clusterZoom = zoom;
@@ -117,7 +119,7 @@ export function createWaypointLayer(parent, { camera, waypointIndex, getProps })
         view.element.classList.toggle('passive', !item.count && !isWaypointPressEnabled);
         moveElement(view.element, screenPoint);
       });
-      if (!viewport.isMoving) showNames(views, viewport.zoom, selectedWaypointId);
+      if (!viewport.isMoving) showNames(views, clusterZoom, selectedWaypointId);
     },
   };
 }

@@ -69,7 +69,8 @@ function createPainter(context, source, { basis, rectangle }) {
     context.restore();
     context.save();
     setOrigin(previousToCanvas, previous.plan.rectangle);
-    context.globalCompositeOperation = 'lighter';
+    // A shifted copy lands on whole pixels, and needs no blending at its edges.
+    if (previous.plan.basis !== basis) context.globalCompositeOperation = 'lighter';
     context.drawImage(previous.element, 0, 0);
     context.restore();
   }
