@@ -7,7 +7,6 @@ import Button from '../ui/Button.js';
 import DialogCard from '../ui/dialogs/DialogCard.js';
 import Notice from '../ui/Notice.js';
 import { colors, spacing } from '../ui/theme.js';
-import { useBackHandler } from '../ui/useBackHandler.js';
 import { useWakeLock } from '../ui/useWakeLock.js';
 import FixScatterPlot from './FixScatterPlot.js';
 import { useLocationStatus, useLocationTracking } from './locationHooks.js';
@@ -54,7 +53,6 @@ export default function AveragingDialog({ title, onClose }) {
 
   useLocationTracking();
   useWakeLock(true);
-  useBackHandler(true, handleCancel);
 
   return (
     <DialogCard

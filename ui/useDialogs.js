@@ -83,6 +83,7 @@ function createDialogs({ openLayer, reportError, setToast }) {
     const { close } = openLayer({
       kind: 'dialog',
       isDismissible: false,
+      onBack: () => isCancellable && handleCancel(),
       render: () => (
         <ProgressDialog
           title={title}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { describeOnAndroid, pressBack } from '../support/androidBack.js';
 import { renderApp } from '../support/renderApp.js';
 
 async function startCapture(setUpControls) {
@@ -22,4 +23,13 @@ test('an approximate permission is explained instead of averaged', async () => {
 test('a stale fix cannot be used', async () => {
   await startCapture((controls) => controls.setPosition({ lat: 47, lon: 8, ageMs: 60_000 }));
   expect(await screen.findByLabelText('Use this position')).toBeDisabled();
+});
+
+describeOnAndroid("Android's Back", () => {
+  test('cancels the capture', async () => {
+    await startCapture(() => {});
+    await screen.findByLabelText('Use this position');
+    await pressBack();
+    expect(screen.queryByLabelText('Use this position')).toBeNull();
+  });
 });

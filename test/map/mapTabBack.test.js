@@ -1,12 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
+import { describeOnAndroid, pressBack } from '../support/androidBack.js';
 import { renderApp } from '../support/renderApp.js';
 import { getMapProps, pressButton, sendMapEvent } from './mapTabSupport.js';
-
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
-
-const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
 describeOnAndroid("Android's Back", () => {
   test('closes the search first and the sheet below it next', async () => {

@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Keyboard, Text } from 'react-native';
 
 import { RefusalError } from '../../formats/RefusalError.js';
 import ErrorBoundary from '../../shell/ErrorBoundary.js';
 import Button from '../../ui/Button.js';
 import DialogProvider from '../../ui/dialogs/DialogProvider.js';
 import { useDialogs } from '../../ui/useDialogs.js';
+import { describeOnAndroid, pressBack } from '../support/androidBack.js';
 
 function ActionButton({ action }) {
   const dialogs = useDialogs();
@@ -43,6 +44,29 @@ test('Cancel aborts the signal of a task with progress', async () => {
   await renderAndPress(({ runWithProgress }) => runWithProgress({ title: 'Working' }, task));
   fireEvent.press(await screen.findByLabelText('Cancel'));
   await waitFor(() => expect(task.mock.calls[0][0].signal.aborted).toBe(true));
+});
+
+test('the keyboard is dismissed before a dialog opens', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderAndPress(({ confirm }) => confirm({ title: 'Discard?', confirmLabel: 'Discard' }));
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+describeOnAndroid("Android's Back", () => {
+  test('aborts the signal of a task with progress', async () => {
+    const task = jest.fn(() => new Promise(() => {}));
+    await renderAndPress(({ runWithProgress }) => runWithProgress({ title: 'Working' }, task));
+    await pressBack();
+    expect(task.mock.calls[0][0].signal.aborted).toBe(true);
+  });
+
+  test('leaves a task that cannot be cancelled on screen', async () => {
+    await renderAndPress(({ runWithProgress }) =>
+      runWithProgress({ title: 'Working', isCancellable: false }, () => new Promise(() => {})),
+    );
+    await pressBack();
+    expect(screen.getByText('Working')).toBeOnTheScreen();
+  });
 });
 
 test('the error boundary shows its children again after a retry', async () => {

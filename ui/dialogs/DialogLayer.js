@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../Button.js';
@@ -10,18 +9,15 @@ import SheetFrame from './SheetFrame.js';
 
 /** @param {{ layer: import('./dialogStore.js').Layer }} props */
 export default function DialogLayer({ layer }) {
-  const { kind, render, errorText, isDismissible, isClosing, close } = layer;
+  const { kind, render, errorText, isDismissible, isClosing, close, onBack } = layer;
   const insets = useSafeAreaInsets();
 
   function handleDismiss() {
     if (isDismissible) close();
   }
 
-  useBackHandler(!isClosing, handleDismiss);
-
-  useEffect(() => {
-    if (kind === 'sheet') Keyboard.dismiss();
-  }, [kind]);
+  // This is registered after any handler of the layer's content, and so runs in place of it.
+  useBackHandler(!isClosing, onBack ?? close);
 
   if (kind === 'sheet') {
     return (

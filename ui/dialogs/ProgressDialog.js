@@ -5,12 +5,10 @@ import AppText from '../AppText.js';
 import Button from '../Button.js';
 import ProgressBar from '../ProgressBar.js';
 import { colors, spacing } from '../theme.js';
-import { useBackHandler } from '../useBackHandler.js';
 import DialogCard from './DialogCard.js';
 
 export default function ProgressDialog({ title, message, progressStore, onCancel }) {
   const { percent, isCancelling } = useStore(progressStore);
-  useBackHandler(Boolean(onCancel), onCancel);
   return (
     <DialogCard
       title={title}

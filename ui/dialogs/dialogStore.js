@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { RefusalError } from '../../formats/RefusalError.js';
@@ -10,7 +11,8 @@ import { CancellationError } from '../../formats/taskControl.js';
  * @property {'dialog' | 'sheet' | 'error'} kind
  * @property {(props: { close(result?: unknown): void }) => import('react').ReactNode} [render]
  * @property {{ title: string, message?: string }} [errorText] For the kind 'error'.
- * @property {boolean} isDismissible Whether Back and the backdrop close it.
+ * @property {boolean} isDismissible Whether the backdrop closes it.
+ * @property {() => void} [onBack] Handles Android's Back, which otherwise closes the layer.
  * @property {boolean} isClosing True while a sheet animates out.
  * @property {(result?: unknown) => void} close
  */
@@ -61,6 +63,8 @@ export function createDialogStore() {
       resolveResult(value);
     }
 
+    // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     updateLayers((layers) => [
       ...layers,
       { ...content, id, isDismissible, isClosing: false, close },
