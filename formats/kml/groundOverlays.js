@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 
 import { convertToRadians, unwrapLongitude } from '../../geodesy/angles.js';
 import { RefusalError } from '../RefusalError.js';
-import { parseDecimal } from '../waypoints/fieldValues.js';
+import { parseDecimal } from '../fieldValues.js';
 import { decodeXml } from '../xml/decodeXml.js';
 import { XML_PARSER_OPTIONS } from '../xml/parserOptions.js';
 

@@ -3,7 +3,7 @@ import { createInvalidPositionError, isUnmirrored } from '../georeference.js';
 import { DEFAULT_OPACITY, RECORD_LIMITS } from '../records.js';
 import { RefusalError } from '../RefusalError.js';
 import { createCheckpoint } from '../taskControl.js';
-import { cleanLine } from '../waypoints/fieldValues.js';
+import { cleanLine } from '../fieldValues.js';
 import { hasZipSignature } from '../zip/centralDirectory.js';
 import { openZip } from '../zip/openZip.js';
 import { readGroundOverlays } from './groundOverlays.js';

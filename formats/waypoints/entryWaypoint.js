@@ -1,5 +1,5 @@
 import { DEFAULT_GROUP, RECORD_LIMITS } from '../records.js';
-import { cleanLine, cleanParagraphs, normalizeSpelling, parseDecimal } from './fieldValues.js';
+import { cleanLine, cleanParagraphs, normalizeSpelling, parseDecimal } from '../fieldValues.js';
 
 /**
  * @typedef {Omit<import('../records.js').Waypoint, 'id' | 'createdAt'>} ImportedWaypoint

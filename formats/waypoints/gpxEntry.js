@@ -2,7 +2,7 @@ import { RECORD_LIMITS, SYMBOLS } from '../records.js';
 import { getText, indexChildren } from '../xml/entryParser.js';
 import { deriveChildCode, findUrlCode, isCacheCode } from './cacheCodes.js';
 import { createGeocache, createImportedWaypoint, readCoordinate } from './entryWaypoint.js';
-import { convertHtmlToText, parseDecimal } from './fieldValues.js';
+import { convertHtmlToText, parseDecimal } from '../fieldValues.js';
 import { matchSymbol } from './gpxSymbols.js';
 
 export const GPX_CREATOR = 'Groundsheet';

@@ -1,5 +1,5 @@
 import { RECORD_LIMITS } from '../../formats/records.js';
-import { cleanLine } from '../../formats/waypoints/fieldValues.js';
+import { cleanLine } from '../../formats/fieldValues.js';
 
 const FALLBACK_NAME = 'Map';
 

@@ -1,6 +1,6 @@
-// Turns the text of a file's elements into values that a waypoint record accepts.
+// Turns the text of a file's elements into values that a record accepts.
 
-import { removeIllegalCharacters, unescapeXmlText } from '../xml/xmlText.js';
+import { removeIllegalCharacters, unescapeXmlText } from './xml/xmlText.js';
 
 const DECIMAL_PATTERN = /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?$/i;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
