@@ -10,7 +10,7 @@ export function isImageUsable(image) {
 function describeDraft(draft) {
   const points = draft?.points ?? [];
   const setCount = points.filter(({ imgX, lat }) => [imgX, lat].every(Number.isFinite)).length;
-  if (setCount === 0) return points.length > 0 ? 'Point A started' : 'Not on the map yet';
+  if (setCount === 0) return points.length > 0 ? 'Point A started' : 'No points yet';
   return setCount === 1 ? 'Point A set' : `${setCount} points set`;
 }
 

@@ -13,7 +13,7 @@ test.each([
   ['1110 m away', alignedOverlay, { position: { lat: 47.633, lon: -122.35 } }],
   ['750 m wide', alignedOverlay, { position: null }],
   ['Hidden', { ...alignedOverlay, visible: false }, {}],
-  ['Not on the map yet', createOverlay(), {}],
+  ['No points yet', createOverlay(), {}],
   ['Point A started', createDraftOverlay({ imgX: 1, imgY: 2 }), {}],
   ['Point A set', createDraftOverlay(POINT, { imgX: 1, imgY: 2 }), {}],
   ['2 points set', createDraftOverlay(POINT, POINT), {}],
