@@ -2,9 +2,7 @@ import { clipPolygonToFrame } from '../clipping.js';
 import { appendElement, reconcileViews } from '../dom.js';
 import { measureBounds } from '../planeGeometry.js';
 import { createPyramidView } from '../pyramid/pyramidView.js';
-
-// Overlays that together cover the view more often than this share its memory at a lower resolution.
-const MAX_FULL_RESOLUTION_COVERAGE = 10;
+import { allocateResolutions } from '../pyramid/resolutionBudget.js';
 
 function measureCoverage(screenCorners, frame) {
   const polygon = clipPolygonToFrame(screenCorners, frame, 0);
@@ -26,14 +24,19 @@ export function createOverlayLayer(parent, context) {
   return {
     render(viewport, { overlays }) {
       const quadrilaterals = overlays.map((overlay) => viewport.projectShape(overlay.corners));
-      const coverage = quadrilaterals.reduce(
-        (sum, each) => sum + measureCoverage(each, viewport.frame),
-        0,
+      const resolutions = allocateResolutions(
+        overlays.map(({ opacity }, index) => ({
+          opacity,
+          coverage: measureCoverage(quadrilaterals[index], viewport.frame),
+        })),
       );
-      const resolution = Math.min(1, Math.sqrt(MAX_FULL_RESOLUTION_COVERAGE / coverage));
       reconcileViews(viewsById, overlays, createView).forEach((view, index) => {
         view.element.style.zIndex = index;
-        view.render({ ...overlays[index], resolution }, quadrilaterals[index], viewport);
+        view.render(
+          { ...overlays[index], resolution: resolutions[index] },
+          quadrilaterals[index],
+          viewport,
+        );
       });
     },
   };
