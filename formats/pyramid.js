@@ -47,3 +47,16 @@ export function getOverviewFileName(extension) {
 export function getTileFileName(level, column, row, extension) {
   return `${level}_${column}_${row}.${extension}`;
 }
+
+/** Returns the file name and region of each tile of `level`, row by row. */
+export function listTiles(size, level, extension) {
+  const { columnCount, rowCount } = getTileGrid(size, level);
+  return Array.from({ length: columnCount * rowCount }, (_, index) => {
+    const column = index % columnCount;
+    const row = Math.floor(index / columnCount);
+    return {
+      fileName: getTileFileName(level, column, row, extension),
+      region: getTileRegion(size, level, column, row),
+    };
+  });
+}

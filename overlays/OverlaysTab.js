@@ -28,6 +28,7 @@ function OverlayList({ overlays }) {
       data={sortedOverlays}
       renderItem={({ item }) => <OverlayRow overlay={item} actions={actions} />}
       initialNumToRender={8}
+      maxToRenderPerBatch={4}
       windowSize={7}
       style={styles.list}
     />

@@ -2,9 +2,7 @@ import {
   getLevelSize,
   getOverviewFileName,
   getOverviewLevel,
-  getTileFileName,
-  getTileGrid,
-  getTileRegion,
+  listTiles,
 } from '../../formats/pyramid.js';
 import { createCheckpoint, throwIfCancelled } from '../../formats/taskControl.js';
 import { withImage } from '../services/imageDecoding.js';
@@ -37,18 +35,6 @@ async function saveOverview(image, { encoding, getUri, thumbnailUri }) {
   await withImage(image.crop(getCentralSquare(image)), (square) =>
     withImage(square.resize(THUMBNAIL_SIZE), (thumbnail) => thumbnail.save(thumbnailUri, encoding)),
   );
-}
-
-function listTiles(overlay, level, extension) {
-  const { columnCount, rowCount } = getTileGrid(overlay, level);
-  return Array.from({ length: columnCount * rowCount }, (_, index) => {
-    const column = index % columnCount;
-    const row = Math.floor(index / columnCount);
-    return {
-      fileName: getTileFileName(level, column, row, extension),
-      region: getTileRegion(overlay, level, column, row),
-    };
-  });
 }
 
 // Tiles are written in order, so after an interruption only the last existing one can be truncated.
