@@ -30,12 +30,12 @@ function renderTabLayout({ children }) {
   return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
+// Keep detachInactiveScreens on. Off, an inactive tab gets `display: none`, under which iOS deletes
+// the native views and the map page has to load again.
 export default function TabNavigator() {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      // Detaching the Map tab would make Android redraw its WebView on every return.
-      detachInactiveScreens={false}
       screenLayout={renderTabLayout}
       screenOptions={{
         headerShown: false,

@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { renderApp } from '../support/renderApp.js';
+import { pressButton } from './mapTabSupport.js';
+
+function listDisplayValues(element) {
+  if (!element) return [];
+  return [StyleSheet.flatten(element.props.style)?.display, ...listDisplayValues(element.parent)];
+}
+
+// iOS deletes the native views below `display: none`, and the map page with them.
+test('the map stays in the layout while another tab is open', async () => {
+  await renderApp();
+  await pressButton('Overlays');
+  await screen.findByText('Add your first overlay');
+  const mapView = screen.getByLabelText('Map view', { includeHiddenElements: true });
+  expect(listDisplayValues(mapView)).not.toContain('none');
+});
