@@ -56,7 +56,7 @@ function cutAttributes(entry, text, token) {
 
 /** Cuts an omitted element from the markup of `entry` when `token` is its start or end tag. */
 function applyOmission(entry, text, token) {
-  const [tag, slash, name] = token;
+  const [tag, slash, , name] = token;
   if (entry.omittedName === null && !slash) {
     replaceTag(entry, text, token, '');
     if (!tag.endsWith('/>')) entry.omittedName = name;
@@ -66,8 +66,8 @@ function applyOmission(entry, text, token) {
   }
 }
 
-function openEntry(startIndex) {
-  return { startIndex, markup: '', keptFromIndex: startIndex, omittedName: null };
+function openEntry(startIndex, prefix) {
+  return { startIndex, prefix, markup: '', keptFromIndex: startIndex, omittedName: null };
 }
 
 function closeEntry(entry, text, endIndex) {
@@ -79,7 +79,7 @@ function closeEntry(entry, text, endIndex) {
 export function createEntrySplitter({ entryName, omittedNames, bareNames, notedNames }) {
   const nameSource = [entryName, ...omittedNames, ...bareNames, ...notedNames].join('|');
   const tokenPattern = new RegExp(
-    `<(?:(/?)${PREFIX_SOURCE}(${nameSource})(?:>|[\\s/][^<>]*>?)|!\\[CDATA\\[|!--)`,
+    `<(?:(/?)(${PREFIX_SOURCE})(${nameSource})(?:>|[\\s/][^<>]*>?)|!\\[CDATA\\[|!--)`,
     'g',
   );
   const sectionPatterns = createSectionPatterns(entryName);
@@ -89,16 +89,18 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
   let entry = null;
 
   function* handleEntryTag(text, token) {
-    const [tag, slash] = token;
+    const [tag, slash, prefix] = token;
+    // Another namespace can use the same name inside an entry, as TerraCaching's logs do.
+    if (entry !== null && prefix !== entry.prefix) return;
     if (slash) yield closeEntry(entry, text, token.index + tag.length);
     else if (entry !== null) yield null;
     const isEmptyElement = !slash && tag.endsWith('/>');
     if (isEmptyElement) yield tag;
-    entry = slash || isEmptyElement ? null : openEntry(token.index);
+    entry = slash || isEmptyElement ? null : openEntry(token.index, prefix);
   }
 
   function handleOtherTag(text, token) {
-    const [, slash, name] = token;
+    const [, slash, , name] = token;
     if (entry !== null && omittedNames.includes(name)) applyOmission(entry, text, token);
     else if (entry !== null && bareNames.includes(name)) cutAttributes(entry, text, token);
     else if (slash) closedNames.add(name);
@@ -113,8 +115,8 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
       const token = matchFrom(tokenPattern, text, index);
       if (!token || token.index >= limitIndex) return Math.max(index, limitIndex);
       index = tokenPattern.lastIndex;
-      if (token[2] === entryName) yield* handleEntryTag(text, token);
-      else if (token[2]) handleOtherTag(text, token);
+      if (token[3] === entryName) yield* handleEntryTag(text, token);
+      else if (token[3]) handleOtherTag(text, token);
       else index = findSectionEnd(sectionPatterns[token[0]], text, index, isFinal);
       if (index === -1) return token.index;
     }

@@ -22,6 +22,11 @@ test('yields prefixed, plain and empty entries', () => {
   ]);
 });
 
+test('an element of the same name in another namespace stays inside its entry', () => {
+  const markup = '<wpt><x:wpt lat="1"/><x:wpt>a</x:wpt></wpt>';
+  expect(splitChunks(markup)).toEqual([markup]);
+});
+
 test('cuts an omitted element, whatever it holds', () => {
   expect(splitChunks('<wpt>a<x:logs id="1"><br><![CDATA[</logs>]]></x:logs>b</wpt>')).toEqual([
     '<wpt>ab</wpt>',
@@ -46,7 +51,7 @@ test('keeps a CDATA section that quotes entries inside its own entry', () => {
 test('gives the same entries wherever the chunks end', () => {
   const fragment = fc.constantFrom(
     ...['<wpt a="1">', '</wpt>', '<wpt/>', '<logs>', '</logs>', '<![CDATA[', ']]>', '<!--', '-->'],
-    ...['text', '<name>', '</name>', '<', '>', '<wp'],
+    ...['text', '<name>', '</name>', '<', '>', '<wp', '<x:wpt>', '</x:wpt>'],
   );
   const property = fc.property(
     fc.array(fragment, { maxLength: 30, size: 'max' }),
