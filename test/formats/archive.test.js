@@ -9,6 +9,7 @@ import { createArchiveBytes } from '../support/archiveBytes.js';
 import { createFullRecordSet } from '../support/fullRecordSet.js';
 import { createWaypoints } from '../support/records.js';
 import { editArchive } from '../support/zipFiles.js';
+import { getMutationOptions } from '../support/mutationOptions.js';
 
 const records = createFullRecordSet();
 const openBytes = (bytes) => openZip(createByteSource(bytes));
@@ -125,7 +126,7 @@ describe('a mutated archive', () => {
           );
         },
       ),
-      { seed: 1, numRuns: 400 },
+      getMutationOptions(400),
     );
   });
 
@@ -146,7 +147,7 @@ describe('a mutated archive', () => {
         );
         await expect(readOrRefuse(bytes)).resolves.toBeDefined();
       }),
-      { seed: 1, numRuns: 250 },
+      getMutationOptions(250),
     );
   });
 });

@@ -7,13 +7,14 @@ import { readKmz } from '../../formats/kml/readKmz.js';
 import { RefusalError } from '../../formats/RefusalError.js';
 import { createPdf, createPdfString, createViewport } from '../support/geoPdfFixtures.js';
 import { createKmz, formatBoxOverlay } from '../support/kmzFixtures.js';
+import { getMutationOptions } from '../support/mutationOptions.js';
 
-const RUN_OPTIONS = { seed: 11, numRuns: Number(process.env.MUTATION_COUNT ?? 150) };
+const RUN_OPTIONS = getMutationOptions(150);
 const INSERTIONS = ['', '0', '-', '9e99', '.', ' ', '<', '>', '/', '[', ']', '(', '&', '\0'];
 
 const edits = fc.array(
   fc.record({
-    position: fc.nat(),
+    position: fc.noBias(fc.nat()),
     removedCount: fc.nat(6),
     insertion: fc.constantFrom(...INSERTIONS),
   }),

@@ -4,6 +4,7 @@ import { zipSync } from 'fflate';
 import { concatenateBytes } from '../../../formats/concatenateBytes.js';
 import { parseRecord, waypointSchema } from '../../../formats/records.js';
 import { RefusalError } from '../../../formats/RefusalError.js';
+import { getMutationOptions } from '../../support/mutationOptions.js';
 import {
   createCacheWpt,
   createGpx,
@@ -87,7 +88,7 @@ test.each(Object.keys(FIXTURES))('a mutated %s gives valid records or a refusal'
       expect(['read', 'refused']).toContain(outcome);
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 200 });
+  await fc.assert(property, getMutationOptions(200));
 });
 
 // A reader that is quadratic in any of these shapes would not finish.
