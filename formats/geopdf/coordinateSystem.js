@@ -83,7 +83,7 @@ export function createCoordinateSystem(definition) {
   }
 
   function createLocator(origin) {
-    const shift = getDatumShift(projection, unproject(origin));
+    const shift = getDatumShift(projection, definition, unproject(origin));
     if (shift.every((parameter) => parameter === 0)) return unproject;
     const datum = `+proj=longlat +a=${projection.a} +b=${projection.b} +towgs84=${shift.join()}`;
     const converter = proj4(datum, 'EPSG:4326');

@@ -20,7 +20,7 @@ const NAD27_REGIONS = [
 ];
 const NAD27_PATTERN = /north.?american.?(datum.?)?1927|nad.?(19)?27/i;
 
-/** Datums whose usual WKT names proj4 does not resolve. */
+/** Datums whose usual WKT names proj4 does not resolve, or resolves wrongly (Belge 1972). */
 const NAMED_SHIFTS = [
   [/european.?(datum.?)?1950|^ed.?50/i, [-87, -98, -121]],
   [/^tokyo/i, [-148, 507, 685]],
@@ -32,9 +32,25 @@ const NAMED_SHIFTS = [
   [/new.?zealand.*1949/i, [84, -22, 209]],
   [/ordnance.?survey.*1936/i, [375, -111, 431]],
   [/^pulkovo.?1942/i, [28, -130, -95]],
-  // These two are from the EPSG dataset: transformations 1777 and 1272.
-  [/^deutsches.?hauptdreiecksnetz/i, [598.1, 73.7, 418.2, 0.202, 0.045, -2.455, 6.7]],
-  [/greek.*1987|^ggrs/i, [-199.87, 74.79, 246.62]],
+  // These are from the EPSG dataset, by transformation code, with position vector rotations.
+  [/^deutsches.?haupt/i, [598.1, 73.7, 418.2, 0.202, 0.045, -2.455, 6.7]], // 1777
+  [/greek.*1987|^ggrs/i, [-199.87, 74.79, 246.62]], // 1272
+  [/rnb72|belge.1972/i, [-106.869, 52.298, -103.724, 0.3366, -0.457, 1.8422, -1.2747]], // 15929
+  [/^tm75$/i, [482.5, -130.6, 564.6, -1.042, -0.214, -0.631, 8.15]], // 1954
+  [/unified.trigonometrical.cadastral/i, [589, 76, 480]], // 15965
+  [/^rt.1990|^rikets.*1990/i, [414.1, 41.3, 603.1, -0.855, 2.141, -7.023, 0]], // 1896
+  [/^kkj$|^kartasto/i, [-96.062, -82.428, -121.753, 4.801, 0.345, -1.376, 1.496]], // 10099
+  [/^hungarian.*1972/i, [52.17, -71.82, -14.9]], // 1242
+  [/^monte.mario/i, [-104.1, -49.1, -9.9, 0.971, -2.917, 0.714, -11.68]], // 1660
+  [/^ntf$|^nouvelle.triangulation/i, [-168, -60, 320]], // 1193
+  [/^luxembourg/i, [-193, 13.7, -39.3, -0.41, -2.933, 2.688, 0.43]], // 1643
+  [/^isr93$/i, [23.772, 17.49, 17.859, -0.3132, -1.85274, 1.67299, -5.4262]], // 9676
+  [/^hong.kong.1980/i, [-162.619, -276.959, -161.764, 0.0678, -2.2436, -1.1588, -1.0942]], // 1825
+  [/^cape$/i, [-136, -108, -292]], // 1128
+  [/^corrego.alegre(.1970.72)?$/i, [-205.57, 168.77, -4.12]], // 6192
+  [/^campo.inchauspe/i, [-148, 136, 90]], // 1127
+  [/^bogota/i, [307, 304, -318]], // 1125
+  [/^merchich/i, [31, 146, 47]], // 1166
 ];
 
 // Other datums on the GRS 80 or WGS 84 ellipsoid (NAD83, ETRS89, GDA2020, NZGD2000, SIRGAS) are
@@ -49,21 +65,22 @@ function findNad27Shift({ lat, lon }) {
   )?.shift;
 }
 
-function findShift({ datumCode = '', datum_params: declaredShift, a }, coordinate) {
+function findShift({ datumCode = '', datum_params: proj4Shift, a }, isShiftDeclared, coordinate) {
   // Files label NAD27 with any of its regional variants, so the map's location decides.
   if (NAD27_PATTERN.test(datumCode)) return findNad27Shift(coordinate);
-  if (declaredShift) return declaredShift.map(Number);
+  const namedShift = NAMED_SHIFTS.find(([name]) => name.test(datumCode))?.[1];
+  if (proj4Shift && (isShiftDeclared || !namedShift)) return proj4Shift.map(Number);
   const isGeocentric =
     a === GEOCENTRIC_SEMI_MAJOR_AXIS_M && !NON_GEOCENTRIC_GRS80_PATTERN.test(datumCode);
-  return isGeocentric ? [0, 0, 0] : NAMED_SHIFTS.find(([name]) => name.test(datumCode))?.[1];
+  return isGeocentric ? [0, 0, 0] : namedShift;
 }
 
 /**
  * Returns the `towgs84` parameters of a proj4 projection's datum near `coordinate`. proj4 itself
  * treats an unknown datum as WGS 84, which can be hundreds of metres wrong, so that is refused.
  */
-export function getDatumShift(projection, coordinate) {
-  const shift = findShift(projection, coordinate);
+export function getDatumShift(projection, definition, coordinate) {
+  const shift = findShift(projection, /towgs84/i.test(definition), coordinate);
   if (shift && !projection.from_greenwich) return shift;
   throw new RefusalError('unknownDatum', 'This map uses a datum that Groundsheet can’t convert');
 }

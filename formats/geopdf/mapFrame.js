@@ -25,9 +25,10 @@ function measureArea(outline) {
 
 /** Insets and even logos are georeferenced; the map is the largest frame. */
 export function findLargest(dictionaries, getOutline) {
-  return dictionaries.reduce((largest, dictionary) =>
-    measureArea(getOutline(dictionary)) > measureArea(getOutline(largest)) ? dictionary : largest,
-  );
+  return dictionaries
+    .map((dictionary) => ({ dictionary, area: measureArea(getOutline(dictionary)) }))
+    .reduce((largest, candidate) => (candidate.area > largest.area ? candidate : largest))
+    .dictionary;
 }
 
 /** A map is an affine image of its projection's plane. Pairs that contradict this are refused. */

@@ -1,6 +1,3 @@
-// Under Metro, pdf-lib's ES build imports a tslib wrapper that throws.
-import { ParseSpeeds, PDFDocument } from 'pdf-lib/cjs/index.js';
-
 import { computeCentroid } from '../../geodesy/fitting/planeGeometry.js';
 import { applyHomography, computeHomography, invertHomography } from '../../geodesy/homography.js';
 import {
@@ -11,20 +8,11 @@ import {
   WHOLE_REGION,
 } from '../georeference.js';
 import { readLgiFrame } from './lgiFrame.js';
+import { getNumber, getPoints } from './pdfValues.js';
 import { readViewportFrame } from './viewportFrame.js';
 
-export async function loadPages(bytes) {
-  const document = await PDFDocument.load(bytes, {
-    ignoreEncryption: true,
-    updateMetadata: false,
-    parseSpeed: ParseSpeeds.Medium,
-  });
-  return document.getPages();
-}
-
-/** Either region can have a negative width or height. Returns null when they do not overlap. */
-function intersectRegions(...regions) {
-  const bounds = regions.map((region) => computeBoundingRegion(listRegionCorners(region)));
+/** Returns null when the regions do not overlap. */
+function intersectRegions(...bounds) {
   const x = Math.max(...bounds.map((region) => region.x));
   const y = Math.max(...bounds.map((region) => region.y));
   const width = Math.min(...bounds.map((region) => region.x + region.width)) - x;
@@ -32,13 +20,19 @@ function intersectRegions(...regions) {
   return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 
+function readBox(page, key) {
+  const points = getPoints(page, key);
+  return points?.length === 2 ? computeBoundingRegion(points) : null;
+}
+
 /** The rendered image shows the crop box, turned clockwise by /Rotate. */
 function computeImageToPageMatrix(page) {
-  const mediaBox = page.getMediaBox();
-  const box = intersectRegions(page.getCropBox(), mediaBox) ?? mediaBox;
+  const mediaBox = readBox(page, 'MediaBox');
+  if (!mediaBox) throw createInvalidPositionError();
+  const box = intersectRegions(readBox(page, 'CropBox') ?? mediaBox, mediaBox) ?? mediaBox;
   // User space has y pointing up, so the reversed order runs clockwise from the top left.
   const corners = listRegionCorners(box).reverse();
-  const { angle } = page.getRotation();
+  const angle = getNumber(page, 'Rotate') ?? 0;
   const turnCount = angle % 90 === 0 ? (((angle / 90) % 4) + 4) % 4 : 0;
   const turnedCorners = corners.map((_, index) => corners[(index + 4 - turnCount) % 4]);
   return computeHomography(listRegionCorners(WHOLE_REGION), turnedCorners);
@@ -66,7 +60,7 @@ export function readPageGeoreference(page) {
   let firstError = null;
   for (const readFrame of [readViewportFrame, readLgiFrame]) {
     try {
-      const frame = readFrame(page.node);
+      const frame = readFrame(page);
       if (frame) return convertFrame(page, frame);
     } catch (error) {
       firstError ??= error;

@@ -16,13 +16,19 @@ const DEFAULT_BOUNDS = [
   { x: 1, y: 0 },
 ];
 
-/** Each point of /GPTS is latitude then longitude or, from some writers, northing then easting. */
-function projectGroundPoints(groundPoints, { isGeographic, metresPerUnit, project }) {
+/**
+ * Returns the plane points of each way to read /GPTS. A point is latitude then longitude, or a pair
+ * of grid coordinates, which writers put in either order.
+ */
+function listPlaneReadings(groundPoints, { isGeographic, metresPerUnit, project }) {
   if (!isGeographic && groundPoints.some(({ x, y }) => Math.abs(x) > 90 || Math.abs(y) > 360)) {
-    return groundPoints.map(({ x, y }) => ({ x: y * metresPerUnit, y: x * metresPerUnit }));
+    const points = groundPoints.map(({ x, y }) => ({ x: x * metresPerUnit, y: y * metresPerUnit }));
+    return [points, points.map(({ x, y }) => ({ x: y, y: x }))];
   }
   const referenceLon = groundPoints[0].y;
-  return groundPoints.map(({ x, y }) => project({ lat: x, lon: unwrapLongitude(y, referenceLon) }));
+  return [
+    groundPoints.map(({ x, y }) => project({ lat: x, lon: unwrapLongitude(y, referenceLon) })),
+  ];
 }
 
 /** The unit square spans `box` from its first corner to its second, as they are written. */
@@ -51,8 +57,8 @@ function readMeasure(measure) {
   const coordinateSystem = createCoordinateSystem(
     getText(system, 'WKT') || getEpsgDefinition(getNumber(system, 'EPSG')),
   );
-  const planePoints = projectGroundPoints(groundPoints, coordinateSystem);
-  return { coordinateSystem, unitPoints, planePoints };
+  const planeReadings = listPlaneReadings(groundPoints, coordinateSystem);
+  return { coordinateSystem, unitPoints, planeReadings };
 }
 
 /** @returns {import('./mapFrame.js').MapFrame | null} Null when the page has no such viewport. */
@@ -65,14 +71,18 @@ export function readViewportFrame(pageDictionary) {
   const viewport = findLargest(viewports, (candidate) => getPoints(candidate, 'BBox'));
   const box = getPoints(viewport, 'BBox');
   if (box?.length !== 2) throw createInvalidPositionError();
-  const { coordinateSystem, unitPoints, planePoints } = readMeasure(getEntry(viewport, 'Measure'));
+  const { coordinateSystem, unitPoints, planeReadings } = readMeasure(
+    getEntry(viewport, 'Measure'),
+  );
 
-  // Writers disagree on whether a reversed /BBox also reverses the unit square. Only one of the
-  // two readings leaves the map unmirrored.
+  // Writers also disagree on whether a reversed /BBox reverses the unit square. A wrong reading of
+  // either mirrors the map. When both are in doubt, two positions remain and the file is refused.
   const outline = listRegionCorners(computeBoundingRegion(box));
-  const writtenMatrix = fitUnitSquare(box, unitPoints, planePoints);
-  const pageToPlaneMatrix = isMirroring(writtenMatrix)
-    ? fitUnitSquare([outline[0], outline[2]], unitPoints, planePoints)
-    : writtenMatrix;
-  return { outline, pageToPlaneMatrix, coordinateSystem };
+  const isBoxReversed = (box[1].x - box[0].x) * (box[1].y - box[0].y) < 0;
+  const boxReadings = isBoxReversed ? [box, [outline[0], outline[2]]] : [box];
+  const matrices = boxReadings
+    .flatMap((corners) => planeReadings.map((points) => fitUnitSquare(corners, unitPoints, points)))
+    .filter((matrix) => !isMirroring(matrix));
+  if (matrices.length !== 1) throw createInvalidPositionError();
+  return { outline, pageToPlaneMatrix: matrices[0], coordinateSystem };
 }

@@ -124,3 +124,50 @@ test.each([
 ])('%s is refused as %s', async (_, code, viewportFields) => {
   await expect(readPage({ VP: [createViewport(viewportFields)] })).rejects.toMatchObject({ code });
 });
+
+test('an unreadable page does not hide the other pages', async () => {
+  const bytes = await createPdf([
+    { VP: [createViewport({ system: { EPSG: 99999 } })] },
+    { VP: [createViewport()] },
+  ]);
+  expect((await readGeoPdfPages(bytes)).map(Boolean)).toEqual([false, true]);
+});
+
+describe('Belge 1972', () => {
+  const createPage = (shiftWkt) => {
+    const wkt = `GEOGCS["BD72",DATUM["D_Belge_1972",SPHEROID["International_1924",6378388,297]${shiftWkt}],PRIMEM["Greenwich",0],UNIT["Degree",0.017453292519943295]]`;
+    const groundPoints = [50.5, 4, 50.51, 4, 50.51, 4.03, 50.5, 4.03];
+    return { VP: [createViewport({ groundPoints, system: { WKT: createPdfString(wkt) } })] };
+  };
+
+  // The expected corners are from PROJ's cs2cs.
+  test('gets the shift of the EPSG dataset', async () => {
+    await expectCorners(createPage(''), [[50.5094478, 4.0012505]], 0.1);
+  });
+
+  test('gets the shift that the file declares, when it declares one', async () => {
+    await expectCorners(
+      createPage(',TOWGS84[-126,80,-101,0,0,0,0]'),
+      [[50.5094491, 4.0012489]],
+      0.1,
+    );
+  });
+});
+
+describe('grid coordinates as ground points', () => {
+  const EASTINGS_FIRST = [550000, 5276000, 550000, 5277000, 552000, 5277000, 552000, 5276000];
+  const NORTHINGS_FIRST = [5276000, 550000, 5277000, 550000, 5277000, 552000, 5276000, 552000];
+  const readGrid = (fields) =>
+    readPage({ VP: [createViewport({ system: { EPSG: 32610 }, ...fields })] });
+
+  test('give one position in either order', async () => {
+    const { corners } = await readGrid({ groundPoints: NORTHINGS_FIRST });
+    expect((await readGrid({ groundPoints: EASTINGS_FIRST })).corners).toEqual(corners);
+  });
+
+  test('are refused in a reversed box, where their order cannot be told', async () => {
+    await expect(
+      readGrid({ groundPoints: EASTINGS_FIRST, box: [0, 100, 200, 0] }),
+    ).rejects.toMatchObject({ code: 'invalidGeoreference' });
+  });
+});
