@@ -6,6 +6,7 @@ import { RefusalError } from '../RefusalError.js';
 import { parseDecimal } from '../fieldValues.js';
 import { decodeXml } from '../xml/decodeXml.js';
 import { XML_PARSER_OPTIONS } from '../xml/parserOptions.js';
+import { createKmzLimitError } from './kmzEntries.js';
 
 /**
  * @typedef {object} GroundOverlay
@@ -26,10 +27,29 @@ export const CROP_DATA_NAME = 'groundsheetCrop';
 
 const CONTAINER_NAMES = ['kml', 'Document', 'Folder'];
 
-const parser = new XMLParser({
-  ...XML_PARSER_OPTIONS,
-  stopNodes: ['*.Placemark', '*.description'],
-});
+const READ_NAMES = new Set([
+  ...CONTAINER_NAMES,
+  ...['GroundOverlay', 'name', 'color', 'drawOrder', 'Region', 'Icon', 'href'],
+  ...['LatLonBox', 'north', 'south', 'east', 'west', 'rotation', 'LatLonQuad', 'coordinates'],
+  ...['ExtendedData', 'Data', 'value'],
+]);
+// 5,000 tiles, each in a folder, have about 100,000.
+const MAX_READ_ELEMENT_COUNT = 200_000;
+
+/** The parser keeps only the elements that are read, so that others cost no memory. */
+function createParser() {
+  let elementCount = 0;
+  return new XMLParser({
+    ...XML_PARSER_OPTIONS,
+    stopNodes: ['*.Placemark', '*.description', '*.Style'],
+    updateTag(name) {
+      if (!READ_NAMES.has(name)) return false;
+      elementCount += 1;
+      if (elementCount > MAX_READ_ELEMENT_COUNT) throw createKmzLimitError('200,000 KML elements');
+      return name;
+    },
+  });
+}
 
 function listChildren(element, name) {
   return [element?.[name] ?? []].flat();
@@ -65,11 +85,14 @@ function readQuadCorners(quad) {
 }
 
 /** `rotation` turns the box anticlockwise about its centre, in a locally metric plane. */
-function readBoxCorners(box) {
+function readBoxCorners(element) {
+  const box = getChild(element, 'LatLonBox');
   const [north, south, east, west] = ['north', 'south', 'east', 'west'].map((side) =>
     parseDecimal(getText(box, side)),
   );
-  const rotationRad = convertToRadians(parseDecimal(getText(box, 'rotation') || '0'));
+  // KML 2.0 has `rotation` beside the box.
+  const rotationText = getText(box, 'rotation') || getText(element, 'rotation') || '0';
+  const rotationRad = convertToRadians(parseDecimal(rotationText));
   const widthDeg = east - west + (east < west ? 360 : 0);
   const center = { lat: (north + south) / 2, lon: west + widthDeg / 2 };
   if (!(north > south && widthDeg > 0 && Number.isFinite(rotationRad))) return null;
@@ -110,13 +133,13 @@ function readCropPolygon(element) {
 
 function readGroundOverlay(element, context) {
   const quad = getChild(element, 'LatLonQuad');
-  const corners = quad ? readQuadCorners(quad) : readBoxCorners(getChild(element, 'LatLonBox'));
+  const corners = quad ? readQuadCorners(quad) : readBoxCorners(element);
   return {
     ...context,
     name: getText(element, 'name'),
     href: getText(getChild(element, 'Icon'), 'href'),
     drawOrder: parseDecimal(getText(element, 'drawOrder')) || 0,
-    hasRegion: context.hasRegion || Boolean(getChild(element, 'Region')),
+    hasRegion: context.hasRegion || getChild(element, 'Region') !== undefined,
     opacity: readOpacity(element),
     isQuad: Boolean(quad),
     corners: isOnEarth(corners) ? corners : null,
@@ -129,7 +152,7 @@ function collectGroundOverlays(container, parentContext) {
   const context = {
     containerName: name || parentContext.containerName,
     documentName: parentContext.documentName || name,
-    hasRegion: parentContext.hasRegion || Boolean(getChild(container, 'Region')),
+    hasRegion: parentContext.hasRegion || getChild(container, 'Region') !== undefined,
   };
   return [
     ...listChildren(container, 'GroundOverlay').map((child) => readGroundOverlay(child, context)),
@@ -141,8 +164,9 @@ function collectGroundOverlays(container, parentContext) {
 
 function parseKml(bytes) {
   try {
-    return parser.parse(decodeXml(bytes));
+    return createParser().parse(decodeXml(bytes));
   } catch (error) {
+    if (error instanceof RefusalError) throw error;
     throw new RefusalError('damagedKml', 'The KML in this file is damaged', {
       detail: 'Export or download it again.',
       cause: error,

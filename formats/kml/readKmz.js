@@ -7,7 +7,12 @@ import { cleanLine } from '../fieldValues.js';
 import { hasZipSignature } from '../zip/centralDirectory.js';
 import { openZip } from '../zip/openZip.js';
 import { readGroundOverlays } from './groundOverlays.js';
-import { createEntryResolver, isRemoteHref, listKmlEntries } from './kmzEntries.js';
+import {
+  createEntryResolver,
+  createKmzLimitError,
+  isRemoteHref,
+  listKmlEntries,
+} from './kmzEntries.js';
 import { computeMosaic } from './mosaic.js';
 import { groupTiles } from './tileGroups.js';
 
@@ -26,10 +31,7 @@ const MAX_TILE_COUNT = 5000;
 const MAX_OVERLAY_COUNT = 50;
 
 function requireAtMost(count, limit, limitText) {
-  if (count <= limit) return;
-  throw new RefusalError('kmzTooLarge', 'This map file is too large', {
-    detail: `The limit is ${limitText}. Export a smaller area.`,
-  });
+  if (count > limit) throw createKmzLimitError(limitText);
 }
 
 /** Presents a bare KML file as an archive that holds nothing else. */

@@ -2,12 +2,15 @@
 import { unwrapLongitude } from '../../geodesy/angles.js';
 import { applyHomography, computeHomography, invertHomography } from '../../geodesy/homography.js';
 import { computeBoundingRegion, listRegionCorners, WHOLE_REGION } from '../georeference.js';
+import { createKmzLimitError } from './kmzEntries.js';
 
 // Fractions of a tile's side or area.
 const EDGE_TOLERANCE = 0.02;
 const MAX_NEIGHBOUR_OVERLAP = 0.25;
 const MIN_COVERAGE = 0.95;
 const MAX_FINER_AREA = 0.9;
+// A pyramid of 5,000 tiles has about 70,000 pairs that touch. A stack of them has 12 million.
+const MAX_NEAR_PAIR_COUNT = 200_000;
 
 function computeArea({ width, height }) {
   return width * height;
@@ -50,16 +53,23 @@ function measureOverlap({ x, y, width, height }) {
 async function listContacts(tiles, awaitCheckpoint) {
   const sortedTiles = [...tiles].sort((first, second) => first.bounds.x - second.bounds.x);
   const contacts = [];
+  let nearPairCount = 0;
   for (const [index, tile] of sortedTiles.entries()) {
     const { x, y, width, height } = tile.bounds;
-    const margin = EDGE_TOLERANCE * Math.max(width, height);
-    for (let next = index + 1; sortedTiles[next]?.bounds.x <= x + width + margin; next += 1) {
+    const [marginX, marginY] = [EDGE_TOLERANCE * width, EDGE_TOLERANCE * height];
+    for (let next = index + 1; sortedTiles[next]?.bounds.x <= x + width + marginX; next += 1) {
       const other = sortedTiles[next];
       const isNear =
-        other.bounds.y <= y + height + margin && other.bounds.y + other.bounds.height >= y - margin;
+        other.bounds.y <= y + height + marginY &&
+        other.bounds.y + other.bounds.height >= y - marginY;
+      if (!isNear) continue;
+      nearPairCount += 1;
+      if (nearPairCount > MAX_NEAR_PAIR_COUNT) {
+        throw createKmzLimitError('about 600 images on top of each other');
+      }
       const [larger, smaller] =
         computeArea(other.bounds) > width * height ? [other, tile] : [tile, other];
-      const region = isNear && findParallelRegion(larger, smaller);
+      const region = findParallelRegion(larger, smaller);
       if (region) contacts.push({ larger, smaller, region, overlap: measureOverlap(region) });
     }
     await awaitCheckpoint();

@@ -40,6 +40,11 @@ describe('position', () => {
     ]);
   });
 
+  test('the rotation of KML 2.0, outside the box, applies', async () => {
+    const content = formatBoxOverlay({ rotation: '', markup: '<rotation>180</rotation>' });
+    await expectOneOverlay(content, [...BOX_CORNERS.slice(2), ...BOX_CORNERS.slice(0, 2)]);
+  });
+
   test('a LatLonBox can cross the antimeridian', async () => {
     await expectOneOverlay(formatBoxOverlay({ west: 179.99, east: -179.99 }), [
       [47.01, 179.99],
@@ -145,8 +150,15 @@ test.each([
   ['invalidGeoreference', formatBoxOverlay({ north: 46 })],
   ['noGroundOverlay', '<Placemark><name>Gate</name></Placemark>'],
   ['kmzTooLarge', formatBoxOverlay().repeat(5001)],
+  ['kmzTooLarge', '<Folder/>'.repeat(200_001)],
 ])('an unusable file is refused as %s', async (code, content) => {
   await expect(readContent(content)).rejects.toMatchObject({ code });
+});
+
+test('a stack of images is refused before every pair is compared', async () => {
+  await expect(readContent(formatBoxOverlay().repeat(700))).rejects.toMatchObject({
+    detail: expect.stringMatching(/on top of each other/),
+  });
 });
 
 test('a bare KML is refused because its image is elsewhere', async () => {
