@@ -3,8 +3,8 @@
 const SYMBOL_REPLACEMENTS = [
   [/[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, ''],
   [/[\u2010-\u2015\u2212\u02D7\uFE58\uFE63]/g, '-'],
-  // U+00C2 precedes the sign when UTF-8 has been decoded as Latin-1.
-  [/\u00C2?[°º˚⁰∘◦ᵒ*^]/g, '°'],
+  // U+00C2 precedes the sign when UTF-8 has been decoded as Latin-1. The reverse gives U+FFFD.
+  [/\u00C2?[°º˚⁰∘◦ᵒ*^\uFFFD]|&deg;/g, '°'],
   [/[‘’‛′‵´`ʹʻʼˊ＇]/g, "'"],
   [/[“”„‟″‶ʺ˝¨〃]|' ?'/g, '"'],
 ];

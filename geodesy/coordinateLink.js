@@ -7,32 +7,47 @@ const GEO_URI_PATTERN = new RegExp(
   `\\bgeo:(?://)? ?${PAIR}(?:,[-+]?[\\d.]+)?(?=$|[\\s;?#)>])`,
   'i',
 );
+// Words after the pair make it the start of an address: "q=1,2+Main+Street".
+const PAIR_END = '(?=$|[&#/?]|[ +]*[(@]| )';
 const QUERY_PATTERN = new RegExp(
-  `[?&](?:q|query|ll|coordinate|destination|daddr)=(?:loc:)?${PAIR}(?=$|[\\s&(+#])`,
+  `[?&](?:q|query|pin|coordinate|destination|daddr)=(?:loc:)?${PAIR}${PAIR_END}`,
   'i',
 );
+const createParameterPairPattern = (latName, lonName) =>
+  new RegExp(`^(?=.*[?&]${latName}=${NUMBER})(?=.*[?&]${lonName}=${NUMBER})`);
 // A link's marker precedes its viewport centre.
 const WEB_MAP_PATTERNS = [
-  new RegExp(`!3d${NUMBER}!4d${NUMBER}`),
-  new RegExp(`[?&]mlat=${NUMBER}&mlon=${NUMBER}`),
+  // Google Maps lists the previously opened place first.
+  new RegExp(`^.*!3d${NUMBER}!4d${NUMBER}`),
+  createParameterPairPattern('mlat', 'mlon'),
   QUERY_PATTERN,
-  new RegExp(`/(?:place|search)/${PAIR}`),
+  new RegExp(`/(?:place|search)/${PAIR}${PAIR_END}`),
+  new RegExp(`[?&#](?:ll|cp)=${NUMBER}[ +]*[,~][ +]*${NUMBER}${PAIR_END}`),
+  createParameterPairPattern('lat', '(?:lon|lng)'),
   new RegExp(`/@${PAIR}`),
   new RegExp(`#map=[\\d.]+/${NUMBER}/${NUMBER}`),
 ];
+// A route's viewport centre is none of its stops, and these sites put the longitude first.
+const UNREADABLE_LINK_PATTERN = /\/maps\/dir\/(?!\?)|[/.](?:yandex|2gis|amap)\./i;
 const WKT_POINT_PATTERN = new RegExp(`^POINT ?\\( ?${NUMBER} ${NUMBER} ?\\)$`, 'i');
 
 const NO_POSITION_ERROR = {
   error: 'This link holds no coordinates. Open it and copy the coordinates from there.',
 };
 
+const UNREADABLE_LINK_ERROR = {
+  error: 'This kind of link can’t be read. Open it and copy the coordinates from there.',
+};
+
 function parseNumbers(latText, lonText) {
   return parseDegreePair(`lat ${latText}; lon ${lonText}`);
 }
 
-/** Unlike decodeURIComponent, this accepts a stray percent sign. */
+/** Unlike decodeURIComponent, this accepts a stray percent sign. An escaped space becomes "+". */
 function decodeAsciiEscapes(text) {
-  return text.replace(/%([2-7][\da-f])/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+  return text
+    .replace(/%20/g, '+')
+    .replace(/%([2-7][\da-f])/gi, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
 }
 
 function parseGeoUri(text) {
@@ -57,6 +72,7 @@ export function parseCoordinateLink(text) {
   const decodedText = decodeAsciiEscapes(text);
   if (/\bgeo:/i.test(decodedText)) return parseGeoUri(decodedText);
   if (/\bhttps?:\/\//i.test(decodedText)) {
+    if (UNREADABLE_LINK_PATTERN.test(decodedText)) return UNREADABLE_LINK_ERROR;
     const match = WEB_MAP_PATTERNS.map((pattern) => pattern.exec(decodedText)).find(Boolean);
     return match ? parseNumbers(match[1], match[2]) : NO_POSITION_ERROR;
   }

@@ -1,4 +1,5 @@
 import { normalizeSymbols } from './angleNotation.js';
+import { removeAnnotations } from './coordinateAnnotations.js';
 import { parseCoordinateLink } from './coordinateLink.js';
 import { parseDegreePair, parseSingleAngle } from './degreeParser.js';
 import { computeDistance } from './greatCircle.js';
@@ -18,24 +19,27 @@ const MAX_NOTATION_LENGTH = 160;
 /** Rounding to whole minutes moves a position by less than this. */
 const MAX_ROUNDING_M = 2000;
 const TOO_LONG_ERROR = { error: 'This text is too long. Paste only the coordinates.' };
-const CAPTION_PATTERN =
-  /^(?:gps|co-?ord(?:inate)?s?|location|position|lat ?[/,] ?lo?ng?|dd|ddm|dms)\b ?[:=]?/i;
-const DATUM_PATTERN = /\(?\bWGS[ -]?84\b\)?:?/i;
 
 const FIELD_EXAMPLES = {
   lat: 'Enter a latitude, such as 47.6205 or N 47° 37.230.',
   lon: 'Enter a longitude, such as -122.3493 or W 122° 20.958.',
 };
 
-/** Wikipedia gives one position in two notations, the more precise one last: "DMS / decimal". */
+function parseNotation(notation) {
+  return parseGridReference(notation) ?? parseDegreePair(notation);
+}
+
+/** Wikipedia gives one position twice, as "DMS / decimal". A cache page follows it with "UTM:". */
 function parseRepeatedPosition(notation) {
-  const positions = notation.split(' / ').map(parseDegreePair);
+  const positions = notation.split(/ \/ | (?=UTM)/).map(parseNotation);
   const isRepeated =
     positions.length > 1 &&
     positions.every(
       (position) => !position.error && computeDistance(position, positions[0]) < MAX_ROUNDING_M,
     );
-  return isRepeated ? positions.at(-1) : null;
+  if (!isRepeated) return null;
+  // Wikipedia's last form is the most precise; the UTM form is derived from the first.
+  return notation.includes(' UTM') ? positions[0] : positions.at(-1);
 }
 
 /**
@@ -49,9 +53,10 @@ export function parseCoordinates(text) {
   const linkResult = parseCoordinateLink(plainText);
   if (linkResult) return linkResult;
 
-  const notation = plainText.replace(CAPTION_PATTERN, '').replace(DATUM_PATTERN, '');
+  const { notation, error } = removeAnnotations(plainText);
+  if (error) return { error };
   if (notation.length > MAX_NOTATION_LENGTH) return TOO_LONG_ERROR;
-  const result = parseGridReference(notation) ?? parseDegreePair(notation);
+  const result = parseNotation(notation);
   return result.error ? (parseRepeatedPosition(notation) ?? result) : result;
 }
 

@@ -30,10 +30,28 @@ const DASH_REPLACEMENTS = [
   [/(\d)-(?=\d)/g, '$1:'],
   [/ - /g, ' , '],
 ];
+// Aviation and NMEA run the parts together: 473714N 1222057W, 4737.230,N,12220.958,W
+const PACKED_PAIR_PATTERN =
+  /^([NS] ?)?(\d\d)(\d\d)(\d\d)?(\.\d+)?[ ,]*([NS])?[ ,]*([EW] ?)?(\d{3})(\d\d)(\d\d)?(\.\d+)?[ ,]*([EW])?$/;
 const COMMA_BETWEEN_DIGITS = /(\d),(?=\d)/g;
 
+function separatePackedParts(text) {
+  const groups = PACKED_PAIR_PATTERN.exec(text)?.slice(1);
+  if (!groups) return text;
+  const angles = [groups.slice(0, 6), groups.slice(6)];
+  if (!angles.every((angle) => angle[0] || angle[5])) return text;
+  return angles
+    .map(([leadingLetter = '', degrees, minutes, seconds, fraction = '', trailingLetter = '']) => {
+      const parts = [degrees, minutes, seconds].filter(Boolean).join(':');
+      return `${leadingLetter}${parts}${fraction}${trailingLetter}`;
+    })
+    .join(' , ');
+}
+
 function prepareText(text) {
-  const preparedText = applyReplacements(normalizeAngleText(text), PUNCTUATION_REPLACEMENTS);
+  const preparedText = separatePackedParts(
+    applyReplacements(normalizeAngleText(text), PUNCTUATION_REPLACEMENTS),
+  );
   const hasHemisphere = /(^|[^A-Z])[NS]([^A-Z]|$)/.test(preparedText);
   return hasHemisphere ? applyReplacements(preparedText, DASH_REPLACEMENTS) : preparedText;
 }

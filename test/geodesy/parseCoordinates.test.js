@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { parseCoordinateFields, parseCoordinates } from '../../geodesy/coordinateText.js';
 import { computeDistance } from '../../geodesy/greatCircle.js';
+import { getMutationOptions } from '../support/mutationOptions.js';
 import { assertProperty, createCoordinateArbitrary } from './support/coordinateArbitraries.js';
 import { SEATTLE_SPELLINGS } from './support/coordinateSpellings.js';
 
@@ -71,6 +72,12 @@ test.each([
   ['geo:0,0?q=1600+Main+St', /holds no coordinates/],
   ['geo:47.6,8.3;crs=moon', /“moon”/],
   ['https://example.org/abc', /holds no coordinates/],
+  ['https://yandex.com/maps/?ll=37.617,55.755', /kind of link/],
+  ['https://www.google.com/maps/dir/47.1,8.1/47.9,8.9/@47.5,8.5,10z', /kind of link/],
+  ['N 47° 37.230 W 122° 20.958 (NAD27)', /on NAD27/],
+  ['Lon/lat: 8.3, 47.6', /not in a known format/],
+  ['33.8, 70.6 (south, west)', /not in a known format/],
+  ['N 47° 37.230 W 122° 20.9 (A+B)', /not in a known format/],
   ['10 548894 5274327', /needs its letter/],
   ['61T 548894 5274327', /1 to 60/],
   ['10I 548894 5274327', /not a zone letter/],
@@ -125,7 +132,7 @@ test('a mutated spelling gives a position in range or a message', () => {
       return error ? !/undefined|NaN/.test(error) : Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 3000 });
+  fc.assert(property, getMutationOptions(3000));
 });
 
 describe('parseCoordinateFields', () => {
