@@ -7,6 +7,7 @@ import {
   listRegionCorners,
   WHOLE_REGION,
 } from '../georeference.js';
+import { RefusalError } from '../RefusalError.js';
 import { readLgiFrame } from './lgiFrame.js';
 import { getNumber, getPoints } from './pdfValues.js';
 import { readViewportFrame } from './viewportFrame.js';
@@ -66,6 +67,14 @@ export function readPageGeoreference(page) {
       firstError ??= error;
     }
   }
-  if (firstError) throw firstError;
-  return null;
+  if (!firstError) return null;
+  // Encryption leaves the dictionaries readable and garbles their strings.
+  if (!page.context.trailerInfo.Encrypt) throw firstError;
+  throw new RefusalError(
+    'encryptedPdf',
+    'This PDF is protected, so its map position can’t be read',
+    {
+      cause: firstError,
+    },
+  );
 }

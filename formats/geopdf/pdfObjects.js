@@ -45,6 +45,12 @@ function inflateStream({ dict, contents }, countBytes) {
   return concatenateBytes(chunks);
 }
 
+function copyTrailerEntries(dictionary, trailerInfo) {
+  for (const key of ['Root', 'Encrypt']) {
+    trailerInfo[key] = dictionary.get(PDFName.of(key)) ?? trailerInfo[key];
+  }
+}
+
 function isDigit(byte) {
   return byte >= 0x30 && byte <= 0x39;
 }
@@ -79,8 +85,7 @@ class LimitedFileParser extends PDFParser {
     const object = super.parseObject();
     if (!(object instanceof PDFRawStream)) return object;
     const type = getText(object.dict, 'Type');
-    const root = object.dict.get(PDFName.of('Root'));
-    if (type === 'XRef' && root) this.context.trailerInfo.Root = root;
+    if (type === 'XRef') copyTrailerEntries(object.dict, this.context.trailerInfo);
     if (type === 'ObjStm') this.objectStream = object;
     return object.dict;
   }

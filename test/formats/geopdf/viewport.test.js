@@ -1,3 +1,5 @@
+import { strFromU8, strToU8 } from 'fflate';
+
 import { readGeoPdfPage, readGeoPdfPages } from '../../../formats/geopdf/readGeoPdf.js';
 import { measureCornerErrorM } from '../../support/cornerErrors.js';
 import { createPdf, createPdfString, createViewport } from '../../support/geoPdfFixtures.js';
@@ -169,5 +171,15 @@ describe('grid coordinates as ground points', () => {
     await expect(
       readGrid({ groundPoints: EASTINGS_FIRST, box: [0, 100, 200, 0] }),
     ).rejects.toMatchObject({ code: 'invalidGeoreference' });
+  });
+});
+
+test('a projection that encryption has garbled is refused as encrypted', async () => {
+  const bytes = await createPdf([
+    { VP: [createViewport({ system: { WKT: createPdfString('q#7') } })] },
+  ]);
+  const text = strFromU8(bytes, true).replace('/Root', '/Encrypt << /V 1 >> /Root');
+  await expect(readGeoPdfPage(strToU8(text, true), 1)).rejects.toMatchObject({
+    code: 'encryptedPdf',
   });
 });
