@@ -87,7 +87,7 @@
  * @property {number | null} accuracyM
  * @property {number | null} courseDeg Direction of travel from true north.
  * @property {number | null} speedMps
- * @property {number} timestamp Milliseconds since the Unix epoch.
+ * @property {number} timestamp Milliseconds since the Unix epoch, by the phone's clock.
  *
  * @typedef {object} HeadingReading Unfiltered; angles are from 0 up to 360.
  * @property {number | null} trueHeadingDeg Null until the system knows a location.

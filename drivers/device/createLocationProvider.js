@@ -6,6 +6,7 @@ import {
   watchHeadingAsync,
   watchPositionAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 import { wrapDegrees } from '../../geodesy/angles.js';
 
@@ -37,7 +38,9 @@ function convertFix({ coords, timestamp }) {
     accuracyM: accuracy > 0 ? accuracy : null,
     courseDeg: speed > 0 && heading >= 0 ? heading : null,
     speedMps: speed >= 0 ? speed : null,
-    timestamp,
+    // Android's is satellite time, against which a fast phone clock makes every fix stale. Its
+    // watch delivers no old fix, whereas iOS can start with one and uses the phone's clock.
+    timestamp: Platform.OS === 'android' ? Date.now() : timestamp,
   };
 }
 

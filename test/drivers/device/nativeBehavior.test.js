@@ -38,6 +38,14 @@ describe('location', () => {
     expect(onFix.mock.lastCall[0].accuracyM).toBeNull();
   });
 
+  test("a fix is dated by the phone's clock, which only iOS does itself", async () => {
+    const onFix = jest.fn();
+    await drivers.locationProvider.watchPosition(onFix, jest.fn());
+    const startMs = Date.now();
+    controls.setPosition({ lat: 1, lon: 2, accuracyM: 4, ageMs: 3_600_000 });
+    expect(onFix.mock.lastCall[0].timestamp >= startMs).toBe(Platform.OS === 'android');
+  });
+
   test('the reason of a failed watch arrives as an Error', async () => {
     const onError = jest.fn();
     await drivers.locationProvider.watchPosition(jest.fn(), onError);

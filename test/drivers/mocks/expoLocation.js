@@ -47,7 +47,7 @@ export async function watchPositionAsync(options, onLocation, onError) {
     const coords = { latitude: lat, longitude: lon, accuracy: accuracyM };
     onLocation({
       coords: { ...coords, heading: courseDeg, speed: speedMps, ...mockPhone.nativeOverrides },
-      timestamp: Date.now(),
+      timestamp: Date.now() - (position.ageMs ?? 0),
     });
   }
   return watchField('position', reportPosition, onError);
