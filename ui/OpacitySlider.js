@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useDialogStore } from './dialogs/dialogStore.js';
 import { colors, mapColors, sizes } from './theme.js';
@@ -18,8 +19,20 @@ export default function OpacitySlider({
   style,
 }) {
   const { reportError } = useDialogStore();
+  const isSlidingRef = useRef(false);
+
+  function handleSlidingStart() {
+    isSlidingRef.current = true;
+  }
+
+  function handleValueChange(nextValue) {
+    onChange(roundToPercent(nextValue));
+    // TalkBack and hardware keys change the value with no start and no end of sliding.
+    if (!isSlidingRef.current) handleSlidingComplete(nextValue);
+  }
 
   async function handleSlidingComplete(finalValue) {
+    isSlidingRef.current = false;
     try {
       await onCommit(roundToPercent(finalValue));
     } catch (error) {
@@ -38,7 +51,8 @@ export default function OpacitySlider({
       minimumTrackTintColor={colors.primary}
       maximumTrackTintColor={isOnMap ? mapColors.track : colors.track}
       thumbTintColor={isOnMap ? colors.primary : colors.text}
-      onValueChange={(nextValue) => onChange(roundToPercent(nextValue))}
+      onSlidingStart={handleSlidingStart}
+      onValueChange={handleValueChange}
       onSlidingComplete={handleSlidingComplete}
       style={[styles.slider, style]}
     />
@@ -46,5 +60,9 @@ export default function OpacitySlider({
 }
 
 const styles = StyleSheet.create({
-  slider: { height: sizes.touchTarget },
+  slider: {
+    height: sizes.touchTarget,
+    // This styles a wrapper. Only in a row does Android's thin seek bar stretch to its height.
+    ...Platform.select({ android: { flexDirection: 'row' } }),
+  },
 });
