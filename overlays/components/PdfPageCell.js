@@ -6,6 +6,8 @@ import PressableSurface from '../../ui/PressableSurface.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
 import { PageError } from '../pdf/rendererConnection.js';
 
+export const CELL_HEIGHT = 184;
+
 function PagePreview({ uri, hasFailed }) {
   if (uri) return <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.image} />;
   if (!hasFailed) return <ActivityIndicator color={colors.textMuted} />;
@@ -48,9 +50,9 @@ export default function PdfPageCell({ pageNumber, loadThumbnail, onPress, onRend
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '50%', padding: 6, gap: 6 },
+  cell: { width: '50%', height: CELL_HEIGHT, padding: 6, gap: 6 },
   frame: {
-    aspectRatio: 1,
+    flex: 1,
     padding: spacing.small,
     justifyContent: 'center',
     backgroundColor: colors.inset,

@@ -5,10 +5,15 @@ import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import TextField from '../../ui/TextField.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
-import PdfPageCell from './PdfPageCell.js';
+import PdfPageCell, { CELL_HEIGHT } from './PdfPageCell.js';
 
 // With fewer pages, scrolling is quicker than typing.
 const MIN_PAGE_COUNT_FOR_FILTER = 13;
+
+// Without it, the list cannot scroll past the rows that it has measured.
+function getRowLayout(_, rowIndex) {
+  return { index: rowIndex, length: CELL_HEIGHT, offset: rowIndex * CELL_HEIGHT };
+}
 
 /** Calls `onClose` with `{ pageNumber }`, with `{ error }`, or with null when cancelled. */
 export default function PdfPagePicker({ name, pageCount, loadThumbnail, onClose }) {
@@ -64,6 +69,7 @@ export default function PdfPagePicker({ name, pageCount, loadThumbnail, onClose 
         numColumns={2}
         keyExtractor={String}
         renderItem={renderPage}
+        getItemLayout={getRowLayout}
         // Each mounted cell costs one render in pdf.js, and the first batch is never unmounted.
         initialNumToRender={3}
         windowSize={2}

@@ -77,6 +77,14 @@ test('the picker renders thumbnails only near the visible pages', async () => {
   expect(await app.page.getByRole('button', { name: /^Page \d/ }).count()).toBeLessThan(30);
 });
 
+test('one long scroll reaches the last thumbnail', async () => {
+  const app = await openPdf(await createColorPdf({ pageCount: 200 }));
+  await app.findButton('Page 3').hover();
+  await app.page.mouse.wheel(0, 100_000);
+  const thumbnail = app.findButton('Page 200').locator('img');
+  expect(await thumbnail.getAttribute('src')).toMatch(/^data:image\/jpeg/);
+});
+
 test('cancelling the picker leaves nothing behind', async () => {
   const app = await openPdf(await createColorPdf({ pageCount: 3 }));
   await app.findButton('Page 3').waitFor();
