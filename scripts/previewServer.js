@@ -5,12 +5,12 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
-const OUTPUT_DIRECTORY = path.resolve('dist/preview');
+const OUTPUT_DIRECTORY = path.resolve('dev/dist');
 
 function exportPreview() {
   const { status, stdout, stderr } = spawnSync(
     process.execPath,
-    ['scripts/expo.js', 'export', 'dev', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY],
+    ['scripts/expo.js', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, 'dev'],
     { encoding: 'utf8', env: { ...process.env, NODE_ENV: 'production' } },
   );
   if (status !== 0)
@@ -27,5 +27,8 @@ export async function startPreviewServer() {
   const server = createServer(sirv(OUTPUT_DIRECTORY)).listen(0, '127.0.0.1');
   await once(server, 'listening');
   process.env.E2E_BASE_URL = `http://127.0.0.1:${server.address().port}`;
-  return () => server.close();
+  return () => {
+    delete process.env.E2E_BASE_URL;
+    server.close();
+  };
 }
