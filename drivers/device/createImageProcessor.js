@@ -52,6 +52,8 @@ export function createImageProcessor({ fileStore }) {
     // The manipulator decodes a URI at full size; expo-image downsamples while it decodes.
     const loadedRef = await Image.loadAsync({ uri }, { maxWidth: maxSidePx, maxHeight: maxSidePx });
     try {
+      // loadAsync has no cache option, and its copy would outlive a deleted overlay.
+      await Image.clearDiskCache();
       // On iOS this applies the EXIF orientation to the pixels. An upright image is not copied.
       return wrapImage(await renderImage(loadedRef));
     } finally {

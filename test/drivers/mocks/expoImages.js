@@ -34,6 +34,7 @@ function createImageRef({ width, height }) {
 }
 
 export const Image = {
+  clearDiskCache: async () => true,
   async loadAsync({ uri }, { maxWidth, maxHeight }) {
     const { widthPx, heightPx } = readFakeImageSize(await new File(uri).bytes());
     const scale = Math.min(1, maxWidth / widthPx, maxHeight / heightPx);
