@@ -26,6 +26,11 @@ function createElement(node, name) {
   return { attributes: node[ATTRIBUTES_KEY] ?? NO_ATTRIBUTES, nodes: node[name] };
 }
 
+// A malformed tag named "#text" gives an element under the same key as text.
+function isTextNode(node) {
+  return typeof node[TEXT_KEY] === 'string';
+}
+
 function compactTags(markup) {
   return markup.replace(INDENTATION_PATTERN, '><').replace(PREFIX_PATTERN, '$1');
 }
@@ -69,7 +74,7 @@ export function indexChildren(element) {
   const children = {};
   if (element === undefined) return children;
   for (const node of element.nodes) {
-    if (node[TEXT_KEY] !== undefined) continue;
+    if (isTextNode(node)) continue;
     const name = Object.keys(node)[0];
     children[name] ??= createElement(node, name);
   }
@@ -77,9 +82,11 @@ export function indexChildren(element) {
 }
 
 function concatenateText(nodes) {
-  if (nodes.length === 1 && nodes[0][TEXT_KEY] !== undefined) return nodes[0][TEXT_KEY];
+  if (nodes.length === 1 && isTextNode(nodes[0])) return nodes[0][TEXT_KEY];
   return nodes
-    .map((node) => node[TEXT_KEY] ?? concatenateText(node[Object.keys(node)[0]]))
+    .map((node) =>
+      isTextNode(node) ? node[TEXT_KEY] : concatenateText(node[Object.keys(node)[0]]),
+    )
     .join('');
 }
 

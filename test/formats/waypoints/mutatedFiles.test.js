@@ -91,6 +91,10 @@ test.each(Object.keys(FIXTURES))('a mutated %s gives valid records or a refusal'
   await fc.assert(property, getMutationOptions(200));
 });
 
+test('a tag named like the parser’s text key is read as an element', async () => {
+  expect(await readOutcome(createGpx(createWpt('<name><#text/></name>')))).toBe('read');
+});
+
 // A reader that is quadratic in any of these shapes would not finish.
 describe.each([
   ['inside an entry', (text) => createGpx(createWpt(`<name>A</name><desc>${text}</desc>`))],
