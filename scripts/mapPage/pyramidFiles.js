@@ -7,9 +7,7 @@ import {
   getLevelSize,
   getOverviewFileName,
   getOverviewLevel,
-  getTileFileName,
-  getTileGrid,
-  getTileRegion,
+  listTiles,
 } from '../../formats/pyramid.js';
 import { JPEG_ENCODING } from '../../overlays/services/imageEncoding.js';
 
@@ -25,15 +23,9 @@ function listFiles(size, extension) {
     createWholeFile(getOverviewFileName(extension), getOverviewLevel(size)),
   ];
   for (let level = 0; level < getOverviewLevel(size); level += 1) {
-    const { columnCount, rowCount } = getTileGrid(size, level);
-    for (let index = 0; index < columnCount * rowCount; index += 1) {
-      const [column, row] = [index % columnCount, Math.floor(index / columnCount)];
-      files.push({
-        name: getTileFileName(level, column, row, extension),
-        levelSize: getLevelSize(size, level),
-        region: getTileRegion(size, level, column, row),
-      });
-    }
+    const levelSize = getLevelSize(size, level);
+    const tiles = listTiles(size, level, extension);
+    files.push(...tiles.map(({ fileName, region }) => ({ name: fileName, levelSize, region })));
   }
   return files;
 }

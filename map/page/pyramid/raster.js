@@ -1,4 +1,3 @@
-import { getTileFileName } from '../../../formats/pyramid.js';
 import {
   applyHomography,
   invertHomography,
@@ -88,19 +87,18 @@ function createPainter(context, source, { basis, rectangle }) {
  * until each tile replaces them, so nothing coarser remains behind transparent pixels.
  */
 export function createRaster({ source, overview, plan, previous, waitForDrawTurn }) {
-  const { directoryUri, extension, finestReadyLevel } = source.image;
+  const { directoryUri } = source.image;
   const { width, height } = plan.rectangle;
   const element = Object.assign(document.createElement('canvas'), { width, height });
   const painter = createPainter(element.getContext('2d'), source, plan);
-  const getFileName = ({ level, column, row }) => getTileFileName(level, column, row, extension);
-  const tiles = listPlanTiles(source, finestReadyLevel, plan);
+  const tiles = listPlanTiles(source, source.image, plan);
 
   const isShifted = previous?.plan.basis === plan.basis;
   const isInherited = (tile) =>
     isShifted &&
-    previous.drawnFileNames.has(getFileName(tile)) &&
+    previous.drawnFileNames.has(tile.fileName) &&
     containsRectangle(previous.plan.rectangle, tile.rasterBounds);
-  const drawnFileNames = new Set(tiles.filter(isInherited).map(getFileName));
+  const drawnFileNames = new Set(tiles.filter(isInherited).map((tile) => tile.fileName));
   const queuedTiles = tiles.filter((tile) => !isInherited(tile));
   let isDisposed = false;
 
@@ -110,14 +108,14 @@ export function createRaster({ source, overview, plan, previous, waitForDrawTurn
   async function drawQueuedTiles() {
     while (queuedTiles.length > 0 && !isDisposed) {
       const tile = queuedTiles.shift();
-      const image = await loadImage(`${directoryUri}/${getFileName(tile)}`);
+      const image = await loadImage(`${directoryUri}/${tile.fileName}`);
       if (!isDisposed) await waitForDrawTurn();
       if (!image || isDisposed) continue;
       // Unlike an image element's, a bitmap's decoded pixels can be freed at once.
       const bitmap = await createImageBitmap(image);
       painter.replaceRegion(bitmap, tile.region);
       bitmap.close();
-      drawnFileNames.add(getFileName(tile));
+      drawnFileNames.add(tile.fileName);
     }
   }
 

@@ -1,9 +1,4 @@
-import {
-  getLevelSize,
-  getOverviewLevel,
-  getTileGrid,
-  getTileRegion,
-} from '../../../formats/pyramid.js';
+import { getLevelSize, getOverviewLevel, listTiles } from '../../../formats/pyramid.js';
 import {
   applyHomography,
   invertHomography,
@@ -116,7 +111,7 @@ export function planRaster(currentPlan, view) {
  * Lists the tiles that show in a plan's canvas, from its middle outwards. Each has its `region` in
  * image pixels and its `rasterBounds`. The list is empty when the overview is fine enough.
  */
-export function listPlanTiles(imageSize, finestReadyLevel, { basis, rectangle }) {
+export function listPlanTiles(imageSize, { extension, finestReadyLevel }, { basis, rectangle }) {
   const level = Math.max(finestReadyLevel, Math.round(-Math.log2(measureScale(basis))));
   if (level >= getOverviewLevel(imageSize)) return [];
   // A level's size is rounded up, so its ratio to the image is not exactly a power of two.
@@ -124,11 +119,9 @@ export function listPlanTiles(imageSize, finestReadyLevel, { basis, rectangle })
   const scaleX = imageSize.widthPx / levelSize.widthPx;
   const scaleY = imageSize.heightPx / levelSize.heightPx;
   const imageBounds = encloseInRectangle(invertHomography(basis), listRectangleCorners(rectangle));
-  const { columnCount, rowCount } = getTileGrid(imageSize, level);
   const tiles = [];
-  for (let index = 0; index < columnCount * rowCount; index += 1) {
-    const [column, row] = [index % columnCount, Math.floor(index / columnCount)];
-    const { x, y, widthPx, heightPx } = getTileRegion(imageSize, level, column, row);
+  for (const tile of listTiles(imageSize, level, extension)) {
+    const { x, y, widthPx, heightPx } = tile.region;
     const region = {
       x: x * scaleX,
       y: y * scaleY,
@@ -138,7 +131,7 @@ export function listPlanTiles(imageSize, finestReadyLevel, { basis, rectangle })
     if (!intersectRectangles(region, imageBounds)) continue;
     const bounds = encloseInRectangle(basis, listRectangleCorners(region));
     const rasterBounds = intersectRectangles(bounds, rectangle);
-    if (rasterBounds) tiles.push({ level, column, row, region, rasterBounds });
+    if (rasterBounds) tiles.push({ fileName: tile.fileName, region, rasterBounds });
   }
   const measureOffset = ({ rasterBounds: { x, y, width, height } }) =>
     Math.hypot(
