@@ -136,6 +136,13 @@ test.each([
   },
 );
 
+test('shows no seam between the tiles of a translucent PNG that is not rotated', async () => {
+  const view = { transform: createTransform(ORIGIN, 0), at: { imgX: 1024, imgY: 600 }, zoom: 19.7 };
+  const { map } = await openOverlay(translucentSheet, view);
+
+  expect(measureSpread(listRedValues(await map.capturePixels()))).toBeLessThanOrEqual(4);
+});
+
 test('leaves nothing of the overview behind transparent pixels', async () => {
   const { map, locateImagePoint } = await openOverlay(lineSheet, {
     at: { imgX: 900, imgY: 751 },
@@ -226,6 +233,14 @@ describe('image mode', () => {
     });
 
     expectNearPoint((await map.locateOverlayPoints(undefined, [center]))[0], { x: 195, y: 300 });
+  });
+
+  test('shows no paper at the seams of a PNG', async () => {
+    const cameraRequest = { center: { imgX: 1024, imgY: 600 }, zoom: 0.3 };
+    const map = await openFileMap({ mode: 'image', image: translucentSheet, cameraRequest });
+    await map.waitForOverlay();
+
+    expect(measureSpread(listRedValues(await map.capturePixels()))).toBeLessThanOrEqual(4);
   });
 
   test('shows paper behind transparent pixels', async () => {

@@ -125,7 +125,7 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
     element,
     dispose,
 
-    /** `source` is a MapImage with `opacity`, and optionally `backgroundColor` and `resolution`. */
+    /** `source` is a MapImage with `opacity`, and optionally a `resolution` factor. */
     render(source, screenCorners, viewport) {
       const isInView = clipPolygonToFrame(screenCorners, viewport.frame, 0).length >= 3;
       if (!isInView || !Number.isInteger(source.image?.finestReadyLevel)) return dispose();

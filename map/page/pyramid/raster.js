@@ -9,6 +9,17 @@ import { containsRectangle, listPlanTiles } from './rasterPlan.js';
 
 const MAX_CONCURRENT_LOAD_COUNT = 3;
 
+let opaquePixel = null;
+
+// Erasing uses an image, because a filled rectangle's edges are antialiased differently from a tile's.
+function getOpaquePixel() {
+  if (!opaquePixel) {
+    opaquePixel = Object.assign(document.createElement('canvas'), { width: 1, height: 1 });
+    opaquePixel.getContext('2d').fillRect(0, 0, 1, 1);
+  }
+  return opaquePixel;
+}
+
 function tracePolygon(context, points) {
   context.moveTo(points[0].x, points[0].y);
   points.slice(1).forEach(({ x, y }) => context.lineTo(x, y));
@@ -32,17 +43,12 @@ function createPainter(context, source, { basis, rectangle }) {
     setOrigin(imageToCanvas, { x, y });
     if (!isOpaque) {
       context.globalCompositeOperation = 'destination-out';
-      context.fillRect(0, 0, width, height);
+      context.drawImage(getOpaquePixel(), 0, 0, width, height);
       context.globalCompositeOperation = 'lighter';
     }
     const isMinified = Math.hypot(basis[0], basis[3]) * width < image.width / 2;
     context.imageSmoothingQuality = isMinified ? 'medium' : 'low';
     context.drawImage(image, 0, 0, width, height);
-    if (!isOpaque && source.backgroundColor) {
-      context.globalCompositeOperation = 'destination-over';
-      context.fillStyle = source.backgroundColor;
-      context.fillRect(0, 0, width, height);
-    }
     context.restore();
   }
 

@@ -77,6 +77,12 @@ body {
   will-change: transform, opacity;
 }
 
+.paper {
+  width: 100%;
+  height: 100%;
+  fill: var(--paper);
+}
+
 .lines {
   width: 100%;
   height: 100%;
