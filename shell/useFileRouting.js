@@ -5,6 +5,7 @@ import { identifyFile } from '../formats/identifyFile.js';
 import { withFileReader } from '../storage/fileHandles.js';
 import { openTab } from '../ui/navigation.js';
 import { useDialogs } from '../ui/useDialogs.js';
+import { useIncomingFiles } from './useIncomingFiles.js';
 
 function openImportingScreen(navigation, incomingFile) {
   if (incomingFile.kind === 'backup') {
@@ -21,7 +22,7 @@ function openImportingScreen(navigation, incomingFile) {
  * to files from other apps once `isReady`.
  */
 export function useFileRouting(navigation, isReady) {
-  const { camera, fileStore, incomingFiles } = useDrivers();
+  const { camera, fileStore } = useDrivers();
   const { showError } = useDialogs();
 
   const routeFile = useCallback(
@@ -37,10 +38,7 @@ export function useFileRouting(navigation, isReady) {
     [fileStore, navigation],
   );
 
-  useEffect(() => {
-    if (!isReady) return undefined;
-    return incomingFiles.subscribe((file) => routeFile(file).catch(showError), showError);
-  }, [incomingFiles, isReady, routeFile, showError]);
+  useIncomingFiles(routeFile, isReady);
 
   useEffect(() => {
     if (!isReady) return;

@@ -54,7 +54,10 @@ function createDialogs({ openLayer, reportError, setToast }) {
 
   /** Takes TextPrompt's props. Resolves to the trimmed text, or to null when cancelled. */
   function promptText(promptProps) {
-    return showDialog(({ close }) => <TextPrompt {...promptProps} onClose={close} />);
+    // A tap beside the dialog is often meant to hide the keyboard, and must not discard the text.
+    return showDialog(({ close }) => <TextPrompt {...promptProps} onClose={close} />, {
+      isDismissible: false,
+    });
   }
 
   /** Takes OptionList's props. Resolves to the chosen option's value, or to null. */

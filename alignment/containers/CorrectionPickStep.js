@@ -1,13 +1,14 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDrivers } from '../../drivers/DriversContext.js';
 import { computeDistanceToOverlay, unprojectCoordinate } from '../../geodesy/transform.js';
 import { useLocationService, useLocationTracking } from '../../location/locationHooks.js';
 import { usePositionCapture } from '../../location/usePositionCapture.js';
+import Button from '../../ui/Button.js';
 import ModalScreen from '../../ui/ModalScreen.js';
 import Crosshair from '../components/Crosshair.js';
 import ImagePane, { isImageViewable } from '../components/ImagePane.js';
-import StepButton from '../components/StepButton.js';
 import StepHeader from '../components/StepHeader.js';
 import { clampToImage } from '../services/controlPoints.js';
 import { createImageCamera } from '../services/pickCameras.js';
@@ -37,11 +38,11 @@ export default function CorrectionPickStep({ overlay, image, previousPoint, scre
   }
 
   const footer = (
-    <StepButton
-      stepKey="pick"
+    <Button
       label="I am here"
       isDisabled={!isImageViewable(image)}
       onPress={handleConfirm}
+      style={styles.primaryButton}
     />
   );
 
@@ -67,3 +68,7 @@ export default function CorrectionPickStep({ overlay, image, previousPoint, scre
     </ModalScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  primaryButton: { flex: 1 },
+});

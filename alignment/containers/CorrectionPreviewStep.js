@@ -10,7 +10,6 @@ import { spacing } from '../../ui/theme.js';
 import { useBackHandler } from '../../ui/useBackHandler.js';
 import { useDialogs } from '../../ui/useDialogs.js';
 import OverlayPreviewPane from '../components/OverlayPreviewPane.js';
-import StepButton from '../components/StepButton.js';
 import { useAlignmentStore } from '../hooks/useAlignmentStore.js';
 import { listSavedPoints, replaceSavedPoints } from '../services/alignmentRecords.js';
 import { describeCorrection, planCorrection } from '../services/correction.js';
@@ -51,17 +50,17 @@ export default function CorrectionPreviewStep({ overlay, image, newPoint, screen
     <>
       <Button label="Back" variant="outline" onPress={onBack} />
       {correction.isOutlier ? (
-        <StepButton
-          stepKey="translate"
+        <Button
           label="Move whole overlay"
           onPress={() => setIsTranslated(true)}
+          style={styles.primaryButton}
         />
       ) : (
-        <StepButton
-          stepKey="save"
+        <Button
           label="Save"
           isDisabled={Boolean(correction.analysis.error)}
           onPress={handleSave}
+          style={styles.primaryButton}
         />
       )}
     </>
@@ -86,5 +85,6 @@ export default function CorrectionPreviewStep({ overlay, image, newPoint, screen
 }
 
 const styles = StyleSheet.create({
+  primaryButton: { flex: 1 },
   summary: { paddingHorizontal: spacing.page },
 });

@@ -7,9 +7,7 @@ import { useRecordStore } from '../../storage/recordHooks.js';
 import Button from '../../ui/Button.js';
 import HelpButton from '../../ui/HelpButton.js';
 import ModalScreen from '../../ui/ModalScreen.js';
-import { useAsyncAction } from '../../ui/useAsyncAction.js';
-import { useBackHandler } from '../../ui/useBackHandler.js';
-import { useDialogs } from '../../ui/useDialogs.js';
+import { useDiscardGuard } from '../../ui/useDiscardGuard.js';
 import ImagePane from '../components/ImagePane.js';
 import StepHeader from '../components/StepHeader.js';
 import {
@@ -29,7 +27,6 @@ const CORNER_LABELS = [
 export default function CropEditor({ overlay, image }) {
   const navigation = useNavigation();
   const recordStore = useRecordStore();
-  const { confirm } = useDialogs();
   const imageCorners = listImageCorners(overlay);
   const savedCorners = overlay.cropPolygon ?? imageCorners;
   const [corners, setCorners] = useState(savedCorners);
@@ -37,6 +34,7 @@ export default function CropEditor({ overlay, image }) {
   const problem = findCropProblem(corners);
   const isWholeImage = isSameOutline(corners, imageCorners);
   const hasChanges = !isSameOutline(corners, savedCorners);
+  const finishWith = useDiscardGuard(hasChanges);
 
   const markers = useMemo(
     () =>
@@ -58,25 +56,12 @@ export default function CropEditor({ overlay, image }) {
     setCorners((current) => moveCorner(current, cornerIndex, point, overlay));
   }
 
-  async function handleSave() {
+  async function saveAndClose() {
     await recordStore.updateOverlay(overlay.id, {
       cropPolygon: isWholeImage ? undefined : corners,
     });
     navigation.goBack();
   }
-
-  const handleClose = useAsyncAction(async () => {
-    const canClose =
-      !hasChanges ||
-      (await confirm({
-        title: 'Discard this crop?',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) navigation.goBack();
-  });
-  useBackHandler(true, handleClose);
 
   const footer = (
     <>
@@ -89,7 +74,7 @@ export default function CropEditor({ overlay, image }) {
       <Button
         label="Save"
         isDisabled={!hasChanges || problem !== null}
-        onPress={handleSave}
+        onPress={() => finishWith(saveAndClose)}
         style={styles.saveButton}
       />
     </>
@@ -100,7 +85,6 @@ export default function CropEditor({ overlay, image }) {
       title={`Crop ${overlay.name}`}
       actions={<HelpButton page="alignment" />}
       footer={footer}
-      onClose={handleClose}
     >
       <StepHeader
         title="Drag the four corners"

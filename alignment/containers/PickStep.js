@@ -10,7 +10,6 @@ import ModalScreen from '../../ui/ModalScreen.js';
 import Notice from '../../ui/Notice.js';
 import { colors } from '../../ui/theme.js';
 import { isImageViewable } from '../components/ImagePane.js';
-import StepButton from '../components/StepButton.js';
 import StepHeader from '../components/StepHeader.js';
 import { usePaneCamera } from '../hooks/usePaneCamera.js';
 import { describeStep, describeViolation } from '../services/alignmentText.js';
@@ -87,11 +86,11 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
           onPress={() => onChange(returnToPreviousStep(wizard))}
         />
       )}
-      <StepButton
-        stepKey={step}
+      <Button
         label={`Set point ${getPointLabel(step.pointIndex)}`}
         isDisabled={isImageStep && !isImageViewable(image)}
         onPress={handleSetPoint}
+        style={styles.primaryButton}
       />
     </>
   );
@@ -138,6 +137,7 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
 }
 
 const styles = StyleSheet.create({
+  primaryButton: { flex: 1 },
   fill: { flex: 1 },
   violation: { borderRadius: 0 },
   enlargedPane: { flex: 1.7, minHeight: 160 },

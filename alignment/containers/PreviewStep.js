@@ -12,7 +12,6 @@ import { useAsyncAction } from '../../ui/useAsyncAction.js';
 import { useDialogs } from '../../ui/useDialogs.js';
 import OverlayPreviewPane from '../components/OverlayPreviewPane.js';
 import PointList from '../components/PointList.js';
-import StepButton from '../components/StepButton.js';
 import { usePaneCamera } from '../hooks/usePaneCamera.js';
 import { describeAlignment } from '../services/alignmentText.js';
 import { getPointLabel } from '../services/controlPoints.js';
@@ -89,11 +88,11 @@ export default function PreviewStep({ overlay, image, wizard, screenProps, onCha
         onPress={() => onChange(startAddingPoint(wizard))}
         style={styles.addButton}
       />
-      <StepButton
-        stepKey="preview"
+      <Button
         label="Save"
         isDisabled={Boolean(analysis.error)}
         onPress={onSave}
+        style={styles.primaryButton}
       />
     </>
   );
@@ -129,6 +128,7 @@ export default function PreviewStep({ overlay, image, wizard, screenProps, onCha
 }
 
 const styles = StyleSheet.create({
+  primaryButton: { flex: 1 },
   panel: { maxHeight: '45%' },
   summary: { paddingHorizontal: spacing.page, paddingBottom: spacing.small },
   backButton: {

@@ -60,3 +60,13 @@ test('an outline that bends inward cannot be saved', async () => {
   await app.waitForText('The outline must not cross or bend inward');
   expect(await app.findButton('Save').isDisabled()).toBe(true);
 });
+
+test('closing with a moved corner asks first', async () => {
+  const { app, pane } = await openCrop(createParkRecords());
+  await pane.drag(await pane.locateMarker('0'), { imgX: 300, imgY: 500 });
+  await app.pressButton('Close');
+  await app.pressButton('Discard');
+
+  await app.waitForText('Aligned');
+  expect((await app.readRecords()).overlays[0].cropPolygon).toBeUndefined();
+});

@@ -1,7 +1,10 @@
 import { strToU8 } from 'fflate';
 
+import { openOverlayAction } from './support/alignActions.js';
 import { findMap } from './support/mapProbe.js';
+import { findLocatedMap } from './support/mapTab.js';
 import { openApp } from './support/openApp.js';
+import { createParkRecords } from './support/parkRecords.js';
 
 const GPX_FILE = {
   name: 'download.bin',
@@ -44,6 +47,29 @@ test('a file that arrives while a modal is open is imported', async () => {
   expect((await app.readRecords()).waypoints).toHaveLength(1);
 });
 
+test('a file that arrives during an unsaved edit is imported after the save', async () => {
+  const app = await openApp();
+  await findLocatedMap(app);
+  await app.pressButton('Mark my position');
+  await app.fillField('Name', 'Car');
+  await app.control('sendIncomingFile', GPX_FILE);
+  await app.waitForText('download.bin will open when you finish here');
+  await app.pressButton('Save');
+  await app.page.getByText(/^1 imported/).waitFor();
+  expect((await app.readRecords()).waypoints).toMatchObject([{ name: 'Car' }, { name: 'Gate' }]);
+});
+
+test('a file that arrives while a dialog is open is imported after it closes', async () => {
+  const app = await openApp();
+  await app.pressButton('Settings');
+  await app.pressButton('Delete all data');
+  await app.control('sendIncomingFile', GPX_FILE);
+  await app.waitForText('download.bin will open when you finish here');
+  await app.pressButton('Delete everything');
+  await app.page.getByText(/^1 imported/).waitFor();
+  expect((await app.readRecords()).waypoints).toMatchObject([{ name: 'Gate' }]);
+});
+
 test('an incoming file of an unknown type is refused', async () => {
   const app = await openApp();
   await app.control('sendIncomingFile', { name: 'notes.gpx', bytes: strToU8('Buy milk') });
@@ -61,6 +87,14 @@ test.each([
   await app.pressButton('Help');
   await app.findButton('All help topics').waitFor();
   expect(await app.findByRole('heading', title).count()).toBe(1);
+});
+
+test('a tap beside a text prompt keeps the typed text', async () => {
+  const app = await openApp({ records: createParkRecords() });
+  await openOverlayAction(app, 'Rename');
+  await app.fillField('Name', 'Zoo');
+  await app.page.mouse.click(20, 60);
+  expect(await app.findByRole('textbox', 'Name').inputValue()).toBe('Zoo');
 });
 
 test('dragging a sheet down closes it', async () => {

@@ -57,6 +57,14 @@ test('asks before it discards changes', async () => {
   expect((await app.readRecords()).waypoints).toEqual([CACHE]);
 });
 
+test('asks before it discards a marked position', async () => {
+  const app = await openAddOption('Mark my position');
+  await app.pressButton('Use this position');
+  await app.pressButton('Close');
+  await app.pressButton('Keep editing');
+  expect(await saveWaypoint(app)).toMatchObject({ name: 'Waypoint 1' });
+});
+
 test('shows each error beside its field and saves nothing', async () => {
   const app = await openEditor();
   await app.fillField('Name', ' ');

@@ -1,10 +1,12 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard, Text } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RefusalError } from '../../formats/RefusalError.js';
 import ErrorBoundary from '../../shell/ErrorBoundary.js';
 import Button from '../../ui/Button.js';
 import DialogProvider from '../../ui/dialogs/DialogProvider.js';
+import Toast from '../../ui/dialogs/Toast.js';
 import { useDialogs } from '../../ui/useDialogs.js';
 import { describeOnAndroid, pressBack } from '../support/androidBack.js';
 
@@ -18,7 +20,10 @@ async function renderAndPress(action) {
   await act(async () => fireEvent.press(screen.getByLabelText('Run')));
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 test('a second press is ignored while the first is pending', async () => {
   const action = jest.fn(() => new Promise(() => {}));
@@ -50,6 +55,22 @@ test('the keyboard is dismissed before a dialog opens', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await renderAndPress(({ confirm }) => confirm({ title: 'Discard?', confirmLabel: 'Discard' }));
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('a toast that moves to another screen keeps its expiry time', () => {
+  jest.useFakeTimers();
+  const onDismiss = jest.fn();
+  const expiresAtMs = Date.now() + 3000;
+  const createToast = (screenName) => (
+    <SafeAreaProvider>
+      <Toast key={screenName} message="Saved" expiresAtMs={expiresAtMs} onDismiss={onDismiss} />
+    </SafeAreaProvider>
+  );
+  render(createToast('first'));
+  jest.advanceTimersByTime(2000);
+  screen.rerender(createToast('second'));
+  jest.advanceTimersByTime(1000);
+  expect(onDismiss).toHaveBeenCalledTimes(1);
 });
 
 describeOnAndroid("Android's Back", () => {

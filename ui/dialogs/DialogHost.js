@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import DialogLayer from './DialogLayer.js';
 import { useDialogStore } from './dialogStore.js';
+import TapShield from './TapShield.js';
 import Toast from './Toast.js';
 
 const NO_LAYERS = [];
@@ -26,6 +27,7 @@ export default function DialogHost({ isActive, children }) {
       {layers.map((layer) => (
         <DialogLayer key={layer.id} layer={layer} />
       ))}
+      {isActive && <TapShield />}
     </View>
   );
 }

@@ -6,20 +6,17 @@ import AppText from '../AppText.js';
 import Button from '../Button.js';
 import { colors, mapShadow, radii, sizes, spacing } from '../theme.js';
 
-const MESSAGE_DURATION_MS = 3000;
-const ACTION_DURATION_MS = 10_000;
-
 /** A brief message above the tab bar or a modal's footer, with an optional action such as Undo. */
-export default function Toast({ message, actionLabel, onAction, onDismiss }) {
+export default function Toast({ message, actionLabel, onAction, expiresAtMs, onDismiss }) {
   const insets = useSafeAreaInsets();
   const handleTimeout = useEffectEvent(onDismiss);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const durationMs = actionLabel ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
-    const timer = setTimeout(() => handleTimeout(), durationMs);
+    // Each screen that gains the focus mounts the toast again, which must not prolong it.
+    const timer = setTimeout(() => handleTimeout(), expiresAtMs - Date.now());
     return () => clearTimeout(timer);
-  }, [message, actionLabel]);
+  }, [message, expiresAtMs]);
 
   function handleAction() {
     onDismiss();

@@ -18,11 +18,18 @@ import { CancellationError } from '../../formats/taskControl.js';
  */
 
 export const SHEET_ANIMATION_MS = 200;
+const TOAST_DURATION_MS = 3000;
+const ACTION_TOAST_DURATION_MS = 10_000;
 
 export const DialogStoreContext = createContext(null);
 
 export function useDialogStore() {
   return useContext(DialogStoreContext);
+}
+
+/** Whether leaving the current screen would interrupt a dialog, a task or an unsaved form. */
+export function isUserBusy({ layers, unsavedFormCount }) {
+  return layers.length > 0 || unsavedFormCount > 0;
 }
 
 function describeError(error) {
@@ -36,7 +43,13 @@ function describeError(error) {
 
 /** The open dialogs, sheets and toast of one app instance. They outlive the screen that opened them. */
 export function createDialogStore() {
-  const store = createStore(() => ({ layers: [], toast: null, screenHostCount: 0 }));
+  const store = createStore(() => ({
+    layers: [],
+    toast: null,
+    pressPoint: null,
+    screenHostCount: 0,
+    unsavedFormCount: 0,
+  }));
   let nextId = 1;
 
   function updateLayers(update) {
@@ -79,15 +92,25 @@ export function createDialogStore() {
   }
 
   function setToast(toast) {
-    store.setState({ toast: toast && { ...toast, id: nextId++ } });
+    const durationMs = toast?.actionLabel ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const expiresAtMs = Date.now() + durationMs;
+    store.setState({ toast: toast && { ...toast, id: nextId++, expiresAtMs } });
   }
 
-  function registerScreenHost() {
-    const addToCount = (change) =>
-      store.setState(({ screenHostCount }) => ({ screenHostCount: screenHostCount + change }));
+  /** Returns the function that reverts the increment. */
+  function incrementCount(name) {
+    const addToCount = (change) => store.setState((state) => ({ [name]: state[name] + change }));
     addToCount(1);
     return () => addToCount(-1);
   }
 
-  return { store, openLayer, reportError, setToast, registerScreenHost };
+  return {
+    store,
+    openLayer,
+    reportError,
+    setToast,
+    setPressPoint: (pressPoint) => store.setState({ pressPoint }),
+    registerScreenHost: () => incrementCount('screenHostCount'),
+    registerUnsavedForm: () => incrementCount('unsavedFormCount'),
+  };
 }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useDrivers } from '../../drivers/DriversContext.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
+import { useDiscardGuard } from '../../ui/useDiscardGuard.js';
 import { addWaypoint, editWaypoint } from '../services/waypointChanges.js';
 import { pickChangedFields } from '../services/waypointForm.js';
-import { useDiscardGuard } from './useDiscardGuard.js';
 import { useWaypointActions } from './useWaypointActions.js';
 
 /**
@@ -16,7 +16,9 @@ export function useEditActions(form, openedWaypoint) {
   const { system } = useDrivers();
   const recordStore = useRecordStore();
   const actions = useWaypointActions();
-  const finishWith = useDiscardGuard(form.hasChanges);
+  // A marked GPS position is unsaved work before anything is typed.
+  const isNewlyMarked = !openedWaypoint && form.accuracyM !== null;
+  const finishWith = useDiscardGuard(form.hasChanges || isNewlyMarked);
 
   async function saveFields(fields) {
     if (!openedWaypoint) return addWaypoint({ recordStore, system }, fields);

@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { useAsyncAction } from '../../ui/useAsyncAction.js';
-import { useDialogs } from '../../ui/useDialogs.js';
+import { useDialogStore } from './dialogs/dialogStore.js';
+import { useAsyncAction } from './useAsyncAction.js';
+import { useDialogs } from './useDialogs.js';
 
 /**
  * Asks before the screen closes while `hasChanges`, whatever closes it. Returns `finishWith`, which
@@ -11,7 +12,13 @@ import { useDialogs } from '../../ui/useDialogs.js';
 export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
   const { confirm } = useDialogs();
+  const { registerUnsavedForm } = useDialogStore();
   const isFinishingRef = useRef(false);
+
+  useEffect(
+    () => (hasChanges ? registerUnsavedForm() : undefined),
+    [hasChanges, registerUnsavedForm],
+  );
 
   const confirmDiscard = useAsyncAction(async (navigationAction) => {
     const isConfirmed = await confirm({
