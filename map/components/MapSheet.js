@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +26,7 @@ export default function MapSheet({
   onClose,
   children,
 }) {
+  const isFocused = useIsFocused();
   const hasLayoutRef = useRef(false);
   useBackHandler(true, onClose);
 
@@ -35,6 +37,8 @@ export default function MapSheet({
     hasLayoutRef.current = true;
   }
 
+  // A hidden screen can lay out at zero size, after which BottomSheet's content stays collapsed.
+  if (!isFocused) return null;
   return (
     <BottomSheet
       accessible={false}
