@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   text: { flex: 1, gap: 2 },
-  action: { maxWidth: 110, paddingHorizontal: 4 },
+  action: { maxWidth: '40%', paddingHorizontal: 4 },
 });

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   // The corners of the turning layers must not widen the scroll view.
   area: {
     flex: 1,
-    minHeight: 150,
+    minHeight: 120,
     marginVertical: 4,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,8 @@ const DEFAULT_MAX_FIT_ZOOM = 18;
 // A map needs room for the pin above each point; an image only for the handles at its corners.
 const MAP_FIT_MARGIN_PX = 44;
 const IMAGE_FIT_MARGIN_PX = 24;
+// In a small pane the margins shrink, so that the points keep this share of its length.
+const MIN_FIT_FRACTION = 0.8;
 
 export function constrainPose(space, frame, { center, zoom, bearingDeg }) {
   const limits = space.computeLimits(frame);
@@ -19,7 +21,8 @@ function computeFit({ space, frame, bearingDeg }, { fitPoints, maxZoom = DEFAULT
     fitPoints.map((point) => rotatePoint(space.convertToWorld(point), -bearingDeg)),
   );
   const marginPx = space.isGeographic ? MAP_FIT_MARGIN_PX : IMAGE_FIT_MARGIN_PX;
-  const subtractMargins = (lengthPx) => Math.max(lengthPx - 2 * marginPx, lengthPx / 2);
+  const subtractMargins = (lengthPx) =>
+    Math.max(lengthPx - 2 * marginPx, lengthPx * MIN_FIT_FRACTION);
   const scale = Math.min(
     subtractMargins(frame.width) / bounds.width,
     subtractMargins(frame.height - frame.top - frame.bottom) / bounds.height,

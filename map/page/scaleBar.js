@@ -1,6 +1,7 @@
 import { METRES_PER_UNIT } from '../../geodesy/quantityParser.js';
 
-const MAX_WIDTH_PX = 120;
+// The shortest bar is two fifths of this, and must hold a label such as "2,000 km".
+const MAX_WIDTH_PX = 145;
 const UNIT_NAMES = { metric: ['km', 'm'], imperial: ['mi', 'ft'] };
 
 /** Returns the longest bar of 1, 2 or 5 times a power of ten that fits MAX_WIDTH_PX. */

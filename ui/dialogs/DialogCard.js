@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   },
   scroll: { flexGrow: 0 },
   content: { padding: 20, gap: spacing.small },
-  actions: { paddingHorizontal: 20, paddingBottom: spacing.page, gap: 4 },
+  actions: { paddingHorizontal: 20, paddingBottom: spacing.page, gap: spacing.small },
 });
