@@ -4,6 +4,9 @@ import { measureBounds } from '../planeGeometry.js';
 import { createPyramidView } from '../pyramid/pyramidView.js';
 import { allocateResolutions } from '../pyramid/resolutionBudget.js';
 
+// How many times over the overlays together cover the view.
+const CROWDED_COVERAGE = 4;
+
 function measureCoverage(screenCorners, frame) {
   const polygon = clipPolygonToFrame(screenCorners, frame, 0);
   if (polygon.length === 0) return 0;
@@ -24,16 +27,16 @@ export function createOverlayLayer(parent, context) {
   return {
     render(viewport, { overlays }) {
       const quadrilaterals = overlays.map((overlay) => viewport.projectShape(overlay.corners));
-      const resolutions = allocateResolutions(
-        overlays.map(({ opacity }, index) => ({
-          opacity,
-          coverage: measureCoverage(quadrilaterals[index], viewport.frame),
-        })),
-      );
+      const stack = overlays.map(({ opacity }, index) => ({
+        opacity,
+        coverage: measureCoverage(quadrilaterals[index], viewport.frame),
+      }));
+      const resolutions = allocateResolutions(stack);
+      const isCrowded = stack.reduce((sum, { coverage }) => sum + coverage, 0) > CROWDED_COVERAGE;
       reconcileViews(viewsById, overlays, createView).forEach((view, index) => {
         view.element.style.zIndex = index;
         view.render(
-          { ...overlays[index], resolution: resolutions[index] },
+          { ...overlays[index], resolution: resolutions[index], isCrowded },
           quadrilaterals[index],
           viewport,
         );

@@ -104,7 +104,14 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
         applyHomography(screenToImage, point),
       );
     const pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO) * (source.resolution ?? 1);
-    const view = { imageToScreen, clipToView, pixelRatio, isMoving, isTurning };
+    const view = {
+      imageToScreen,
+      clipToView,
+      pixelRatio,
+      isMoving,
+      isTurning,
+      isCrowded: source.isCrowded,
+    };
     const plan = planRaster(isRasterOutdated ? null : raster?.plan, view);
     if (plan !== raster?.plan) replaceRaster(source, plan);
 
@@ -125,7 +132,7 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
     element,
     dispose,
 
-    /** `source` is a MapImage with `opacity`, and optionally a `resolution` factor. */
+    /** `source` is a MapImage with `opacity`, and optionally a `resolution` factor and `isCrowded`. */
     render(source, screenCorners, viewport) {
       const isInView = clipPolygonToFrame(screenCorners, viewport.frame, 0).length >= 3;
       if (!isInView || !Number.isInteger(source.image?.finestReadyLevel)) return dispose();

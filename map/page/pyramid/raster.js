@@ -88,6 +88,14 @@ function createPainter(context, source, { basis, rectangle }) {
   return { replaceRegion, drawOverview, drawOverviewAround };
 }
 
+// A closure over `previous` inside createRaster would keep every earlier raster alive.
+function listInheritedFileNames(tiles, previous) {
+  return tiles
+    .filter(({ fileName }) => previous.drawnFileNames.has(fileName))
+    .filter(({ rasterBounds }) => containsRectangle(previous.plan.rectangle, rasterBounds))
+    .map(({ fileName }) => fileName);
+}
+
 /**
  * A canvas that holds what a RasterPlan describes. The previous canvas and the overview stand in
  * until each tile replaces them, so nothing coarser remains behind transparent pixels.
@@ -100,12 +108,8 @@ export function createRaster({ source, overview, plan, previous, waitForDrawTurn
   const tiles = listPlanTiles(source, source.image, plan);
 
   const isShifted = previous?.plan.basis === plan.basis;
-  const isInherited = (tile) =>
-    isShifted &&
-    previous.drawnFileNames.has(tile.fileName) &&
-    containsRectangle(previous.plan.rectangle, tile.rasterBounds);
-  const drawnFileNames = new Set(tiles.filter(isInherited).map((tile) => tile.fileName));
-  const queuedTiles = tiles.filter((tile) => !isInherited(tile));
+  const drawnFileNames = new Set(isShifted ? listInheritedFileNames(tiles, previous) : []);
+  const queuedTiles = tiles.filter((tile) => !drawnFileNames.has(tile.fileName));
   let isDisposed = false;
 
   if (isShifted || (previous && tiles.length > 0)) painter.drawOverviewAround(overview, previous);

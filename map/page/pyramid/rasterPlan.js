@@ -18,6 +18,8 @@ import { listRectangleCorners, measureBounds } from '../planeGeometry.js';
 const MAX_PIXEL_COUNT = 8_400_000;
 // The canvas reaches this far beyond the view, so that most frames of a pan only move it.
 const MARGIN_PX = 100;
+// In a deep stack of overlays, memory matters more than the redraws that a narrow margin causes.
+const CROWDED_MARGIN_PX = 20;
 // While zooming out, it has half the resolution and covers the next whole zoom.
 const ZOOM_OUT_MARGIN_PX = 400;
 // How far the screen's scale and rotation may differ from the basis before it is chosen anew.
@@ -88,9 +90,10 @@ function isUsableInMotion(magnification, { isMoving, isTurning }) {
  */
 export function planRaster(currentPlan, view) {
   const { imageToScreen, clipToView, pixelRatio, isMoving } = view;
+  const marginPx = view.isCrowded ? CROWDED_MARGIN_PX : MARGIN_PX;
   const visiblePolygon = clipToView(0);
   const screenBasis = computeBasis(imageToScreen, measureBounds(visiblePolygon).center);
-  const idealPlan = createPlan(multiplyBasis(screenBasis, pixelRatio), clipToView(MARGIN_PX));
+  const idealPlan = createPlan(multiplyBasis(screenBasis, pixelRatio), clipToView(marginPx));
   if (!currentPlan) return idealPlan;
 
   const { basis, rectangle } = currentPlan;
@@ -101,7 +104,7 @@ export function planRaster(currentPlan, view) {
   const isUsable = isSharp || isUsableInMotion(magnification, view);
   const isCovered = containsRectangle(rectangle, encloseInRectangle(basis, visiblePolygon), 1);
   if (isUsable && isCovered) return currentPlan;
-  if (isSharp) return createPlan(basis, clipToView(MARGIN_PX));
+  if (isSharp) return createPlan(basis, clipToView(marginPx));
   const isZoomingOut = isMoving && magnification < 1 - RESTING_TOLERANCE;
   if (!isZoomingOut) return idealPlan;
   return createPlan(multiplyBasis(idealPlan.basis, 0.5), clipToView(ZOOM_OUT_MARGIN_PX));
