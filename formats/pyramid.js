@@ -3,7 +3,7 @@
 
 /** @typedef {{ widthPx: number, heightPx: number }} ImageSize */
 
-export const TILE_SIZE_PX = 512;
+const TILE_SIZE_PX = 512;
 const MAX_OVERVIEW_SIDE_PX = 1024;
 
 /** @returns {ImageSize} */
@@ -44,7 +44,7 @@ export function getOverviewFileName(extension) {
   return `overview.${extension}`;
 }
 
-export function getTileFileName(level, column, row, extension) {
+function getTileFileName(level, column, row, extension) {
   return `${level}_${column}_${row}.${extension}`;
 }
 
