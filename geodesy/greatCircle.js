@@ -24,10 +24,10 @@ export function computeBearing(from, to) {
   return wrapDegrees(convertToDegrees(Math.atan2(east, north)));
 }
 
-/** Returns the point `distanceM` along the great circle that leaves `from` at `bearingDeg`. */
-export function computeDestination(from, distanceM, bearingDeg) {
+/** Returns the point `distanceM` along the great circle that leaves `from` at `azimuthDeg`. */
+export function computeDestination(from, distanceM, azimuthDeg) {
   const latRad = convertToRadians(from.lat);
-  const bearingRad = convertToRadians(bearingDeg);
+  const bearingRad = convertToRadians(azimuthDeg);
   const arcRad = distanceM / EARTH_RADIUS_M;
   const north = Math.sin(arcRad) * Math.cos(bearingRad);
 

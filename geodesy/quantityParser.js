@@ -79,12 +79,12 @@ function parseQuadrantBearing([, meridian, angleText, side]) {
   if (error) return { error };
   const isClockwise = (meridian === 'N') === (side === 'E');
   const meridianDeg = meridian === 'N' ? 0 : 180;
-  return { bearingDeg: wrapDegrees(meridianDeg + (isClockwise ? magnitudeDeg : -magnitudeDeg)) };
+  return { azimuthDeg: wrapDegrees(meridianDeg + (isClockwise ? magnitudeDeg : -magnitudeDeg)) };
 }
 
 /**
  * Reads an azimuth ("135.5", "135°30'") or a surveyor's quadrant bearing ("S 44°30' E").
- * @returns {{ bearingDeg: number } | { error: string }}
+ * @returns {{ azimuthDeg: number } | { error: string }}
  */
 export function parseBearing(text) {
   if (text.length > MAX_TEXT_LENGTH) return BEARING_SYNTAX_ERROR;
@@ -94,5 +94,5 @@ export function parseBearing(text) {
 
   const rangeError = 'The bearing must be from 0° to 360°.';
   const { magnitudeDeg, error } = parseBearingMagnitude(normalizedText, 360, rangeError);
-  return error ? { error } : { bearingDeg: wrapDegrees(magnitudeDeg) };
+  return error ? { error } : { azimuthDeg: wrapDegrees(magnitudeDeg) };
 }

@@ -66,8 +66,8 @@ export function formatAccuracy(accuracyM, units) {
   return `±${formatLength(Math.max(accuracyM, LENGTH_STEPS[units][0].size), units)}`;
 }
 
-export function formatBearing(bearingDeg) {
-  const roundedDeg = Math.round(wrapDegrees(bearingDeg)) % 360;
+export function formatBearing(azimuthDeg) {
+  const roundedDeg = Math.round(wrapDegrees(azimuthDeg)) % 360;
   return `${roundedDeg}° ${COMPASS_POINTS[Math.round(roundedDeg / 45) % COMPASS_POINTS.length]}`;
 }
 

@@ -27,7 +27,7 @@
  * @typedef {object} MapCamera
  * @property {MapPoint} center The point at the centre of the area inside `padding`.
  * @property {number} zoom
- * @property {number} bearingDeg
+ * @property {number} azimuthDeg
  * @property {MapPoint[]} viewportCorners Of the whole view, clockwise from its top left.
  *
  * @typedef {object} MapMarker
@@ -57,7 +57,7 @@
  * @property {object} [style]
  * @property {'road' | 'satellite' | 'terrain' | 'hybrid'} [baseView]
  * @property {'metric' | 'imperial'} [units] Of the scale bar.
- * @property {number} [bearingDeg] The compass direction that points up.
+ * @property {number} [azimuthDeg] The compass direction that points up.
  * @property {boolean} [isRotationEnabled] Allows the two-finger rotation gesture.
  * @property {{ top?: number, bottom?: number }} [padding] The CSS pixels that controls cover.
  *   Centring, fitting, the scale bar and the attribution avoid them. A change moves no content.
@@ -76,7 +76,7 @@
  * @property {(id: string) => void} [onMarkerPress]
  * @property {(id: string, point: MapPoint, details: { isFinal: boolean }) => void} [onMarkerDrag]
  * @property {() => void} [onUserPan] A gesture has moved the camera away from its centre.
- * @property {(bearingDeg: number) => void} [onBearingChange] During the rotation gesture.
+ * @property {(azimuthDeg: number) => void} [onBearingChange] During the rotation gesture.
  * @property {(camera: MapCamera) => void} [onCameraChange] When a movement ends.
  * @property {import('react').Ref<{ getCamera(): Promise<MapCamera> }>} [ref] `getCamera` first
  *   stops inertia or completes a requested movement.

@@ -29,8 +29,8 @@ export function useFormatters() {
       formatCoordinates: (coordinate) => formatCoordinates(coordinate, coordinateFormat),
       formatBearing: (trueBearingDeg, coordinate) =>
         formatBearing(trueBearingDeg - getNorthOffsetDeg(coordinate)),
-      convertToTrueBearing: (bearingDeg, coordinate) =>
-        wrapDegrees(bearingDeg + getNorthOffsetDeg(coordinate)),
+      convertToTrueBearing: (azimuthDeg, coordinate) =>
+        wrapDegrees(azimuthDeg + getNorthOffsetDeg(coordinate)),
       getNorthOffsetDeg,
       northLabel: northReference,
     };

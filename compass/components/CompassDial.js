@@ -11,10 +11,10 @@ import TargetArrow from './TargetArrow.js';
 const BEARING_ANIMATION_MS = 300;
 
 /**
- * The largest dial that fits the free space. `bearingDeg` is true, or null without a position;
+ * The largest dial that fits the free space. `azimuthDeg` is true, or null without a position;
  * `northOffsetDeg` is the true bearing of the north that the face shows.
  */
-export default function CompassDial({ bearingDeg, northOffsetDeg, hasHeading, ...arrowProps }) {
+export default function CompassDial({ azimuthDeg, northOffsetDeg, hasHeading, ...arrowProps }) {
   const [size, setSize] = useState(0);
   const handleLayout = ({ nativeEvent: { layout } }) =>
     setSize(Math.min(layout.width, layout.height));
@@ -31,8 +31,8 @@ export default function CompassDial({ bearingDeg, northOffsetDeg, hasHeading, ..
           <RotatingLayer angleDeg={northOffsetDeg} durationMs={0}>
             <DialFace />
           </RotatingLayer>
-          {bearingDeg !== null && (
-            <RotatingLayer angleDeg={bearingDeg} durationMs={BEARING_ANIMATION_MS}>
+          {azimuthDeg !== null && (
+            <RotatingLayer angleDeg={azimuthDeg} durationMs={BEARING_ANIMATION_MS}>
               <TargetArrow {...arrowProps} />
             </RotatingLayer>
           )}

@@ -39,7 +39,7 @@ export default function CompassGuide({ target }) {
       <TargetTitle target={target} symbolStyle={symbolStyle} />
       <DistanceReadout distanceM={guidance && guidance.distanceM} color={DISTANCE_COLORS[tone]} />
       <CompassDial
-        bearingDeg={guidance && guidance.bearingDeg}
+        azimuthDeg={guidance && guidance.azimuthDeg}
         northOffsetDeg={northOffsetDeg}
         hasHeading={hasHeading}
         tone={tone}

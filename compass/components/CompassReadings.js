@@ -20,7 +20,7 @@ export default function CompassReadings({ position, guidance, northOffsetDeg }) 
       <ReadingRow>
         <Reading
           label={`Bearing, ${northLabel}`}
-          value={guidance && formatBearing(guidance.bearingDeg, position)}
+          value={guidance && formatBearing(guidance.azimuthDeg, position)}
         />
         <HeadingReading northOffsetDeg={northOffsetDeg} />
         <Reading label="GPS accuracy" value={position && formatAccuracy(position.accuracyM)} />

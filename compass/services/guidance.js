@@ -7,7 +7,7 @@ const DEPARTURE_MARGIN_M = 20;
 /**
  * @typedef {object} Guidance
  * @property {number} distanceM
- * @property {number} bearingDeg From true north.
+ * @property {number} azimuthDeg From true north.
  * @property {number} arrivalRadiusM
  * @property {boolean} hasArrived Never true for a stale or approximate position.
  * @property {boolean} hasDeparted True only well outside the arrival radius.
@@ -20,7 +20,7 @@ export function computeGuidance(position, status, target) {
   const arrivalRadiusM = Math.max(MIN_ARRIVAL_RADIUS_M, position.accuracyM);
   return {
     distanceM,
-    bearingDeg: computeBearing(position, target),
+    azimuthDeg: computeBearing(position, target),
     arrivalRadiusM,
     hasArrived: status === 'ready' && distanceM <= arrivalRadiusM,
     hasDeparted: status === 'ready' && distanceM > arrivalRadiusM + DEPARTURE_MARGIN_M,

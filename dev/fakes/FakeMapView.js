@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 const DEFAULT_ZOOM = 16;
 
-function computeRequestedCamera({ mode, cameraRequest, bearingDeg = 0 }) {
+function computeRequestedCamera({ mode, cameraRequest, azimuthDeg = 0 }) {
   const origin = mode === 'image' ? { imgX: 0, imgY: 0 } : { lat: 0, lon: 0 };
   const { fitPoints = [origin], center = fitPoints[0], zoom = DEFAULT_ZOOM } = cameraRequest ?? {};
-  return { center, zoom, bearingDeg, viewportCorners: [center, center, center, center] };
+  return { center, zoom, azimuthDeg, viewportCorners: [center, center, center, center] };
 }
 
 /**

@@ -9,16 +9,16 @@ import BearingArrow from '../containers/BearingArrow.js';
 /** The distance and initial bearing from `from` to `to`. */
 export default function MeasurementReadout({ from, to, camera }) {
   const { formatLength, formatBearing, northLabel } = useFormatters();
-  const bearingDeg = computeBearing(from, to);
+  const azimuthDeg = computeBearing(from, to);
   return (
     <View style={styles.row}>
       <AppText variant="value" color={mapColors.text} isTabular>
         {formatLength(computeDistance(from, to))}
       </AppText>
       <View style={styles.bearing}>
-        <BearingArrow camera={camera} bearingDeg={bearingDeg} />
+        <BearingArrow camera={camera} azimuthDeg={azimuthDeg} />
         <AppText variant="section" color={colors.primary} isTabular>
-          {formatBearing(bearingDeg, from)}
+          {formatBearing(azimuthDeg, from)}
           <AppText variant="label" color={mapColors.textMuted}>
             {` ${northLabel}`}
           </AppText>

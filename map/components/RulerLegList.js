@@ -20,7 +20,7 @@ export default function RulerLegList({ legs }) {
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {legs.map(({ startNumber, endNumber, start, distanceM, bearingDeg }) => (
+      {legs.map(({ startNumber, endNumber, start, distanceM, azimuthDeg }) => (
         <View key={startNumber} accessible role="listitem" style={styles.leg}>
           <AppText variant="chip" color={mapColors.text} isTabular>
             <AppText variant="label" color={mapColors.textMuted}>
@@ -29,7 +29,7 @@ export default function RulerLegList({ legs }) {
             {formatLength(distanceM)}
           </AppText>
           <AppText variant="label" color={mapColors.textMuted} isTabular>
-            {`${formatBearing(bearingDeg, start)} ${northLabel}`}
+            {`${formatBearing(azimuthDeg, start)} ${northLabel}`}
           </AppText>
         </View>
       ))}

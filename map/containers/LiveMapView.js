@@ -12,7 +12,7 @@ import { listLines, listMarkers } from '../services/mapAnnotations.js';
 /** MapView with everything that changes often: a fix or a heading re-renders this, not the tab. */
 export default function LiveMapView({ camera, interaction, ...mapViewProps }) {
   const { MapView } = useDrivers();
-  const { cameraRequest, bearingDeg, followMode } = useStore(camera);
+  const { cameraRequest, azimuthDeg, followMode } = useStore(camera);
   const position = useMapPosition();
   // The compass screen keeps the sensor running above this one.
   const isFocused = useIsFocused();
@@ -40,7 +40,7 @@ export default function LiveMapView({ camera, interaction, ...mapViewProps }) {
       baseView={baseView}
       units={units}
       cameraRequest={cameraRequest}
-      bearingDeg={bearingDeg}
+      azimuthDeg={azimuthDeg}
       isRotationEnabled
       position={position}
       headingDeg={headingDeg}

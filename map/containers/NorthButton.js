@@ -9,16 +9,16 @@ const NEEDLE_SIZE = 32;
 
 /** A needle that shows true north while the map is turned, and turns the map back. */
 export default function NorthButton({ camera }) {
-  const bearingDeg = useStore(camera, (state) => state.bearingDeg);
+  const azimuthDeg = useStore(camera, (state) => state.azimuthDeg);
   const isHeadingUp = useStore(camera, (state) => state.followMode === 'heading');
-  if (bearingDeg === 0 && !isHeadingUp) return null;
+  if (azimuthDeg === 0 && !isHeadingUp) return null;
   return (
     <PressableSurface
       label="Turn the map to north"
       onPress={() => camera.setBearing(0)}
       style={styles.button}
     >
-      <View style={{ transform: [{ rotate: `${-bearingDeg}deg` }] }}>
+      <View style={{ transform: [{ rotate: `${-azimuthDeg}deg` }] }}>
         <Svg width={NEEDLE_SIZE} height={NEEDLE_SIZE} viewBox="0 0 32 32">
           <Path d="M16 1 22 16H10Z" fill={mapColors.temporaryMarker} />
           <Path d="M16 31 22 16H10Z" fill={mapColors.positionStale} />

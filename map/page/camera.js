@@ -5,9 +5,9 @@ import { limitToRange } from './planeGeometry.js';
 import { computeAnchoredPose, createFrame, createViewport } from './viewport.js';
 
 /** Owns the pose and its motions. `onChange` asks for a frame, in which `advance` is called. */
-export function createCamera({ space, size, padding, bearingDeg, onChange }) {
+export function createCamera({ space, size, padding, azimuthDeg, onChange }) {
   let frame = createFrame(size, padding);
-  let pose = { center: { x: 0, y: 0 }, zoom: 0, bearingDeg: wrapDegrees(bearingDeg) };
+  let pose = { center: { x: 0, y: 0 }, zoom: 0, azimuthDeg: wrapDegrees(azimuthDeg) };
   let isGestureActive = false;
   let isGestureRotating = false;
   // A turn runs beside a move, since following the user's heading needs both.
@@ -71,7 +71,7 @@ export function createCamera({ space, size, padding, bearingDeg, onChange }) {
 
     // During the rotation gesture the app only echoes bearings that the fingers have already left.
     turnTo(targetDeg) {
-      const isChanged = wrapDegrees(targetDeg) !== getTargetPose().bearingDeg;
+      const isChanged = wrapDegrees(targetDeg) !== getTargetPose().azimuthDeg;
       if (isChanged && !isGestureRotating)
         startMotion('turn', createTurn(pose, wrapDegrees(targetDeg)));
     },
@@ -97,7 +97,7 @@ export function createCamera({ space, size, padding, bearingDeg, onChange }) {
     followGesture(anchor) {
       isGestureActive = true;
       motions.delete('move');
-      isGestureRotating ||= 'bearingDeg' in anchor;
+      isGestureRotating ||= 'azimuthDeg' in anchor;
       if (isGestureRotating) motions.delete('turn');
       updatePose(anchorPose(anchor));
     },

@@ -45,13 +45,13 @@ export function createFlight(from, { center, zoom }) {
   };
 }
 
-export function createTurn(from, bearingDeg) {
-  const angleDeg = computeAngleDifference(from.bearingDeg, bearingDeg);
+export function createTurn(from, azimuthDeg) {
+  const angleDeg = computeAngleDifference(from.azimuthDeg, azimuthDeg);
   return {
     durationMs: TURN_DURATION_MS,
-    target: { bearingDeg },
+    target: { azimuthDeg },
     computePose: (fraction) => ({
-      bearingDeg: wrapDegrees(from.bearingDeg + angleDeg * easeOut(fraction)),
+      azimuthDeg: wrapDegrees(from.azimuthDeg + angleDeg * easeOut(fraction)),
     }),
   };
 }
@@ -62,7 +62,7 @@ export function createInertia(from, velocity) {
   if (speed < MIN_INERTIA_SPEED_PX_PER_MS) return null;
   const distancePx = (Math.min(speed, MAX_INERTIA_SPEED_PX_PER_MS) * INERTIA_DURATION_MS) / 3;
   const factor = distancePx / speed / 2 ** from.zoom;
-  const { x, y } = rotatePoint(velocity, from.bearingDeg);
+  const { x, y } = rotatePoint(velocity, from.azimuthDeg);
   const end = { x: from.center.x - x * factor, y: from.center.y - y * factor };
   return {
     durationMs: INERTIA_DURATION_MS,

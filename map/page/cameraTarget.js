@@ -7,18 +7,18 @@ const IMAGE_FIT_MARGIN_PX = 24;
 // In a small pane the margins shrink, so that the points keep this share of its length.
 const MIN_FIT_FRACTION = 0.8;
 
-export function constrainPose(space, frame, { center, zoom, bearingDeg }) {
+export function constrainPose(space, frame, { center, zoom, azimuthDeg }) {
   const limits = space.computeLimits(frame);
   return {
     center: { x: limitToRange(center.x, limits.x), y: limitToRange(center.y, limits.y) },
     zoom: limitToRange(zoom, limits.zoom),
-    bearingDeg,
+    azimuthDeg,
   };
 }
 
-function computeFit({ space, frame, bearingDeg }, { fitPoints, maxZoom = DEFAULT_MAX_FIT_ZOOM }) {
+function computeFit({ space, frame, azimuthDeg }, { fitPoints, maxZoom = DEFAULT_MAX_FIT_ZOOM }) {
   const bounds = measureBounds(
-    fitPoints.map((point) => rotatePoint(space.convertToWorld(point), -bearingDeg)),
+    fitPoints.map((point) => rotatePoint(space.convertToWorld(point), -azimuthDeg)),
   );
   const marginPx = space.isGeographic ? MAP_FIT_MARGIN_PX : IMAGE_FIT_MARGIN_PX;
   const subtractMargins = (lengthPx) =>
@@ -28,15 +28,15 @@ function computeFit({ space, frame, bearingDeg }, { fitPoints, maxZoom = DEFAULT
     subtractMargins(frame.height - frame.top - frame.bottom) / bounds.height,
   );
   const zoom = Math.min(Math.log2(scale), maxZoom);
-  return { center: rotatePoint(bounds.center, bearingDeg), zoom };
+  return { center: rotatePoint(bounds.center, azimuthDeg), zoom };
 }
 
 /** Returns the pose that satisfies a CameraRequest, starting from `viewport`. */
 export function computeRequestedPose(viewport, request) {
-  const { space, frame, bearingDeg } = viewport;
+  const { space, frame, azimuthDeg } = viewport;
   const { center, zoom } = request.fitPoints
     ? computeFit(viewport, request)
     : { center: space.convertToWorld(request.center), zoom: request.zoom ?? viewport.zoom };
   const x = center.x + space.computeWrapOffset(center.x, viewport.center.x);
-  return constrainPose(space, frame, { center: { x, y: center.y }, zoom, bearingDeg });
+  return constrainPose(space, frame, { center: { x, y: center.y }, zoom, azimuthDeg });
 }

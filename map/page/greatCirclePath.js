@@ -6,10 +6,10 @@ const MAX_STEP_COUNT = 256;
 
 function listLegCoordinates(from, to) {
   const distanceM = computeDistance(from, to);
-  const bearingDeg = computeBearing(from, to);
+  const azimuthDeg = computeBearing(from, to);
   const stepCount = Math.min(MAX_STEP_COUNT, Math.ceil(distanceM / MAX_STEP_M));
   const intermediates = Array.from({ length: Math.max(0, stepCount - 1) }, (_, index) =>
-    computeDestination(from, (distanceM * (index + 1)) / stepCount, bearingDeg),
+    computeDestination(from, (distanceM * (index + 1)) / stepCount, azimuthDeg),
   );
   return [...intermediates, to];
 }

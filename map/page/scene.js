@@ -42,8 +42,8 @@ export function createScene({ props, size, tileLoader, waypointIndex }) {
   }
 
   const space = props.mode === 'image' ? createImageSpace(props.image) : MAP_SPACE;
-  const { padding, bearingDeg } = props;
-  const camera = createCamera({ space, size, padding, bearingDeg, onChange: requestRender });
+  const { padding, azimuthDeg } = props;
+  const camera = createCamera({ space, size, padding, azimuthDeg, onChange: requestRender });
   const getProps = () => props;
   const waitForDrawTurn = createDrawThrottle(camera);
   const context = { camera, requestRender, waitForDrawTurn, getProps, tileLoader, waypointIndex };
@@ -75,7 +75,7 @@ export function createScene({ props, size, tileLoader, waypointIndex }) {
     updateProps(changedProps) {
       props = { ...props, ...changedProps };
       if ('padding' in changedProps) camera.setPadding(props.padding);
-      if ('bearingDeg' in changedProps) camera.turnTo(props.bearingDeg);
+      if ('azimuthDeg' in changedProps) camera.turnTo(props.azimuthDeg);
       requestRender();
     },
   };

@@ -1,7 +1,7 @@
 import { listRectangleCorners, measureBounds, rotatePoint } from './planeGeometry.js';
 
 /**
- * @typedef {{ center: { x: number, y: number }, zoom: number, bearingDeg: number }} Pose
+ * @typedef {{ center: { x: number, y: number }, zoom: number, azimuthDeg: number }} Pose
  *   `center` is the world point that is drawn at the frame's focus.
  * @typedef {{ width: number, height: number, top: number, bottom: number, focus: object }} Frame
  *   The view in CSS pixels. `focus` is the centre of the area between the paddings.
@@ -18,26 +18,26 @@ export function createFrame({ width, height }, { top = 0, bottom = 0 }) {
 }
 
 /** Returns the pose that draws `worldPoint` at `screenPoint`. */
-export function computeAnchoredPose(frame, { worldPoint, screenPoint, zoom, bearingDeg }) {
+export function computeAnchoredPose(frame, { worldPoint, screenPoint, zoom, azimuthDeg }) {
   const screenOffset = { x: screenPoint.x - frame.focus.x, y: screenPoint.y - frame.focus.y };
-  const { x, y } = rotatePoint(screenOffset, bearingDeg);
+  const { x, y } = rotatePoint(screenOffset, azimuthDeg);
   const center = { x: worldPoint.x - x / 2 ** zoom, y: worldPoint.y - y / 2 ** zoom };
-  return { center, zoom, bearingDeg };
+  return { center, zoom, azimuthDeg };
 }
 
 /** The unrounded projection between points and the screen, which every layer and gesture uses. */
 export function createViewport(space, frame, pose) {
-  const { center, zoom, bearingDeg } = pose;
+  const { center, zoom, azimuthDeg } = pose;
   const scale = 2 ** zoom;
 
   function projectWorldPoint({ x, y }) {
     const offset = { x: (x - center.x) * scale, y: (y - center.y) * scale };
-    const screenOffset = rotatePoint(offset, -bearingDeg);
+    const screenOffset = rotatePoint(offset, -azimuthDeg);
     return { x: frame.focus.x + screenOffset.x, y: frame.focus.y + screenOffset.y };
   }
 
   function unprojectToWorld({ x, y }) {
-    const offset = rotatePoint({ x: x - frame.focus.x, y: y - frame.focus.y }, bearingDeg);
+    const offset = rotatePoint({ x: x - frame.focus.x, y: y - frame.focus.y }, azimuthDeg);
     return { x: center.x + offset.x / scale, y: center.y + offset.y / scale };
   }
 
@@ -70,7 +70,7 @@ export function createViewport(space, frame, pose) {
     describeCamera: () => ({
       center: space.convertFromWorld(center),
       zoom,
-      bearingDeg,
+      azimuthDeg,
       viewportCorners: listRectangleCorners(frame).map(unprojectPoint),
     }),
   };

@@ -5,7 +5,7 @@ import { isCoordinateInView } from './viewportGeometry.js';
 /**
  * @typedef {object} CameraState
  * @property {object} cameraRequest For MapView, which applies each new object once.
- * @property {number} bearingDeg The compass direction that is up.
+ * @property {number} azimuthDeg The compass direction that is up.
  * @property {'off' | 'firstFix' | 'position' | 'heading'} followMode 'firstFix' centres once, on
  *   the next fix. 'heading' also turns the map.
  */
@@ -41,7 +41,7 @@ export function createCameraStore(lastMapView) {
   const openingView = lastMapView ?? WORLD_VIEW;
   const store = createStore(() => ({
     cameraRequest: createViewRequest(openingView),
-    bearingDeg: 0,
+    azimuthDeg: 0,
     followMode: 'firstFix',
   }));
   const { getState, setState } = store;
@@ -108,9 +108,9 @@ export function createCameraStore(lastMapView) {
     },
 
     /** Turns the map by hand, which ends heading-up. */
-    setBearing(bearingDeg) {
+    setBearing(azimuthDeg) {
       const followMode = isLockedToPosition(getState()) ? 'position' : 'off';
-      setState({ bearingDeg, followMode });
+      setState({ azimuthDeg, followMode });
     },
 
     /** @param {{ lat: number, lon: number, isApproximate?: boolean } | null} nextPosition */
@@ -125,7 +125,7 @@ export function createCameraStore(lastMapView) {
 
     receiveHeading(headingDeg) {
       if (headingDeg !== null && getState().followMode === 'heading') {
-        setState({ bearingDeg: headingDeg });
+        setState({ azimuthDeg: headingDeg });
       }
     },
 

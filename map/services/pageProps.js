@@ -3,7 +3,7 @@ const DEFAULT_PAGE_PROPS = {
   image: null,
   tileSources: [],
   units: 'metric',
-  bearingDeg: 0,
+  azimuthDeg: 0,
   isRotationEnabled: false,
   padding: {},
   cameraRequest: null,

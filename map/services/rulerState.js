@@ -52,7 +52,7 @@ export function measureRulerLegs({ points, isClosed }) {
       endNumber: endIndex + 1,
       start,
       distanceM: computeDistance(start, points[endIndex]),
-      bearingDeg: computeBearing(start, points[endIndex]),
+      azimuthDeg: computeBearing(start, points[endIndex]),
     };
   });
   return { legs, totalM: legs.reduce((sum, leg) => sum + leg.distanceM, 0) };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOverlayImage } from '../../storage/overlayImageState.js';
 import AppText from '../../ui/AppText.js';
-import Badge from '../../ui/Badge.js';
+import StatusBadge from '../../ui/StatusBadge.js';
 import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
 import OverlayThumbnail, { THUMBNAIL_SIDE } from '../../ui/OverlayThumbnail.js';
@@ -55,7 +55,7 @@ function OverlayRow({ overlay, actions }) {
               {overlay.name}
             </AppText>
             <View style={styles.status}>
-              <Badge
+              <StatusBadge
                 label={isAligned ? 'Aligned' : 'Unaligned'}
                 tone={isAligned ? 'success' : 'warning'}
               />

@@ -15,9 +15,9 @@ const { oldOak, picnicMeadow, lookoutTower, carPark, boathouse, stoneBridge } = 
 const LONG_NAME = 'Alder Lake Provincial Park and Wildlife Sanctuary, summer trails and facilities';
 
 const keepPixel = ({ imgX, imgY }) => ({ imgX, imgY });
-const displace = (point, distanceM, bearingDeg) => ({
+const displace = (point, distanceM, azimuthDeg) => ({
   ...point,
-  ...computeDestination(point, distanceM, bearingDeg),
+  ...computeDestination(point, distanceM, azimuthDeg),
 });
 
 async function openDraft(openApp, points, { fields, sampleName, setUp, isRefused } = {}) {

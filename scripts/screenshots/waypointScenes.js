@@ -40,8 +40,8 @@ const WAYPOINTS = [
   ['Three larches', 4050, 10, createCacheFields('GC3KLMN', { difficulty: 1, isFound: true })],
   ['Ranger station', 5200, 40, {}],
   ['South gate', 7600, 180, { symbol: 'flag', group: 'Survey' }],
-].map(([name, distanceM, bearingDeg, fields]) =>
-  createWaypoint({ name, ...computeDestination(PARK_CENTER, distanceM, bearingDeg), ...fields }),
+].map(([name, distanceM, azimuthDeg, fields]) =>
+  createWaypoint({ name, ...computeDestination(PARK_CENTER, distanceM, azimuthDeg), ...fields }),
 );
 
 /** Returns a scene that opens the tab and then calls `prepare(app)`. */

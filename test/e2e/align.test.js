@@ -47,10 +47,10 @@ test('acceptance check 3: Alignment', async () => {
   await saveAlignment(app);
 
   const map = await findMap(app.page);
-  for (const bearingDeg of [0, 37]) {
-    if (bearingDeg !== 0) await map.rotateTo(bearingDeg);
+  for (const azimuthDeg of [0, 37]) {
+    if (azimuthDeg !== 0) await map.rotateTo(azimuthDeg);
     const camera = await map.getCamera();
-    expect(camera.bearingDeg).toBeCloseTo(bearingDeg, 0);
+    expect(camera.azimuthDeg).toBeCloseTo(azimuthDeg, 0);
     expect(camera.zoom).toBeGreaterThanOrEqual(15);
     expect(await measureDrawnError(app, corners)).toBeLessThanOrEqual(5);
   }

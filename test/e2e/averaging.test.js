@@ -30,7 +30,7 @@ test('averaging stores the mean of the fixes, with an accuracy no better than th
 
   await reportFixes(
     app,
-    [0, 90, 180, 270].map((bearingDeg) => offsetFromStart(3, bearingDeg)),
+    [0, 90, 180, 270].map((azimuthDeg) => offsetFromStart(3, azimuthDeg)),
   );
   await app.findByRole('group', 'Samples: 4').waitFor();
   await app.findByRole('group', 'Spread: 3 m').waitFor();

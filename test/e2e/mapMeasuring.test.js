@@ -9,17 +9,17 @@ import { waitUntil } from './support/waitUntil.js';
 const DISTANCE_M = 1008;
 const WIDE_VIEW = { ...PARK_CENTER, zoom: 14 };
 
-function findPointAt(bearingDeg, distanceM) {
+function findPointAt(azimuthDeg, distanceM) {
   const { lat, lon } = START_COORDINATE;
-  const { lat2, lon2 } = geographicLib.Geodesic.WGS84.Direct(lat, lon, bearingDeg, distanceM);
+  const { lat2, lon2 } = geographicLib.Geodesic.WGS84.Direct(lat, lon, azimuthDeg, distanceM);
   return { lat: lat2, lon: lon2 };
 }
 
-async function expectKilometreAtBearing(app, bearingDeg) {
+async function expectKilometreAtBearing(app, azimuthDeg) {
   const text = await readSheet(app, 'Spot details');
   const [, shownKm, shownDeg] = text.match(/^([\d.]+) km (\d+)° [NESW]+ true From you/);
   expect(Math.abs(shownKm * 1000 - DISTANCE_M)).toBeLessThan(10);
-  expect(Math.abs(shownDeg - bearingDeg)).toBeLessThanOrEqual(1);
+  expect(Math.abs(shownDeg - azimuthDeg)).toBeLessThanOrEqual(1);
 }
 
 test('acceptance check 6: Tap measurement', async () => {

@@ -5,14 +5,14 @@ import { waitUntil } from './support/waitUntil.js';
 
 const { openFileMap } = setUpFileMaps();
 
-const CAMERA = { center: { lat: -33.86, lon: 151.21 }, zoom: 18.4, bearingDeg: 37 };
+const CAMERA = { center: { lat: -33.86, lon: 151.21 }, zoom: 18.4, azimuthDeg: 37 };
 const SPOT = { lat: -33.8597, lon: 151.2099 };
 const SPOT_MARKER = { id: 'spot', kind: 'vertex', point: SPOT };
 const SPOT_ON_SCREEN = computeExpectedScreenPoint(CAMERA, SPOT);
 
 function openRotatedMap(props) {
-  const { bearingDeg } = CAMERA;
-  return openFileMap({ cameraRequest: CAMERA, bearingDeg, isRotationEnabled: true, ...props });
+  const { azimuthDeg } = CAMERA;
+  return openFileMap({ cameraRequest: CAMERA, azimuthDeg, isRotationEnabled: true, ...props });
 }
 
 const waitForEvent = (map, name) =>
@@ -56,7 +56,7 @@ test('a pinch with a slight twist zooms around the fingers and does not turn the
   const map = await openRotatedMap();
   await map.pinch(SPOT_ON_SCREEN, { scale: 2, angleDeg: 12 });
   const camera = await map.getCamera();
-  expect(camera).toMatchObject({ zoom: expect.closeTo(19.4, 4), bearingDeg: 37 });
+  expect(camera).toMatchObject({ zoom: expect.closeTo(19.4, 4), azimuthDeg: 37 });
   expectNearPoint(computeExpectedScreenPoint(camera, SPOT), SPOT_ON_SCREEN);
 });
 
@@ -64,15 +64,15 @@ test('a twist turns the map around the fingers and reports the bearing', async (
   const map = await openRotatedMap();
   await map.pinch(SPOT_ON_SCREEN, { angleDeg: -70 });
   const camera = await map.getCamera();
-  expect(camera.bearingDeg).toBeGreaterThan(60);
-  expect(await waitForEvent(map, 'onBearingChange')).toEqual([camera.bearingDeg]);
+  expect(camera.azimuthDeg).toBeGreaterThan(60);
+  expect(await waitForEvent(map, 'onBearingChange')).toEqual([camera.azimuthDeg]);
   expectNearPoint(computeExpectedScreenPoint(camera, SPOT), SPOT_ON_SCREEN);
 });
 
 test('a twist does nothing while rotation is disabled', async () => {
   const map = await openRotatedMap({ isRotationEnabled: false });
   await map.pinch(SPOT_ON_SCREEN, { angleDeg: -70 });
-  expect((await map.getCamera()).bearingDeg).toBe(37);
+  expect((await map.getCamera()).azimuthDeg).toBe(37);
 });
 
 test('a marker that is grabbed off centre moves by the drag and the map stays', async () => {

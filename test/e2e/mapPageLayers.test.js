@@ -26,7 +26,7 @@ describe('base tiles', () => {
     const props = {
       tileSources: TILE_SOURCES,
       cameraRequest: camera,
-      bearingDeg: camera.bearingDeg,
+      azimuthDeg: camera.azimuthDeg,
     };
     return openFileMap(props, { loadTile: async () => ({ uri }), deviceScaleFactor: 2 });
   }
@@ -37,7 +37,7 @@ describe('base tiles', () => {
     const camera = {
       center: getTileCorner({ z, x: tile.x + 0.51, y: tile.y + 0.49 }),
       zoom,
-      bearingDeg: 37,
+      azimuthDeg: 37,
     };
     const map = await openTiledMap(camera, [{ svgPath: 'M128 128H256V256H128z', fill: 'black' }]);
     const onePixel = 1 / (256 * 2 ** (zoom - z));
@@ -54,7 +54,7 @@ describe('base tiles', () => {
   });
 
   test('cover a rotated view without seams', async () => {
-    const camera = { center: CENTER, zoom: 15.55, bearingDeg: 37 };
+    const camera = { center: CENTER, zoom: 15.55, azimuthDeg: 37 };
     const map = await openTiledMap(camera, [{ svgPath: 'M0 0H256V256H0z', fill: 'black' }]);
 
     await waitUntil(async () => {
@@ -117,12 +117,12 @@ describe('waypoints', () => {
     const map = await openFileMap({
       waypoints: [waypoint],
       cameraRequest: CAMERA,
-      bearingDeg: 123,
+      azimuthDeg: 123,
     });
 
     expectNearPoint(
       await map.locatePin(waypoint.id),
-      computeExpectedScreenPoint({ ...CAMERA, bearingDeg: 123 }, waypoint),
+      computeExpectedScreenPoint({ ...CAMERA, azimuthDeg: 123 }, waypoint),
     );
     expect(await map.page.locator('.pin').boundingBox()).toMatchObject({
       width: expect.closeTo(44),
@@ -211,7 +211,7 @@ test('the heading cone points along the heading on a rotated map', async () => {
   const map = await openFileMap({
     position,
     headingDeg: 127,
-    bearingDeg: 37,
+    azimuthDeg: 37,
     cameraRequest: CAMERA,
   });
 

@@ -34,13 +34,13 @@ function createTransform(origin = ORIGIN, rotationRad = 0.4) {
 
 async function openOverlay(
   sheet,
-  { transform = createTransform(), at, zoom, bearingDeg, ...fields },
+  { transform = createTransform(), at, zoom, azimuthDeg, ...fields },
   options,
 ) {
-  const camera = { center: projectImagePoint(transform, at), zoom, bearingDeg };
+  const camera = { center: projectImagePoint(transform, at), zoom, azimuthDeg };
   const corners = computeUnwrappedCorners(transform, SIZE);
   const overlays = [{ id: 'sheet', ...sheet, corners, opacity: 1, ...fields }];
-  const map = await openFileMap({ overlays, cameraRequest: camera, bearingDeg }, options);
+  const map = await openFileMap({ overlays, cameraRequest: camera, azimuthDeg }, options);
   await map.waitForOverlay('sheet');
   const locateImagePoint = (point) =>
     computeExpectedScreenPoint(camera, projectImagePoint(transform, point));
@@ -61,11 +61,11 @@ function measureSpread(values) {
 
 test.each([0, 37])(
   'draws each corner within 0.5 px at zoom 21 and bearing %d',
-  async (bearingDeg) => {
+  async (azimuthDeg) => {
     for (const corner of listImageCorners(SIZE)) {
       const { map, locateImagePoint } = await openOverlay(
         blackSheet,
-        { at: corner, zoom: 21, bearingDeg },
+        { at: corner, zoom: 21, azimuthDeg },
         { deviceScaleFactor: 3 },
       );
       const getPixel = await map.capturePixels();
@@ -95,7 +95,7 @@ test('draws a projective alignment through its control points', async () => {
     { imgX: 100, imgY: 1400, lat: 47.5001, lon: 10.498 },
   ].map((point, index) => ({ ...point, index, accuracyM: 0 }));
   const { transform } = fitTransform(controlPoints, SIZE);
-  const view = { transform, at: { imgX: 1000, imgY: 700 }, zoom: 16, bearingDeg: 37 };
+  const view = { transform, at: { imgX: 1000, imgY: 700 }, zoom: 16, azimuthDeg: 37 };
   const { map, camera } = await openOverlay(blackSheet, view);
 
   const drawnPoints = await map.locateOverlayPoints('sheet', controlPoints);
@@ -162,7 +162,7 @@ test('hides what is outside the crop polygon', async () => {
     [1300, 900],
     [700, 900],
   ].map(([imgX, imgY]) => ({ imgX, imgY }));
-  const view = { at: { imgX: 850, imgY: 750 }, zoom: 19, bearingDeg: 37, cropPolygon };
+  const view = { at: { imgX: 850, imgY: 750 }, zoom: 19, azimuthDeg: 37, cropPolygon };
   const { map, locateImagePoint } = await openOverlay(blackSheet, view);
 
   const getPixel = await map.capturePixels();
@@ -173,7 +173,7 @@ test('hides what is outside the crop polygon', async () => {
 
 test('keeps the overlay under the fingers in the middle of a pinch', async () => {
   const imagePoint = { imgX: 300, imgY: 200 };
-  const { map } = await openOverlay(blackSheet, { at: imagePoint, zoom: 18, bearingDeg: 37 });
+  const { map } = await openOverlay(blackSheet, { at: imagePoint, zoom: 18, azimuthDeg: 37 });
   const touchscreen = await createTouchscreen(map.frame);
 
   await touchscreen.press([

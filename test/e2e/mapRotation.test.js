@@ -3,7 +3,7 @@ import { openApp } from './support/openApp.js';
 import { waitUntil } from './support/waitUntil.js';
 
 const waitForBearing = (map, expectedDeg) =>
-  waitUntil(async () => expect((await map.getCamera()).bearingDeg).toBeCloseTo(expectedDeg, 0));
+  waitUntil(async () => expect((await map.getCamera()).azimuthDeg).toBeCloseTo(expectedDeg, 0));
 
 test('the north needle appears after a rotation and undoes it', async () => {
   const app = await openApp();

@@ -24,12 +24,12 @@ describe.each([
   ['across the antimeridian', [-16.8, 179.9, -16.7, -179.9], 24023.723, 62.457341],
   ['past the pole', [89.9, 0, 89.9, 120], 19259.55, 30.000038],
   ['one step', [47.6205, -122.3493, 47.62051, -122.34931], 1.341, 326.018534],
-])('%s', (_, [fromLat, fromLon, lat, lon], distanceM, bearingDeg) => {
+])('%s', (_, [fromLat, fromLon, lat, lon], distanceM, azimuthDeg) => {
   const from = { lat: fromLat, lon: fromLon };
 
   test('distance', () => expect(computeDistance(from, { lat, lon })).toBeCloseTo(distanceM, 2));
 
-  test('bearing', () => expect(computeBearing(from, { lat, lon })).toBeCloseTo(bearingDeg, 4));
+  test('bearing', () => expect(computeBearing(from, { lat, lon })).toBeCloseTo(azimuthDeg, 4));
 });
 
 test('the distance equals the geodesic on the same sphere, antipodes included', () => {
@@ -43,9 +43,9 @@ test('the destination equals the direct geodesic solution on the same sphere', (
     createCoordinateArbitrary(89.999),
     createNumberArbitrary(0, 20_000_000),
     createNumberArbitrary(0, 360),
-    (from, distanceM, bearingDeg) => {
-      const { lat2, lon2 } = sphere.Direct(from.lat, from.lon, bearingDeg, distanceM);
-      const destination = computeDestination(from, distanceM, bearingDeg);
+    (from, distanceM, azimuthDeg) => {
+      const { lat2, lon2 } = sphere.Direct(from.lat, from.lon, azimuthDeg, distanceM);
+      const destination = computeDestination(from, distanceM, azimuthDeg);
       expect(computeReferenceDistance(destination, { lat: lat2, lon: lon2 })).toBeLessThan(0.001);
     },
   );

@@ -50,8 +50,8 @@ test.each([
   [180, '180° S'],
   [-45, '315° NW'],
   [338, '338° N'],
-])('a bearing of %d is %s', (bearingDeg, expected) => {
-  expect(formatBearing(bearingDeg)).toBe(expected);
+])('a bearing of %d is %s', (azimuthDeg, expected) => {
+  expect(formatBearing(azimuthDeg)).toBe(expected);
 });
 
 test.each([
@@ -114,7 +114,7 @@ describe('parseBearing', () => {
     ['N. 0° W.', 0],
     ['N45E', 45],
   ])('reads "%s"', (text, expectedDeg) => {
-    expect(parseBearing(text)).toEqual({ bearingDeg: expect.closeTo(expectedDeg, 9) });
+    expect(parseBearing(text)).toEqual({ azimuthDeg: expect.closeTo(expectedDeg, 9) });
   });
 
   test.each([

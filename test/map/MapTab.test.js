@@ -170,7 +170,7 @@ describe('sensor updates', () => {
       controls.setHeading({ headingDeg: 90 });
       controls.setPosition(SPOT);
     });
-    await waitFor(() => expect(getMapProps().bearingDeg).toBeGreaterThan(45));
+    await waitFor(() => expect(getMapProps().azimuthDeg).toBeGreaterThan(45));
     expect(getMapProps().position).toMatchObject(SPOT);
     expect(getMapProps().onTap).toBe(onTap);
   });

@@ -12,7 +12,7 @@ import DialogProvider from '../../ui/dialogs/DialogProvider.js';
 import { createWaypoint } from '../support/records.js';
 
 const CENTER = { lat: 47.5, lon: 10.5 };
-const CAMERA = { center: { lat: 48, lon: 11 }, zoom: 15.5, bearingDeg: 0, viewportCorners: [] };
+const CAMERA = { center: { lat: 48, lon: 11 }, zoom: 15.5, azimuthDeg: 0, viewportCorners: [] };
 
 async function renderMapView(initialProps = {}, setUp) {
   const { drivers: platformDrivers, controls } = createFakeDrivers();

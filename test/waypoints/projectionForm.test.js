@@ -22,7 +22,7 @@ test.each([
 });
 
 test('turns a magnetic bearing by the declination', () => {
-  const convertToTrueBearing = (bearingDeg) => bearingDeg + 15;
+  const convertToTrueBearing = (azimuthDeg) => azimuthDeg + 15;
   const { coordinate } = readForm(DEGREE_TEXT, '75', { convertToTrueBearing }).projection;
   expect(coordinate).toEqual({ lat: expect.closeTo(0, 6), lon: expect.closeTo(1, 6) });
 });

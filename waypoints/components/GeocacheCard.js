@@ -6,7 +6,7 @@ import {
   formatGeocacheTitle,
 } from '../../formats/waypoints/geocacheText.js';
 import AppText from '../../ui/AppText.js';
-import Badge from '../../ui/Badge.js';
+import StatusBadge from '../../ui/StatusBadge.js';
 import Button from '../../ui/Button.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
 
@@ -29,7 +29,7 @@ export default function GeocacheCard({ waypoint }) {
               {details}
             </AppText>
           )}
-          {geocache.isFound && <Badge tone="success" label="Found" />}
+          {geocache.isFound && <StatusBadge tone="success" label="Found" />}
         </View>
         {Boolean(geocache.hint) && (
           <Button

@@ -16,7 +16,7 @@ export default function ProjectionPreview({ origin, projection }) {
         <Circle r={29} fill={colors.inset} stroke={colors.track} />
         <Path d="M0 -36 L4 -28 L-4 -28 Z" fill={colors.error} />
         {projection && (
-          <G transform={`rotate(${projection.bearingDeg})`}>
+          <G transform={`rotate(${projection.azimuthDeg})`}>
             <Line y2={-20} stroke={colors.link} strokeWidth={2} strokeDasharray="3 3" />
             <Circle cy={-21} r={5} fill={symbolStyles.pin.color} />
           </G>
@@ -29,7 +29,7 @@ export default function ProjectionPreview({ origin, projection }) {
         </AppText>
         <AppText variant="label" color={colors.textMuted}>
           {projection
-            ? `${formatLength(projection.lengthM)} at ${formatBearing(projection.bearingDeg, origin)}, ${northLabel}`
+            ? `${formatLength(projection.lengthM)} at ${formatBearing(projection.azimuthDeg, origin)}, ${northLabel}`
             : 'It appears once there is a start, a distance and a bearing.'}
         </AppText>
       </View>

@@ -12,10 +12,10 @@ import { colors, spacing } from '../../ui/theme.js';
 export default function RowDistance({ waypoint, sharedHeadingDeg, isMuted }) {
   const position = usePosition();
   const { formatLength } = useFormatters();
-  const bearingDeg = position ? computeBearing(position, waypoint) : 0;
+  const azimuthDeg = position ? computeBearing(position, waypoint) : 0;
   const rotationStyle = useAnimatedStyle(
-    () => ({ transform: [{ rotate: `${bearingDeg - sharedHeadingDeg.get()}deg` }] }),
-    [bearingDeg, sharedHeadingDeg],
+    () => ({ transform: [{ rotate: `${azimuthDeg - sharedHeadingDeg.get()}deg` }] }),
+    [azimuthDeg, sharedHeadingDeg],
   );
   if (!position) return null;
 

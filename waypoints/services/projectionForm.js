@@ -9,13 +9,13 @@ import { validateName } from './waypointForm.js';
  * @param {object} context
  * @param {{ lat: number, lon: number } | null} context.origin
  * @param {import('../../geodesy/units.js').Units} context.units
- * @param {(bearingDeg: number, origin: object) => number} context.convertToTrueBearing
+ * @param {(azimuthDeg: number, origin: object) => number} context.convertToTrueBearing
  * @returns {{ projection: object | null, errors: Record<string, string | null> }} `projection` has
- *   `coordinate`, `lengthM` and the true `bearingDeg`; it does not depend on the name.
+ *   `coordinate`, `lengthM` and the true `azimuthDeg`; it does not depend on the name.
  */
 export function readProjectionForm(values, { origin, units, convertToTrueBearing }) {
   const { lengthM, error: distanceError } = parseLength(values.distanceText, units);
-  const { bearingDeg: typedBearingDeg, error: bearingError } = parseBearing(values.bearingText);
+  const { azimuthDeg: typedBearingDeg, error: bearingError } = parseBearing(values.bearingText);
   const errors = {
     origin: origin ? null : 'There is no precise position now. Start from a waypoint instead.',
     distanceText: distanceError,
@@ -24,7 +24,7 @@ export function readProjectionForm(values, { origin, units, convertToTrueBearing
   };
   if (!origin || distanceError || bearingError) return { projection: null, errors };
 
-  const bearingDeg = convertToTrueBearing(typedBearingDeg, origin);
-  const coordinate = computeDestination(origin, lengthM, bearingDeg);
-  return { projection: { coordinate, lengthM, bearingDeg }, errors };
+  const azimuthDeg = convertToTrueBearing(typedBearingDeg, origin);
+  const coordinate = computeDestination(origin, lengthM, azimuthDeg);
+  return { projection: { coordinate, lengthM, azimuthDeg }, errors };
 }

@@ -16,7 +16,7 @@ function measureFingers([first, second = first]) {
 
 /**
  * Starts a pan by one finger, or a pinch and rotation by two. Returns a function from the fingers'
- * current points to the camera anchor, which has `bearingDeg` only once the map rotates.
+ * current points to the camera anchor, which has `azimuthDeg` only once the map rotates.
  */
 export function startManipulation(viewport, startPoints, { isRotationEnabled }) {
   const start = measureFingers(startPoints);
@@ -34,7 +34,7 @@ export function startManipulation(viewport, startPoints, { isRotationEnabled }) 
     if (rotationStartDeg === null) return anchor;
     return {
       ...anchor,
-      bearingDeg: wrapDegrees(viewport.bearingDeg + rotationStartDeg - angleDeg),
+      azimuthDeg: wrapDegrees(viewport.azimuthDeg + rotationStartDeg - angleDeg),
     };
   };
 }

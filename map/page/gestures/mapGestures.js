@@ -120,7 +120,7 @@ export function attachMapGestures(element, { camera, getProps, emitEvent }) {
     const anchor = gesture.computeAnchor(listPoints());
     camera.followGesture(anchor);
     reportPan();
-    if ('bearingDeg' in anchor) emitEvent('onBearingChange', anchor.bearingDeg);
+    if ('azimuthDeg' in anchor) emitEvent('onBearingChange', anchor.azimuthDeg);
   }
 
   function handlePointerEnd(event) {

@@ -96,7 +96,7 @@ export function createBaseLayer(parent, { tileLoader }) {
       const { focus } = viewport.frame;
       container.style.transform = [
         `translate(${focus.x}px, ${focus.y}px)`,
-        `rotate(${-viewport.bearingDeg}deg)`,
+        `rotate(${-viewport.azimuthDeg}deg)`,
         `scale(${2 ** (viewport.zoom - tileZoom)})`,
         `translate(${topLeft.x - viewport.center.x * scale}px, ${topLeft.y - viewport.center.y * scale}px)`,
       ].join(' ');

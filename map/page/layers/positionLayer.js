@@ -36,7 +36,7 @@ export function createPositionAreaLayer(parent) {
       circle.hidden = !(radiusPx >= min && radiusPx <= max);
       if (!circle.hidden) circle.style.setProperty('--size', `${2 * radiusPx}px`);
       cone.hidden = headingDeg === null || state !== 'current';
-      cone.style.transform = `rotate(${headingDeg - viewport.bearingDeg}deg)`;
+      cone.style.transform = `rotate(${headingDeg - viewport.azimuthDeg}deg)`;
     };
   });
 }

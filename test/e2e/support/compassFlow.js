@@ -5,8 +5,8 @@ import { waitUntil } from './waitUntil.js';
 const METRES_PER_DEGREE = 111195.08;
 
 /** A planar offset, exact to a few centimetres within a kilometre. */
-export function offsetFromStart(distanceM, bearingDeg, start = START_COORDINATE) {
-  const bearingRad = (bearingDeg * Math.PI) / 180;
+export function offsetFromStart(distanceM, azimuthDeg, start = START_COORDINATE) {
+  const bearingRad = (azimuthDeg * Math.PI) / 180;
   const metresPerLonDegree = METRES_PER_DEGREE * Math.cos((start.lat * Math.PI) / 180);
   return {
     lat: start.lat + (distanceM * Math.cos(bearingRad)) / METRES_PER_DEGREE,

@@ -179,7 +179,7 @@ function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
     },
 
     /** Sets the bearing with the two-finger gesture, about the middle of the map. */
-    async rotateTo(bearingDeg) {
+    async rotateTo(azimuthDeg) {
       const midpoint = await locateMiddle();
       await runTouches(async (touchscreen) => {
         let angleDeg = 0;
@@ -189,8 +189,8 @@ function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
         }
         await touchscreen.press(listFingerPoints(midpoint));
         for (let step = 0; step < 5; step += 1) await twistBy(8);
-        const currentDeg = (await frame.evaluate(queryCamera)).bearingDeg;
-        const remainingDeg = computeAngleDifference(bearingDeg, currentDeg);
+        const currentDeg = (await frame.evaluate(queryCamera)).azimuthDeg;
+        const remainingDeg = computeAngleDifference(azimuthDeg, currentDeg);
         for (let step = 0; step < 4; step += 1) await twistBy(remainingDeg / 4);
       });
       await waitForRest();

@@ -9,12 +9,12 @@ function convertToPixels({ lat, lon }, zoom) {
 }
 
 /** Where a camera draws `coordinate` in the 390×600 view of `openFileMap`. */
-export function computeExpectedScreenPoint({ center, zoom, bearingDeg = 0 }, coordinate) {
+export function computeExpectedScreenPoint({ center, zoom, azimuthDeg = 0 }, coordinate) {
   const origin = convertToPixels(center, zoom);
   const target = convertToPixels(coordinate, zoom);
   const distance = Math.hypot(target.x - origin.x, target.y - origin.y);
   const azimuthRad =
-    Math.atan2(target.x - origin.x, origin.y - target.y) - (bearingDeg * Math.PI) / 180;
+    Math.atan2(target.x - origin.x, origin.y - target.y) - (azimuthDeg * Math.PI) / 180;
   return {
     x: VIEW_CENTER.x + distance * Math.sin(azimuthRad),
     y: VIEW_CENTER.y - distance * Math.cos(azimuthRad),

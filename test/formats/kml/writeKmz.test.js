@@ -24,13 +24,13 @@ test('a projective overlay anywhere on Earth re-imports to within 1 m', async ()
   const sheets = fc.record({
     lat: fc.integer({ min: -80, max: 80 }),
     lon: fc.integer({ min: -180, max: 180 }),
-    bearingDeg: fc.integer({ min: 0, max: 359 }),
+    azimuthDeg: fc.integer({ min: 0, max: 359 }),
     radiiM: fc.array(fc.integer({ min: 4000, max: 5000 }), { minLength: 4, maxLength: 4 }),
   });
-  const property = fc.asyncProperty(sheets, async ({ bearingDeg, radiiM, ...center }) => {
+  const property = fc.asyncProperty(sheets, async ({ azimuthDeg, radiiM, ...center }) => {
     const points = listImageCorners({ widthPx: 1000, heightPx: 800 }).map((corner, index) => ({
       ...corner,
-      ...computeDestination(center, radiiM[index], bearingDeg + 90 * index),
+      ...computeDestination(center, radiiM[index], azimuthDeg + 90 * index),
     }));
     const { overlay } = createAlignedOverlay({}, points);
     const { georeference } = await exportAndImport(overlay);
@@ -42,7 +42,7 @@ test('a projective overlay anywhere on Earth re-imports to within 1 m', async ()
   await fc.assert(property, {
     seed: 5,
     numRuns: 40,
-    examples: [[{ lat: -17, lon: 180, bearingDeg: 10, radiiM: [4000, 4500, 5000, 4200] }]],
+    examples: [[{ lat: -17, lon: 180, azimuthDeg: 10, radiiM: [4000, 4500, 5000, 4200] }]],
   });
 });
 

@@ -3,13 +3,13 @@ import { MAP_SPACE } from '../../../map/page/spaces.js';
 
 const CENTER = { lat: 47.5, lon: 10.5 };
 
-function setUpCamera(bearingDeg = 0) {
+function setUpCamera(azimuthDeg = 0) {
   const size = { width: 390, height: 844 };
   const camera = createCamera({
     space: MAP_SPACE,
     size,
     padding: {},
-    bearingDeg,
+    azimuthDeg,
     onChange: () => {},
   });
   camera.applyRequest({ center: CENTER, zoom: 15 });
@@ -46,7 +46,7 @@ test('an animated zoom keeps its anchor still on the way', () => {
 test('a turn takes the short way across north', () => {
   const camera = setUpCamera(350);
   camera.turnTo(10);
-  expect(advanceTime(camera, 125).bearingDeg).toBeLessThan(10);
+  expect(advanceTime(camera, 125).azimuthDeg).toBeLessThan(10);
 });
 
 test('inertia carries the map along the finger on a rotated map', () => {

@@ -12,13 +12,13 @@ const viewports = fc
     lat: createRange(-70, 70),
     lon: createRange(-180, 180),
     zoom: createRange(6, 22),
-    bearingDeg: createRange(0, 360),
+    azimuthDeg: createRange(0, 360),
   })
-  .map(({ zoom, bearingDeg, ...center }) =>
+  .map(({ zoom, azimuthDeg, ...center }) =>
     createViewport(MAP_SPACE, FRAME, {
       center: MAP_SPACE.convertToWorld(center),
       zoom,
-      bearingDeg,
+      azimuthDeg,
     }),
   );
 const screenPoints = fc.record({ x: createRange(0, 390), y: createRange(0, 844) });
@@ -27,7 +27,7 @@ test('east is up at bearing 90', () => {
   const viewport = createViewport(MAP_SPACE, FRAME, {
     center: { x: 128, y: 128 },
     zoom: 2,
-    bearingDeg: 90,
+    azimuthDeg: 90,
   });
   expect(viewport.projectPoint({ lat: 0, lon: 45 })).toEqual({
     x: expect.closeTo(195),

@@ -99,25 +99,25 @@ describe('following', () => {
   test('ignores the heading until heading-up is chosen', () => {
     const camera = createFollowingCamera();
     camera.receiveHeading(90);
-    expect(camera.getState().bearingDeg).toBe(0);
+    expect(camera.getState().azimuthDeg).toBe(0);
   });
 
   test('keeps the last bearing when a pan ends heading-up', () => {
     const camera = createHeadingUpCamera(90);
     camera.stopFollowing();
     camera.receiveHeading(180);
-    expect(camera.getState().bearingDeg).toBe(90);
+    expect(camera.getState().azimuthDeg).toBe(90);
   });
 
   test('keeps the last bearing when the heading is lost', () => {
     const camera = createHeadingUpCamera(90);
     camera.receiveHeading(null);
-    expect(camera.getState().bearingDeg).toBe(90);
+    expect(camera.getState().azimuthDeg).toBe(90);
   });
 
   test('follows only the position after the map is turned by hand', () => {
     const camera = createHeadingUpCamera(90);
     camera.setBearing(0);
-    expect(camera.getState()).toMatchObject({ followMode: 'position', bearingDeg: 0 });
+    expect(camera.getState()).toMatchObject({ followMode: 'position', azimuthDeg: 0 });
   });
 });

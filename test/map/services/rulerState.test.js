@@ -26,7 +26,7 @@ test('a leg takes the short way across the antimeridian', () => {
   ]);
   const [leg] = measureRulerLegs(ruler).legs;
   expect(leg.distanceM).toBeCloseTo(DEGREE_M, 1);
-  expect(leg.bearingDeg).toBeCloseTo(90);
+  expect(leg.azimuthDeg).toBeCloseTo(90);
 });
 
 test.each([
@@ -36,7 +36,7 @@ test.each([
   const ruler = createRuler([startLat, endLat].map((lat) => ({ lat, lon: -70 })));
   const { legs, totalM } = measureRulerLegs(ruler);
   expect(totalM).toBeCloseTo(DEGREE_M, 1);
-  expect(legs[0].bearingDeg).toBeCloseTo(expectedDeg);
+  expect(legs[0].azimuthDeg).toBeCloseTo(expectedDeg);
 });
 
 test('closing adds the leg back to the first point', () => {

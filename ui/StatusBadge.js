@@ -4,7 +4,7 @@ import AppText from './AppText.js';
 import { toneStyles } from './theme.js';
 
 /** `tone` is a key of `toneStyles`. */
-export default function Badge({ label, tone }) {
+export default function StatusBadge({ label, tone }) {
   const { color, surface } = toneStyles[tone];
   return (
     <View style={[styles.badge, { backgroundColor: surface }]}>
