@@ -1,5 +1,10 @@
 import { START_COORDINATE } from '../../dev/sample/samplePark.js';
-import { offsetFromStart, openAveragingDialog, openCompass, openCompassAtMapSpot } from '../../test/e2e/support/compassFlow.js';
+import {
+  offsetFromStart,
+  openAveragingDialog,
+  openCompass,
+  openCompassAtMapSpot,
+} from '../../test/e2e/support/compassFlow.js';
 
 /** A scene that opens the compass with `options` and waits for `text`. */
 function createCompassScene(text, options) {
@@ -12,10 +17,21 @@ function createCompassScene(text, options) {
 
 export default {
   compass: createCompassScene('354° N'),
-  'compass-arrived': createCompassScene('Arrived', { controls: { setPosition: offsetFromStart(480, 29) } }),
-  'compass-stale': createCompassScene('GPS signal lost', { controls: { setPosition: { ...START_COORDINATE, ageMs: 60_000 } } }),
-  'compass-course': createCompassScene('Steering by GPS course', { controls: { setHeading: null, setPosition: { ...START_COORDINATE, courseDeg: 80, speedMps: 1.3 } } }),
-  'compass-no-sensor': createCompassScene('Walk to get a direction', { controls: { setHeading: null } }),
+  'compass-arrived': createCompassScene('Arrived', {
+    controls: { setPosition: offsetFromStart(480, 29) },
+  }),
+  'compass-stale': createCompassScene('GPS signal lost', {
+    controls: { setPosition: { ...START_COORDINATE, ageMs: 60_000 } },
+  }),
+  'compass-course': createCompassScene('Steering by GPS course', {
+    controls: {
+      setHeading: null,
+      setPosition: { ...START_COORDINATE, courseDeg: 80, speedMps: 1.3 },
+    },
+  }),
+  'compass-no-sensor': createCompassScene('Walk to get a direction', {
+    controls: { setHeading: null },
+  }),
   'compass-calibrate': createCompassScene('Calibrate compass', {
     controls: { setHeading: { headingDeg: 120, accuracy: 1 } },
   }),
