@@ -9,6 +9,7 @@ import Notice from '../../ui/Notice.js';
 import { spacing } from '../../ui/theme.js';
 import { useBackHandler } from '../../ui/useBackHandler.js';
 import { useDialogs } from '../../ui/useDialogs.js';
+import { useDiscardGuard } from '../../ui/useDiscardGuard.js';
 import OverlayPreviewPane from '../components/OverlayPreviewPane.js';
 import { useAlignmentStore } from '../hooks/useAlignmentStore.js';
 import { listSavedPoints, replaceSavedPoints } from '../services/alignmentRecords.js';
@@ -34,9 +35,10 @@ export default function CorrectionPreviewStep({ overlay, image, newPoint, screen
   const [cameraRequest] = useState(() =>
     createMapCamera(correction.points, correction.points.length - 1, overlay),
   );
+  const finishWith = useDiscardGuard(true);
   useBackHandler(true, onBack);
 
-  async function handleSave() {
+  async function saveCorrection() {
     await replaceSavedPoints(alignmentStore, overlay.id, correction.points);
     showToast({
       message: 'Alignment corrected',
@@ -59,7 +61,7 @@ export default function CorrectionPreviewStep({ overlay, image, newPoint, screen
         <Button
           label="Save"
           isDisabled={Boolean(correction.analysis.error)}
-          onPress={handleSave}
+          onPress={() => finishWith(saveCorrection)}
           style={styles.primaryButton}
         />
       )}

@@ -98,6 +98,14 @@ describe('I am here', () => {
     expect(await measureDrawnError(app, [lookoutTower])).toBeLessThan(2);
   });
 
+  test('asks before its preview is closed unsaved', async () => {
+    const app = await previewCorrection([oldOak, picnicMeadow]);
+    await app.pressButton('Close');
+    await app.pressButton('Keep editing');
+
+    expect(await app.findButton('Save').isEnabled()).toBe(true);
+  });
+
   test('can be undone after saving', async () => {
     const app = await previewCorrection([oldOak, picnicMeadow]);
     await app.pressButton('Save');
