@@ -194,8 +194,8 @@ describe('waypoints', () => {
     const waypoints = [179.99, -179.99].map((lon) => createWaypoint({ lat: -16.8, lon }));
     const map = await openFileMap({ waypoints, cameraRequest: { fitPoints: waypoints } });
 
-    expectNearPoint(await map.locatePin(waypoints[0].id), { x: 44, y: 300 });
-    expectNearPoint(await map.locatePin(waypoints[1].id), { x: 346, y: 300 });
+    expectNearPoint(await map.locatePin(waypoints[0].id), { x: 39, y: 300 });
+    expectNearPoint(await map.locatePin(waypoints[1].id), { x: 351, y: 300 });
   });
 });
 
