@@ -66,6 +66,18 @@ function applyOmission(entry, text, token) {
   }
 }
 
+/**
+ * Returns the index of the end tag of the omitted element that `token` opens, or -1 when that tag
+ * is missing or the content can hold a section or an entry tag. Without a JIT, these string
+ * searches are several times as fast as the token pattern.
+ */
+function findPlainContentEnd(text, token, entryName) {
+  const endIndex = text.indexOf(`</${token[2]}${token[3]}>`, token.index);
+  if (endIndex === -1) return -1;
+  const content = text.slice(token.index, endIndex);
+  return content.includes('<!') || content.includes(entryName) ? -1 : endIndex;
+}
+
 function openEntry(startIndex, prefix) {
   return { startIndex, prefix, markup: '', keptFromIndex: startIndex, omittedName: null };
 }
@@ -87,6 +99,8 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
   let pendingText = '';
   let minScanLength = 0;
   let entry = null;
+  // A failed search can run to the end of the text, so each scan allows only one.
+  let canSkipContent = true;
 
   function* handleEntryTag(text, token) {
     const [tag, slash, prefix] = token;
@@ -99,11 +113,29 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
     entry = slash || isEmptyElement ? null : openEntry(token.index, prefix);
   }
 
+  /** Returns the index at which scanning continues. */
+  function handleOmittedTag(text, token) {
+    const tag = token[0];
+    const tagEndIndex = token.index + tag.length;
+    const isOpening = entry.omittedName === null && !token[1] && !tag.endsWith('/>');
+    const endIndex = isOpening && canSkipContent ? findPlainContentEnd(text, token, entryName) : -1;
+    if (endIndex === -1) {
+      if (isOpening) canSkipContent = false;
+      applyOmission(entry, text, token);
+      return tagEndIndex;
+    }
+    entry.markup += text.slice(entry.keptFromIndex, token.index);
+    entry.keptFromIndex = text.indexOf('>', endIndex) + 1;
+    return entry.keptFromIndex;
+  }
+
+  /** Returns the index at which scanning continues. */
   function handleOtherTag(text, token) {
-    const [, slash, , name] = token;
-    if (entry !== null && omittedNames.includes(name)) applyOmission(entry, text, token);
-    else if (entry !== null && bareNames.includes(name)) cutAttributes(entry, text, token);
-    else if (slash) closedNames.add(name);
+    const name = token[3];
+    if (entry !== null && omittedNames.includes(name)) return handleOmittedTag(text, token);
+    if (entry !== null && bareNames.includes(name)) cutAttributes(entry, text, token);
+    else if (token[1]) closedNames.add(name);
+    return token.index + token[0].length;
   }
 
   /** Returns the index up to which `text` is scanned. */
@@ -116,7 +148,7 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
       if (!token || token.index >= limitIndex) return Math.max(index, limitIndex);
       index = tokenPattern.lastIndex;
       if (token[3] === entryName) yield* handleEntryTag(text, token);
-      else if (token[3]) handleOtherTag(text, token);
+      else if (token[3]) index = handleOtherTag(text, token);
       else index = findSectionEnd(sectionPatterns[token[0]], text, index, isFinal);
       if (index === -1) return token.index;
     }
@@ -130,6 +162,7 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
     *split(text, isFinal) {
       pendingText += text;
       if (pendingText.length < minScanLength && !isFinal) return;
+      canSkipContent = true;
       const scannedIndex = yield* scanText(pendingText, isFinal);
       if (isFinal && entry !== null) yield null;
       // An open entry is scanned again from its start. Waiting until the text has doubled keeps
