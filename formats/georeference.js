@@ -3,6 +3,7 @@ import { unwrapLongitude, wrapLongitude } from '../geodesy/angles.js';
 import { computeDistance } from '../geodesy/greatCircle.js';
 import { projectToMercator } from '../geodesy/mercator.js';
 import { fitTransform, projectImagePoint } from '../geodesy/transform.js';
+import { listRectangleCorners } from '../geodesy/rectangles.js';
 import { RefusalError } from './RefusalError.js';
 
 /**
@@ -26,16 +27,6 @@ export function createInvalidPositionError(cause) {
   return new RefusalError('invalidGeoreference', 'The map position in this file is not valid', {
     cause,
   });
-}
-
-/** Returns the corners of `region`, clockwise from the top left. */
-export function listRegionCorners({ x, y, width, height }) {
-  return [
-    { x, y },
-    { x: x + width, y },
-    { x: x + width, y: y + height },
-    { x, y: y + height },
-  ];
 }
 
 /** Returns the smallest region that holds `points`. */
@@ -106,8 +97,8 @@ export function createGeoreference(locatePoint, mapRegion = WHOLE_REGION) {
   }
   const locateAll = (points) => points.map((point) => ({ ...point, ...locateChecked(point) }));
 
-  const corners = listRegionCorners(WHOLE_REGION).map(locateChecked);
-  const cornerPoints = locateAll(listRegionCorners(mapRegion));
+  const corners = listRectangleCorners(WHOLE_REGION).map(locateChecked);
+  const cornerPoints = locateAll(listRectangleCorners(mapRegion));
   if (!isUnmirrored(cornerPoints)) throw createInvalidPositionError();
 
   const probes = locateAll(listGridPoints(mapRegion, 4));

@@ -1,25 +1,16 @@
 import { computeCentroid } from '../../geodesy/fitting/planeGeometry.js';
 import { applyHomography, computeHomography, invertHomography } from '../../geodesy/homography.js';
+import { intersectRectangles, listRectangleCorners } from '../../geodesy/rectangles.js';
 import {
   computeBoundingRegion,
   createGeoreference,
   createInvalidPositionError,
-  listRegionCorners,
   WHOLE_REGION,
 } from '../georeference.js';
 import { RefusalError } from '../RefusalError.js';
 import { readLgiFrame } from './lgiFrame.js';
 import { getNumber, getPoints } from './pdfValues.js';
 import { readViewportFrame } from './viewportFrame.js';
-
-/** Returns null when the regions do not overlap. */
-function intersectRegions(...bounds) {
-  const x = Math.max(...bounds.map((region) => region.x));
-  const y = Math.max(...bounds.map((region) => region.y));
-  const width = Math.min(...bounds.map((region) => region.x + region.width)) - x;
-  const height = Math.min(...bounds.map((region) => region.y + region.height)) - y;
-  return width > 0 && height > 0 ? { x, y, width, height } : null;
-}
 
 function readBox(page, key) {
   const points = getPoints(page, key);
@@ -30,13 +21,13 @@ function readBox(page, key) {
 function computeImageToPageMatrix(page) {
   const mediaBox = readBox(page, 'MediaBox');
   if (!mediaBox) throw createInvalidPositionError();
-  const box = intersectRegions(readBox(page, 'CropBox') ?? mediaBox, mediaBox) ?? mediaBox;
+  const box = intersectRectangles(readBox(page, 'CropBox') ?? mediaBox, mediaBox) ?? mediaBox;
   // User space has y pointing up, so the reversed order runs clockwise from the top left.
-  const corners = listRegionCorners(box).reverse();
+  const corners = listRectangleCorners(box).reverse();
   const angle = getNumber(page, 'Rotate') ?? 0;
   const turnCount = angle % 90 === 0 ? (((angle / 90) % 4) + 4) % 4 : 0;
   const turnedCorners = corners.map((_, index) => corners[(index + 4 - turnCount) % 4]);
-  return computeHomography(listRegionCorners(WHOLE_REGION), turnedCorners);
+  return computeHomography(listRectangleCorners(WHOLE_REGION), turnedCorners);
 }
 
 function convertFrame(page, { outline, pageToPlaneMatrix, coordinateSystem }) {
@@ -45,13 +36,13 @@ function convertFrame(page, { outline, pageToPlaneMatrix, coordinateSystem }) {
   const frameRegion = outline
     ? computeBoundingRegion(outline.map((point) => applyHomography(pageToImageMatrix, point)))
     : WHOLE_REGION;
-  const mapRegion = intersectRegions(frameRegion, WHOLE_REGION);
+  const mapRegion = intersectRectangles(frameRegion, WHOLE_REGION);
   if (!mapRegion) throw createInvalidPositionError();
 
   const projectToPlane = (point) =>
     applyHomography(pageToPlaneMatrix, applyHomography(imageToPageMatrix, point));
   const locatePlanePoint = coordinateSystem.createLocator(
-    projectToPlane(computeCentroid(listRegionCorners(mapRegion))),
+    projectToPlane(computeCentroid(listRectangleCorners(mapRegion))),
   );
   return createGeoreference((point) => locatePlanePoint(projectToPlane(point)), mapRegion);
 }

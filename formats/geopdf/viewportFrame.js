@@ -1,10 +1,7 @@
 // Georeferencing by /VP and /Measure: ISO 32000-2, sections 12.9 and 12.10.
 import { unwrapLongitude } from '../../geodesy/angles.js';
-import {
-  computeBoundingRegion,
-  createInvalidPositionError,
-  listRegionCorners,
-} from '../georeference.js';
+import { listRectangleCorners } from '../../geodesy/rectangles.js';
+import { computeBoundingRegion, createInvalidPositionError } from '../georeference.js';
 import { createCoordinateSystem, getEpsgDefinition } from './coordinateSystem.js';
 import { findLargest, fitPageToPlane } from './mapFrame.js';
 import { getEntry, getNumber, getPoints, getText, listElements } from './pdfValues.js';
@@ -77,7 +74,7 @@ export function readViewportFrame(pageDictionary) {
 
   // Writers also disagree on whether a reversed /BBox reverses the unit square. A wrong reading of
   // either mirrors the map. When both are in doubt, two positions remain and the file is refused.
-  const outline = listRegionCorners(computeBoundingRegion(box));
+  const outline = listRectangleCorners(computeBoundingRegion(box));
   const isBoxReversed = (box[1].x - box[0].x) * (box[1].y - box[0].y) < 0;
   const boxReadings = isBoxReversed ? [box, [outline[0], outline[2]]] : [box];
   const matrices = boxReadings

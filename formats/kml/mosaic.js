@@ -1,12 +1,8 @@
 import { fitModel, PROJECTIVE } from '../../geodesy/fitting/models.js';
 import { applyHomography, computeHomography } from '../../geodesy/homography.js';
 import { projectToMercator, unprojectFromMercator } from '../../geodesy/mercator.js';
-import {
-  computeBoundingRegion,
-  createGeoreference,
-  listRegionCorners,
-  WHOLE_REGION,
-} from '../georeference.js';
+import { listRectangleCorners } from '../../geodesy/rectangles.js';
+import { computeBoundingRegion, createGeoreference, WHOLE_REGION } from '../georeference.js';
 import { projectIntoTile } from './tileGroups.js';
 
 // Enough tiles, spread over the map, to fit its position.
@@ -27,7 +23,7 @@ function computeRegions(tiles) {
       : widest,
   );
   const regions = tiles.map((tile) => computeBoundingRegion(projectIntoTile(frameTile, tile)));
-  const whole = computeBoundingRegion(regions.flatMap(listRegionCorners));
+  const whole = computeBoundingRegion(regions.flatMap(listRectangleCorners));
   return regions.map(({ x, y, width, height }) => ({
     x: (x - whole.x) / whole.width,
     y: (y - whole.y) / whole.height,
@@ -38,12 +34,15 @@ function computeRegions(tiles) {
 
 function fitImageToPlane(tiles, regions, plane) {
   if (tiles.length === 1) {
-    return computeHomography(listRegionCorners(WHOLE_REGION), tiles[0].outline.map(plane.project));
+    return computeHomography(
+      listRectangleCorners(WHOLE_REGION),
+      tiles[0].outline.map(plane.project),
+    );
   }
   const step = Math.ceil(tiles.length / MAX_FITTED_TILE_COUNT);
   const pairs = tiles.flatMap((tile, tileIndex) =>
     tileIndex % step === 0
-      ? listRegionCorners(regions[tileIndex]).map((source, index) => ({
+      ? listRectangleCorners(regions[tileIndex]).map((source, index) => ({
           source,
           target: plane.project(tile.outline[index]),
           sigma: 1,

@@ -1,7 +1,8 @@
 // Finds the ground overlays that are tiles of one map: Garmin custom maps and super-overlays.
 import { unwrapLongitude } from '../../geodesy/angles.js';
 import { applyHomography, computeHomography, invertHomography } from '../../geodesy/homography.js';
-import { computeBoundingRegion, listRegionCorners, WHOLE_REGION } from '../georeference.js';
+import { listRectangleCorners } from '../../geodesy/rectangles.js';
+import { computeBoundingRegion, WHOLE_REGION } from '../georeference.js';
 import { createKmzLimitError } from './kmzEntries.js';
 
 // Fractions of a tile's side or area.
@@ -20,7 +21,7 @@ function computeArea({ width, height }) {
 function createTile(overlay, referenceLon) {
   const lonOffset = unwrapLongitude(overlay.corners[0].lon, referenceLon) - overlay.corners[0].lon;
   const outline = overlay.corners.map(({ lat, lon }) => ({ x: lon + lonOffset, y: lat }));
-  const toGroundMatrix = computeHomography(listRegionCorners(WHOLE_REGION), outline);
+  const toGroundMatrix = computeHomography(listRectangleCorners(WHOLE_REGION), outline);
   const toTileMatrix = invertHomography(toGroundMatrix);
   return { ...overlay, outline, bounds: computeBoundingRegion(outline), toTileMatrix };
 }
@@ -35,7 +36,7 @@ function findParallelRegion(frameTile, tile) {
   const corners = projectIntoTile(frameTile, tile);
   const region = computeBoundingRegion(corners);
   const tolerance = EDGE_TOLERANCE * Math.max(region.width, region.height);
-  const isParallel = listRegionCorners(region).every(
+  const isParallel = listRectangleCorners(region).every(
     ({ x, y }, index) => Math.hypot(x - corners[index].x, y - corners[index].y) <= tolerance,
   );
   return isParallel ? region : null;

@@ -27,13 +27,3 @@ export function measureBounds(points) {
   const center = interpolatePoint(min, max, 0.5);
   return { min, max, center, width: max.x - min.x, height: max.y - min.y };
 }
-
-/** Clockwise from the top left. */
-export function listRectangleCorners({ x = 0, y = 0, width, height }) {
-  return [
-    { x, y },
-    { x: x + width, y },
-    { x: x + width, y: y + height },
-    { x, y: y + height },
-  ];
-}

@@ -1,4 +1,5 @@
-import { listRectangleCorners, measureBounds, rotatePoint } from './planeGeometry.js';
+import { measureBounds, rotatePoint } from './planeGeometry.js';
+import { listRectangleCorners } from '../../geodesy/rectangles.js';
 
 /**
  * @typedef {{ center: { x: number, y: number }, zoom: number, azimuthDeg: number }} Pose

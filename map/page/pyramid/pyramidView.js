@@ -4,9 +4,9 @@ import {
   computeHomography,
   invertHomography,
 } from '../../../geodesy/homography.js';
+import { listRectangleCorners } from '../../../geodesy/rectangles.js';
 import { clipPolygonToFrame } from '../clipping.js';
 import { appendElement } from '../dom.js';
-import { listRectangleCorners } from '../planeGeometry.js';
 import { loadImage } from './imageLoading.js';
 import { createRaster } from './raster.js';
 import { planRaster } from './rasterPlan.js';

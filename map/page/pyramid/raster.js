@@ -3,7 +3,7 @@ import {
   invertHomography,
   multiplyHomographies,
 } from '../../../geodesy/homography.js';
-import { listRectangleCorners } from '../planeGeometry.js';
+import { listRectangleCorners } from '../../../geodesy/rectangles.js';
 import { loadImage } from './imageLoading.js';
 import { containsRectangle, listPlanTiles } from './rasterPlan.js';
 

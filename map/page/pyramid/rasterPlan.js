@@ -4,7 +4,8 @@ import {
   invertHomography,
   multiplyHomographies,
 } from '../../../geodesy/homography.js';
-import { listRectangleCorners, measureBounds } from '../planeGeometry.js';
+import { intersectRectangles, listRectangleCorners } from '../../../geodesy/rectangles.js';
+import { measureBounds } from '../planeGeometry.js';
 
 /**
  * @typedef {{ x: number, y: number, width: number, height: number }} Rectangle
@@ -51,13 +52,6 @@ function encloseInRectangle(matrix, points) {
     width: Math.max(1, Math.ceil(max.x) - x),
     height: Math.max(1, Math.ceil(max.y) - y),
   };
-}
-
-function intersectRectangles(a, b) {
-  const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
-  const width = Math.min(a.x + a.width, b.x + b.width) - x;
-  const height = Math.min(a.y + a.height, b.y + b.height) - y;
-  return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 
 /** `slackPx` absorbs the rounding of a rectangle that was derived again from the same points. */

@@ -3,7 +3,8 @@
 import { computeAngleDifference, unwrapLongitude } from '../../../geodesy/angles.js';
 import { applyHomography, computeHomography } from '../../../geodesy/homography.js';
 import { projectToMercator } from '../../../geodesy/mercator.js';
-import { listRectangleCorners, rotatePoint } from '../../../map/page/planeGeometry.js';
+import { listRectangleCorners } from '../../../geodesy/rectangles.js';
+import { rotatePoint } from '../../../map/page/planeGeometry.js';
 import { createTouchscreen } from './touchscreen.js';
 
 const FINGER_OFFSET_PX = 50;
