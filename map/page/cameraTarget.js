@@ -1,4 +1,5 @@
-import { limitToRange, measureBounds, rotatePoint } from './planeGeometry.js';
+import { computeBoundingRectangle, computeRectangleCenter } from '../../geodesy/rectangles.js';
+import { limitToRange, rotatePoint } from './planeGeometry.js';
 
 const DEFAULT_MAX_FIT_ZOOM = 18;
 // A map needs room for the pin above each point; an image only for the handles at its corners.
@@ -17,7 +18,7 @@ export function constrainPose(space, frame, { center, zoom, azimuthDeg }) {
 }
 
 function computeFit({ space, frame, azimuthDeg }, { fitPoints, maxZoom = DEFAULT_MAX_FIT_ZOOM }) {
-  const bounds = measureBounds(
+  const bounds = computeBoundingRectangle(
     fitPoints.map((point) => rotatePoint(space.convertToWorld(point), -azimuthDeg)),
   );
   const marginPx = space.isGeographic ? MAP_FIT_MARGIN_PX : IMAGE_FIT_MARGIN_PX;
@@ -28,7 +29,7 @@ function computeFit({ space, frame, azimuthDeg }, { fitPoints, maxZoom = DEFAULT
     subtractMargins(frame.height - frame.top - frame.bottom) / bounds.height,
   );
   const zoom = Math.min(Math.log2(scale), maxZoom);
-  return { center: rotatePoint(bounds.center, azimuthDeg), zoom };
+  return { center: rotatePoint(computeRectangleCenter(bounds), azimuthDeg), zoom };
 }
 
 /** Returns the pose that satisfies a CameraRequest, starting from `viewport`. */

@@ -1,5 +1,9 @@
-import { measureBounds, rotatePoint } from './planeGeometry.js';
-import { listRectangleCorners } from '../../geodesy/rectangles.js';
+import {
+  computeBoundingRectangle,
+  computeRectangleCenter,
+  listRectangleCorners,
+} from '../../geodesy/rectangles.js';
+import { rotatePoint } from './planeGeometry.js';
 
 /**
  * @typedef {{ center: { x: number, y: number }, zoom: number, azimuthDeg: number }} Pose
@@ -45,7 +49,8 @@ export function createViewport(space, frame, pose) {
   /** Keeps the points of one shape together, in the copy of the world nearest to the view. */
   function projectShape(points) {
     const worldPoints = points.map(space.convertToWorld);
-    const offsetX = space.computeWrapOffset(measureBounds(worldPoints).center.x, center.x);
+    const shapeCenter = computeRectangleCenter(computeBoundingRectangle(worldPoints));
+    const offsetX = space.computeWrapOffset(shapeCenter.x, center.x);
     return worldPoints.map(({ x, y }) => projectWorldPoint({ x: x + offsetX, y }));
   }
 
@@ -64,7 +69,7 @@ export function createViewport(space, frame, pose) {
     measureWorldBounds(marginPx = 0) {
       const size = { width: frame.width + 2 * marginPx, height: frame.height + 2 * marginPx };
       const corners = listRectangleCorners({ x: -marginPx, y: -marginPx, ...size });
-      return measureBounds(corners.map(unprojectToWorld));
+      return computeBoundingRectangle(corners.map(unprojectToWorld));
     },
 
     /** @returns {import('../mapViewTypes.js').MapCamera} */

@@ -1,6 +1,7 @@
 import { GridLayer, map as createLeafletMap, point } from 'leaflet';
 
 import { measurePlaneDistance } from '../../../geodesy/fitting/planeGeometry.js';
+import { computeRectangleCenter } from '../../../geodesy/rectangles.js';
 import { appendElement } from '../dom.js';
 import { WORLD_SIZE_PX } from '../spaces.js';
 
@@ -83,8 +84,8 @@ export function createBaseLayer(parent, { tileLoader }) {
 
       const worldBounds = viewport.measureWorldBounds();
       resizeContainer(worldBounds, scale);
-      const center = leafletMap.unproject([worldBounds.center.x, worldBounds.center.y], 0);
-      leafletMap.setView(center, tileZoom, { animate: false });
+      const { x, y } = computeRectangleCenter(worldBounds);
+      leafletMap.setView(leafletMap.unproject([x, y], 0), tileZoom, { animate: false });
 
       if (!isGridValid) {
         const layers = tileSources.map((source) => createTileLayer(source).addTo(leafletMap));

@@ -1,6 +1,6 @@
+import { computeBoundingRectangle } from '../../../geodesy/rectangles.js';
 import { clipPolygonToFrame } from '../clipping.js';
 import { appendElement, reconcileViews } from '../dom.js';
-import { measureBounds } from '../planeGeometry.js';
 import { createPyramidView } from '../pyramid/pyramidView.js';
 import { allocateResolutions } from '../pyramid/resolutionBudget.js';
 
@@ -10,7 +10,7 @@ const CROWDED_COVERAGE = 4;
 function measureCoverage(screenCorners, frame) {
   const polygon = clipPolygonToFrame(screenCorners, frame, 0);
   if (polygon.length === 0) return 0;
-  const { width, height } = measureBounds(polygon);
+  const { width, height } = computeBoundingRectangle(polygon);
   return (width * height) / (frame.width * frame.height);
 }
 

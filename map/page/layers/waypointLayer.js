@@ -17,11 +17,11 @@ const NAME_SIZE_PX = { perCharacter: 7, maxWidth: 132, height: 18 };
 const PIN_SIZE_PX = { width: 32, height: 40 };
 
 function computeBoundingBox(viewport) {
-  const { min, max } = viewport.measureWorldBounds(VIEW_MARGIN_PX);
+  const bounds = viewport.measureWorldBounds(VIEW_MARGIN_PX);
   const convertToLongitude = (x) => (x / WORLD_SIZE_PX) * 360 - 180;
   const convertToLatitude = (y) => viewport.space.convertFromWorld({ x: 0, y }).lat;
-  const [west, east] = [min.x, max.x].map(convertToLongitude);
-  return [west, convertToLatitude(max.y), east, convertToLatitude(min.y)];
+  const [west, east] = [bounds.x, bounds.x + bounds.width].map(convertToLongitude);
+  return [west, convertToLatitude(bounds.y + bounds.height), east, convertToLatitude(bounds.y)];
 }
 
 function isInView({ x, y }, { width, height }) {

@@ -4,11 +4,15 @@ import {
   invertHomography,
   multiplyHomographies,
 } from '../../../geodesy/homography.js';
-import { intersectRectangles, listRectangleCorners } from '../../../geodesy/rectangles.js';
-import { measureBounds } from '../planeGeometry.js';
+import {
+  computeBoundingRectangle,
+  computeRectangleCenter,
+  intersectRectangles,
+  listRectangleCorners,
+} from '../../../geodesy/rectangles.js';
 
 /**
- * @typedef {{ x: number, y: number, width: number, height: number }} Rectangle
+ * @typedef {import('../../../geodesy/rectangles.js').Rectangle} Rectangle
  * @typedef {object} RasterPlan The part of an image that one canvas holds.
  * @property {number[]} basis The linear map from image pixels to raster pixels, as a homography.
  *   It turns and scales the image as the screen did when the basis was chosen.
@@ -44,13 +48,13 @@ function computeBasis(imageToScreen, point) {
 }
 
 function encloseInRectangle(matrix, points) {
-  const { min, max } = measureBounds(points.map((point) => applyHomography(matrix, point)));
-  const [x, y] = [Math.floor(min.x), Math.floor(min.y)];
+  const bounds = computeBoundingRectangle(points.map((point) => applyHomography(matrix, point)));
+  const [x, y] = [Math.floor(bounds.x), Math.floor(bounds.y)];
   return {
     x,
     y,
-    width: Math.max(1, Math.ceil(max.x) - x),
-    height: Math.max(1, Math.ceil(max.y) - y),
+    width: Math.max(1, Math.ceil(bounds.x + bounds.width) - x),
+    height: Math.max(1, Math.ceil(bounds.y + bounds.height) - y),
   };
 }
 
@@ -86,7 +90,8 @@ export function planRaster(currentPlan, view) {
   const { imageToScreen, clipToView, pixelRatio, isMoving } = view;
   const marginPx = view.isCrowded ? CROWDED_MARGIN_PX : MARGIN_PX;
   const visiblePolygon = clipToView(0);
-  const screenBasis = computeBasis(imageToScreen, measureBounds(visiblePolygon).center);
+  const visibleCenter = computeRectangleCenter(computeBoundingRectangle(visiblePolygon));
+  const screenBasis = computeBasis(imageToScreen, visibleCenter);
   const idealPlan = createPlan(multiplyBasis(screenBasis, pixelRatio), clipToView(marginPx));
   if (!currentPlan) return idealPlan;
 
