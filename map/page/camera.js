@@ -81,11 +81,11 @@ export function createCamera({ space, size, padding, azimuthDeg, onChange }) {
       moveTo(anchorPose({ worldPoint, screenPoint, zoom: pose.zoom + zoomChange }), isAnimated);
     },
 
-    /** Returns whether the camera was coasting. */
+    /** Returns whether the camera had inertia. */
     stopInertia() {
-      const isCoasting = motions.has('move') && !motions.get('move').target;
-      if (isCoasting) startMotion('move', null);
-      return isCoasting;
+      const hasInertia = motions.has('move') && !motions.get('move').target;
+      if (hasInertia) startMotion('move', null);
+      return hasInertia;
     },
 
     finishMotions() {

@@ -45,8 +45,8 @@ export function createScene({ props, size, tileLoader, waypointIndex }) {
   const { padding, azimuthDeg } = props;
   const camera = createCamera({ space, size, padding, azimuthDeg, onChange: requestRender });
   const getProps = () => props;
-  const waitForDrawTurn = createDrawThrottle(camera);
-  const context = { camera, requestRender, waitForDrawTurn, getProps, tileLoader, waypointIndex };
+  const waitForDrawSlot = createDrawThrottle(camera);
+  const context = { camera, requestRender, waitForDrawSlot, getProps, tileLoader, waypointIndex };
   const layers = LAYER_FACTORIES[props.mode].map((createLayer) => createLayer(element, context));
   attachMapGestures(element, { camera, getProps, emitEvent });
 

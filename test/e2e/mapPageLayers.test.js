@@ -19,7 +19,7 @@ const TILE_SOURCES = [
 ];
 
 describe('base tiles', () => {
-  const neverAnswer = () => new Promise(() => {});
+  const createPendingPromise = () => new Promise(() => {});
 
   async function openTiledMap(camera, shapes) {
     const uri = await createTile('tile', shapes);
@@ -70,7 +70,7 @@ describe('base tiles', () => {
   test('that leave the view while pending are cancelled', async () => {
     const map = await openFileMap(
       { tileSources: TILE_SOURCES, cameraRequest: CAMERA },
-      { loadTile: neverAnswer },
+      { loadTile: createPendingPromise },
     );
     const firstRequests = [...map.tileRequests];
 
@@ -84,12 +84,33 @@ describe('base tiles', () => {
   });
 
   test('open their attribution outside the page', async () => {
-    const map = await openFileMap({ tileSources: TILE_SOURCES }, { loadTile: neverAnswer });
+    const map = await openFileMap(
+      { tileSources: TILE_SOURCES },
+      { loadTile: createPendingPromise },
+    );
 
     await map.page.getByRole('link', { name: CREDIT.text }).tap();
 
     await waitUntil(() => expect(map.openedUrls).toEqual([CREDIT.url]));
     expect(map.page.url()).toMatch(/^file:/);
+  });
+
+  test('have an attribution link with a target 44 px high', async () => {
+    const map = await openFileMap(
+      { tileSources: TILE_SOURCES },
+      { loadTile: createPendingPromise },
+    );
+    const { x } = await map.page.getByRole('link', { name: CREDIT.text }).boundingBox();
+
+    const hitRowCount = await map.page.evaluate(
+      (clientX) =>
+        Array.from({ length: innerHeight }, (_, y) => document.elementFromPoint(clientX, y)).filter(
+          (element) => element.matches('a'),
+        ).length,
+      x + 10,
+    );
+
+    expect(hitRowCount).toBeGreaterThanOrEqual(44);
   });
 });
 
@@ -112,7 +133,7 @@ test('the page cannot reach the network', async () => {
 });
 
 describe('waypoints', () => {
-  test('a pin points at its coordinate and stays upright on a rotated map', async () => {
+  test('a pin points at its coordinate on a rotated map', async () => {
     const waypoint = createWaypoint({ lat: 47.6207, lon: -122.3496 });
     const map = await openFileMap({
       waypoints: [waypoint],
@@ -124,6 +145,12 @@ describe('waypoints', () => {
       await map.locatePin(waypoint.id),
       computeExpectedScreenPoint({ ...CAMERA, azimuthDeg: 123 }, waypoint),
     );
+  });
+
+  test('a pin stays upright on a rotated map', async () => {
+    const waypoints = [createWaypoint(CENTER)];
+    const map = await openFileMap({ waypoints, cameraRequest: CAMERA, azimuthDeg: 123 });
+
     expect(await map.page.locator('.pin').boundingBox()).toMatchObject({
       width: expect.closeTo(44),
       height: expect.closeTo(44),
@@ -164,7 +191,7 @@ describe('waypoints', () => {
     await waitUntil(async () => expect(await map.page.locator('.pin').count()).toBe(3));
   });
 
-  test('presses on waypoints that share a spot select each in turn', async () => {
+  test('presses on waypoints that share a coordinate select each in turn', async () => {
     const waypoints = createWaypoints(2, () => CENTER);
     const map = await openFileMap({ waypoints, cameraRequest: { center: CENTER, zoom: 20 } });
 
@@ -224,10 +251,16 @@ test('the heading cone points along the heading on a rotated map', async () => {
 test.each([
   [{ isStale: true }, 'Your last known position'],
   [{ isApproximate: true }, 'Your approximate position'],
-])('a position with %j is named "%s" and has no heading cone', async (flags, name) => {
+])('a position with %j is named "%s"', async (flags, name) => {
   const position = { ...CENTER, accuracyM: 40, ...flags };
   const map = await openFileMap({ position, headingDeg: 90, cameraRequest: CAMERA });
 
   expect(await map.page.getByRole('img', { name }).isVisible()).toBe(true);
+});
+
+test.each(['isStale', 'isApproximate'])('a position with %s has no heading cone', async (flag) => {
+  const position = { ...CENTER, accuracyM: 40, [flag]: true };
+  const map = await openFileMap({ position, headingDeg: 90, cameraRequest: CAMERA });
+
   expect(await map.page.locator('.heading-cone').isVisible()).toBe(false);
 });

@@ -12,17 +12,20 @@ const ORIGIN = { lat: 47.5, lon: 10.5 };
 const BACKGROUND = [232, 230, 225];
 const BLACK = [0, 0, 0];
 const WHOLE_IMAGE_PATH = 'M0 0H2101V1503H0z';
-let blackSheet, translucentSheet, lineSheet;
+let blackImage, translucentImage, lineImage;
 
 beforeAll(async () => {
-  const createSheet = (name, extension, shape) =>
+  const createShapeImage = (name, extension, shape) =>
     createImage(name, { ...SIZE, extension, shapes: [shape] });
-  blackSheet = await createSheet('black', 'jpg', { svgPath: WHOLE_IMAGE_PATH, fill: 'black' });
-  translucentSheet = await createSheet('translucent', 'png', {
+  blackImage = await createShapeImage('black', 'jpg', { svgPath: WHOLE_IMAGE_PATH, fill: 'black' });
+  translucentImage = await createShapeImage('translucent', 'png', {
     svgPath: WHOLE_IMAGE_PATH,
     fill: '#0008',
   });
-  lineSheet = await createSheet('line', 'png', { svgPath: 'M0 750H2101V752H0z', fill: 'black' });
+  lineImage = await createShapeImage('line', 'png', {
+    svgPath: 'M0 750H2101V752H0z',
+    fill: 'black',
+  });
 });
 
 /** 0.15 m per pixel on the ground. */
@@ -33,15 +36,15 @@ function createTransform(origin = ORIGIN, rotationRad = 0.4) {
 }
 
 async function openOverlay(
-  sheet,
-  { transform = createTransform(), at, zoom, azimuthDeg, ...fields },
+  mapImage,
+  { transform = createTransform(), imageCenter, zoom, azimuthDeg, ...fields },
   options,
 ) {
-  const camera = { center: projectImagePoint(transform, at), zoom, azimuthDeg };
+  const camera = { center: projectImagePoint(transform, imageCenter), zoom, azimuthDeg };
   const corners = computeUnwrappedCorners(transform, SIZE);
-  const overlays = [{ id: 'sheet', ...sheet, corners, opacity: 1, ...fields }];
+  const overlays = [{ id: 'overlay', ...mapImage, corners, opacity: 1, ...fields }];
   const map = await openFileMap({ overlays, cameraRequest: camera, azimuthDeg }, options);
-  await map.waitForOverlay('sheet');
+  await map.waitForOverlay('overlay');
   const locateImagePoint = (point) =>
     computeExpectedScreenPoint(camera, projectImagePoint(transform, point));
   return { map, camera, locateImagePoint };
@@ -64,8 +67,8 @@ test.each([0, 37])(
   async (azimuthDeg) => {
     for (const corner of listImageCorners(SIZE)) {
       const { map, locateImagePoint } = await openOverlay(
-        blackSheet,
-        { at: corner, zoom: 21, azimuthDeg },
+        blackImage,
+        { imageCenter: corner, zoom: 21, azimuthDeg },
         { deviceScaleFactor: 3 },
       );
       const getPixel = await map.capturePixels();
@@ -95,10 +98,10 @@ test('draws a projective alignment through its control points', async () => {
     { imgX: 100, imgY: 1400, lat: 47.5001, lon: 10.498 },
   ].map((point, index) => ({ ...point, index, accuracyM: 0 }));
   const { transform } = fitTransform(controlPoints, SIZE);
-  const view = { transform, at: { imgX: 1000, imgY: 700 }, zoom: 16, azimuthDeg: 37 };
-  const { map, camera } = await openOverlay(blackSheet, view);
+  const view = { transform, imageCenter: { imgX: 1000, imgY: 700 }, zoom: 16, azimuthDeg: 37 };
+  const { map, camera } = await openOverlay(blackImage, view);
 
-  const drawnPoints = await map.locateOverlayPoints('sheet', controlPoints);
+  const drawnPoints = await map.locateOverlayPoints('overlay', controlPoints);
 
   controlPoints.forEach((point, index) =>
     expectNearPoint(drawnPoints[index], computeExpectedScreenPoint(camera, point)),
@@ -107,45 +110,70 @@ test('draws a projective alignment through its control points', async () => {
 
 test('draws an overlay whole across the antimeridian', async () => {
   const transform = createTransform({ lat: -16.8, lon: 179.999 }, 0);
-  const { map } = await openOverlay(blackSheet, {
+  const { map } = await openOverlay(blackImage, {
     transform,
-    at: { imgX: 1050, imgY: 750 },
+    imageCenter: { imgX: 1050, imgY: 750 },
     zoom: 17,
   });
 
-  const [topLeft, topRight] = await map.locateOverlayPoints('sheet', listImageCorners(SIZE));
+  const [topLeft, topRight] = await map.locateOverlayPoints('overlay', listImageCorners(SIZE));
 
   // 2101 px × 0.15 m, at 1.1433 m per CSS pixel.
   expect(topRight.x - topLeft.x).toBeCloseTo(275.6, 0);
   expect((topLeft.x + topRight.x) / 2).toBeCloseTo(195, 0);
 });
 
-test.each([
-  ['JPEG at half opacity', () => blackSheet, 0.5],
-  ['translucent PNG', () => translucentSheet, 1],
-])(
-  'shows no seam between the tiles of a %s, also after a pan',
-  async (_name, getSheet, opacity) => {
-    const view = { at: { imgX: 1024, imgY: 600 }, zoom: 19.7, opacity };
-    const { map } = await openOverlay(getSheet(), view);
-    expect(measureSpread(listRedValues(await map.capturePixels()))).toBeLessThanOrEqual(4);
+describe.each([
+  ['JPEG at half opacity', () => blackImage, 0.5],
+  ['translucent PNG', () => translucentImage, 1],
+])('a %s shows no seam between its tiles', (_name, getImage, opacity) => {
+  const view = { imageCenter: { imgX: 1024, imgY: 600 }, zoom: 19.7, opacity };
 
-    await map.drag({ x: 300, y: 400 }, { x: 130, y: 270 });
-    await map.waitForOverlay('sheet');
+  test.each([
+    ['at first', () => {}],
+    ['after a pan', (map) => map.drag({ x: 300, y: 400 }, { x: 130, y: 270 })],
+    ['after a pinch', (map) => map.pinch({ x: 195, y: 300 }, { scale: 3 })],
+  ])('%s', async (_title, performGesture) => {
+    const { map } = await openOverlay(getImage(), view);
+
+    await performGesture(map);
+    await map.waitForOverlay('overlay');
+
     expect(measureSpread(listRedValues(await map.capturePixels()))).toBeLessThanOrEqual(4);
-  },
-);
+  });
+});
+
+test('a pan moves the pixels of a transparent image and leaves no copy', async () => {
+  const view = {
+    transform: createTransform(ORIGIN, 0),
+    imageCenter: { imgX: 900, imgY: 751 },
+    zoom: 21,
+  };
+  const { map } = await openOverlay(lineImage, view);
+
+  await map.drag({ x: 100, y: 300 }, { x: 100, y: 440 });
+  await map.waitForOverlay('overlay');
+
+  const getPixel = await map.capturePixels();
+  const darkRows = [...Array(500).keys()].filter((y) => getPixel({ x: 195, y })[0] < 116);
+  // The line is 2 image pixels of 2.97 CSS pixels each.
+  expect(darkRows).toEqual([437, 438, 439, 440, 441, 442]);
+});
 
 test('shows no seam between the tiles of a translucent PNG that is not rotated', async () => {
-  const view = { transform: createTransform(ORIGIN, 0), at: { imgX: 1024, imgY: 600 }, zoom: 19.7 };
-  const { map } = await openOverlay(translucentSheet, view);
+  const view = {
+    transform: createTransform(ORIGIN, 0),
+    imageCenter: { imgX: 1024, imgY: 600 },
+    zoom: 19.7,
+  };
+  const { map } = await openOverlay(translucentImage, view);
 
   expect(measureSpread(listRedValues(await map.capturePixels()))).toBeLessThanOrEqual(4);
 });
 
 test('leaves nothing of the overview behind transparent pixels', async () => {
-  const { map, locateImagePoint } = await openOverlay(lineSheet, {
-    at: { imgX: 900, imgY: 751 },
+  const { map, locateImagePoint } = await openOverlay(lineImage, {
+    imageCenter: { imgX: 900, imgY: 751 },
     zoom: 22,
   });
 
@@ -162,8 +190,8 @@ test('hides what is outside the crop polygon', async () => {
     [1300, 900],
     [700, 900],
   ].map(([imgX, imgY]) => ({ imgX, imgY }));
-  const view = { at: { imgX: 850, imgY: 750 }, zoom: 19, azimuthDeg: 37, cropPolygon };
-  const { map, locateImagePoint } = await openOverlay(blackSheet, view);
+  const view = { imageCenter: { imgX: 850, imgY: 750 }, zoom: 19, azimuthDeg: 37, cropPolygon };
+  const { map, locateImagePoint } = await openOverlay(blackImage, view);
 
   const getPixel = await map.capturePixels();
 
@@ -173,7 +201,11 @@ test('hides what is outside the crop polygon', async () => {
 
 test('keeps the overlay under the fingers in the middle of a pinch', async () => {
   const imagePoint = { imgX: 300, imgY: 200 };
-  const { map } = await openOverlay(blackSheet, { at: imagePoint, zoom: 18, azimuthDeg: 37 });
+  const { map } = await openOverlay(blackImage, {
+    imageCenter: imagePoint,
+    zoom: 18,
+    azimuthDeg: 37,
+  });
   const touchscreen = await createTouchscreen(map.frame);
 
   await touchscreen.press([
@@ -185,12 +217,12 @@ test('keeps the overlay under the fingers in the middle of a pinch', async () =>
     { x: 280, y: 350 },
   ]);
 
-  const [drawnPoint] = await map.locateOverlayPoints('sheet', [imagePoint], { isMoving: true });
+  const [drawnPoint] = await map.locateOverlayPoints('overlay', [imagePoint], { isMoving: true });
   expectNearPoint(drawnPoint, { x: 220, y: 350 });
 });
 
 test('requests no tile of a level that is still being built', async () => {
-  const image = { ...blackSheet.image, finestReadyLevel: 1 };
+  const image = { ...blackImage.image, finestReadyLevel: 1 };
   const map = await openFileMap({ mode: 'image', image: SIZE });
   const fileNames = new Set();
   map.page.on('request', (request) => fileNames.add(request.url().split('/').at(-1)));
@@ -206,7 +238,7 @@ test('requests no tile of a level that is still being built', async () => {
 
 describe('image mode', () => {
   test('shows the whole image at first', async () => {
-    const map = await openFileMap({ mode: 'image', image: blackSheet });
+    const map = await openFileMap({ mode: 'image', image: blackImage });
 
     const [topLeft, , bottomRight] = await map.locateOverlayPoints(
       undefined,
@@ -217,7 +249,7 @@ describe('image mode', () => {
   });
 
   test('lets a drag bring a corner to the centre, and no further', async () => {
-    const map = await openFileMap({ mode: 'image', image: blackSheet });
+    const map = await openFileMap({ mode: 'image', image: blackImage });
 
     await map.drag({ x: 30, y: 100 }, { x: 380, y: 500 });
 
@@ -228,7 +260,7 @@ describe('image mode', () => {
     const center = { imgX: 1234.567, imgY: 89.012 };
     const map = await openFileMap({
       mode: 'image',
-      image: blackSheet,
+      image: blackImage,
       cameraRequest: { center, zoom: 3.3 },
     });
 
@@ -237,14 +269,14 @@ describe('image mode', () => {
 
   test('shows no paper at the seams of a PNG', async () => {
     const cameraRequest = { center: { imgX: 1024, imgY: 600 }, zoom: 0.3 };
-    const map = await openFileMap({ mode: 'image', image: translucentSheet, cameraRequest });
+    const map = await openFileMap({ mode: 'image', image: translucentImage, cameraRequest });
     await map.waitForOverlay();
 
     expect(measureSpread(listRedValues(await map.capturePixels()))).toBeLessThanOrEqual(4);
   });
 
   test('shows paper behind transparent pixels', async () => {
-    const map = await openFileMap({ mode: 'image', image: lineSheet });
+    const map = await openFileMap({ mode: 'image', image: lineImage });
     await map.waitForOverlay();
 
     expect((await map.capturePixels())({ x: 195, y: 250 })).toEqual([255, 255, 255]);

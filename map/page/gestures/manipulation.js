@@ -6,7 +6,7 @@ import { interpolatePoint } from '../planeGeometry.js';
 const ROTATION_THRESHOLD_DEG = 14;
 const ROTATION_THRESHOLD_DEG_PER_ZOOM = 16;
 
-function measureFingers([first, second = first]) {
+function measurePointers([first, second = first]) {
   return {
     midpoint: interpolatePoint(first, second, 0.5),
     spanPx: Math.max(1, measurePlaneDistance(first, second)),
@@ -19,12 +19,12 @@ function measureFingers([first, second = first]) {
  * current points to the camera anchor, which has `azimuthDeg` only once the map rotates.
  */
 export function startManipulation(viewport, startPoints, { isRotationEnabled }) {
-  const start = measureFingers(startPoints);
+  const start = measurePointers(startPoints);
   const worldPoint = viewport.unprojectToWorld(start.midpoint);
   let rotationStartDeg = null;
 
   return function computeAnchor(points) {
-    const { midpoint, spanPx, angleDeg } = measureFingers(points);
+    const { midpoint, spanPx, angleDeg } = measurePointers(points);
     const zoomChange = Math.log2(spanPx / start.spanPx);
     const anchor = { worldPoint, screenPoint: midpoint, zoom: viewport.zoom + zoomChange };
     const twistDeg = Math.abs(computeAngleDifference(start.angleDeg, angleDeg));

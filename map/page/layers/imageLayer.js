@@ -1,7 +1,7 @@
+import { listRectangleCorners } from '../../../geodesy/rectangles.js';
 import { clipPolygonToFrame } from '../clipping.js';
 import { appendElement, appendSvgElement } from '../dom.js';
 import { createPyramidView } from '../pyramid/pyramidView.js';
-import { listRectangleCorners } from '../../../geodesy/rectangles.js';
 
 /** The content of image mode. Transparent pixels show paper, so that dark line work is visible. */
 export function createImageLayer(parent, context) {

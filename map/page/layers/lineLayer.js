@@ -1,7 +1,7 @@
+import { listRectangleCorners } from '../../../geodesy/rectangles.js';
 import { clipPolygonToFrame, clipPolylineToFrame } from '../clipping.js';
 import { appendSvgElement, reconcileViews } from '../dom.js';
 import { traceGreatCirclePath } from '../greatCirclePath.js';
-import { listRectangleCorners } from '../../../geodesy/rectangles.js';
 
 const CLIP_MARGIN_PX = 16;
 

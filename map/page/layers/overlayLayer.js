@@ -5,7 +5,7 @@ import { createPyramidView } from '../pyramid/pyramidView.js';
 import { allocateResolutions } from '../pyramid/resolutionBudget.js';
 
 // How many times over the overlays together cover the view.
-const CROWDED_COVERAGE = 4;
+const HIGH_OVERDRAW = 4;
 
 function measureCoverage(screenCorners, frame) {
   const polygon = clipPolygonToFrame(screenCorners, frame, 0);
@@ -32,11 +32,12 @@ export function createOverlayLayer(parent, context) {
         coverage: measureCoverage(quadrilaterals[index], viewport.frame),
       }));
       const resolutions = allocateResolutions(stack);
-      const isCrowded = stack.reduce((sum, { coverage }) => sum + coverage, 0) > CROWDED_COVERAGE;
+      const hasHighOverdraw =
+        stack.reduce((sum, { coverage }) => sum + coverage, 0) > HIGH_OVERDRAW;
       reconcileViews(viewsById, overlays, createView).forEach((view, index) => {
         view.element.style.zIndex = index;
         view.render(
-          { ...overlays[index], resolution: resolutions[index], isCrowded },
+          { ...overlays[index], resolution: resolutions[index], hasHighOverdraw },
           quadrilaterals[index],
           viewport,
         );

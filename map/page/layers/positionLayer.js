@@ -4,7 +4,7 @@ import { computeMetersPerPixel } from '../groundScale.js';
 // A smaller circle hides behind the dot, and a larger one only tints the whole view.
 const ACCURACY_RADIUS_RANGE_PX = { min: 12, max: 1200 };
 
-function getPositionLook({ isStale, isApproximate }) {
+function getPositionAppearance({ isStale, isApproximate }) {
   if (isStale) return { state: 'stale', label: 'Your last known position' };
   if (isApproximate) return { state: 'approximate', label: 'Your approximate position' };
   return { state: 'current', label: 'Your position' };
@@ -17,10 +17,10 @@ function createLayerAtPosition(parent, fillElement) {
     render(viewport, props) {
       element.hidden = !props.position;
       if (!props.position) return;
-      const look = getPositionLook(props.position);
-      element.dataset.state = look.state;
+      const appearance = getPositionAppearance(props.position);
+      element.dataset.state = appearance.state;
       moveElement(element, viewport.projectPoint(props.position));
-      renderContent(look, viewport, props);
+      renderContent(appearance, viewport, props);
     },
   };
 }

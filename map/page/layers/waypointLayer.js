@@ -8,7 +8,7 @@ import { fillClusterElement, fillPinElement } from './pinElements.js';
 const MIN_NAME_ZOOM = 16;
 const MAX_CLUSTER_ZOOM = 20;
 // A rotation also changes the zoom a little, which must not regroup the pins of a whole zoom.
-const ZOOM_SLACK = 0.2;
+const ZOOM_TOLERANCE = 0.2;
 const VIEW_MARGIN_PX = 70;
 // Clustering more waypoints than this takes longer than a frame, so it waits for the camera to rest.
 const MAX_LIVE_CLUSTERING_COUNT = 5000;
@@ -58,7 +58,7 @@ export function createWaypointLayer(parent, { camera, waypointIndex, getProps })
   const viewsById = new Map();
   let clusterZoom = null;
 
-  // Waypoints on one spot never separate, so each press selects the next of them.
+  // Waypoints with equal coordinates never separate, so each press selects the next of them.
   function handleClusterPress(cluster) {
     const waypoints = cluster.listWaypoints();
     if (clusterZoom === MAX_CLUSTER_ZOOM) {
@@ -87,7 +87,7 @@ export function createWaypointLayer(parent, { camera, waypointIndex, getProps })
   }
 
   function listItems(viewport, selectedWaypoint) {
-    const zoom = Math.min(Math.floor(viewport.zoom + ZOOM_SLACK), MAX_CLUSTER_ZOOM);
+    const zoom = Math.min(Math.floor(viewport.zoom + ZOOM_TOLERANCE), MAX_CLUSTER_ZOOM);
     const isDeferred =
       viewport.isMoving && waypointIndex.getShownCount() > MAX_LIVE_CLUSTERING_COUNT;
     if (!isDeferred || clusterZoom === null) clusterZoom = zoom;

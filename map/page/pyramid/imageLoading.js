@@ -18,9 +18,9 @@ export function loadImage(uri) {
  * it admits one tile per frame, which keeps the frames short.
  */
 export function createDrawThrottle(camera) {
-  let lastTurn = Promise.resolve();
-  return function waitForDrawTurn() {
-    lastTurn = lastTurn.then(() => camera.isMoving() && new Promise(requestAnimationFrame));
-    return lastTurn;
+  let lastSlot = Promise.resolve();
+  return function waitForDrawSlot() {
+    lastSlot = lastSlot.then(() => camera.isMoving() && new Promise(requestAnimationFrame));
+    return lastSlot;
   };
 }

@@ -7,37 +7,20 @@ import {
 import { listRectangleCorners } from '../../../geodesy/rectangles.js';
 import { clipPolygonToFrame } from '../clipping.js';
 import { appendElement } from '../dom.js';
+import {
+  appendCanvas,
+  listCanvasCorners,
+  releaseCanvas,
+  transformCanvas,
+} from './canvasElement.js';
 import { loadImage } from './imageLoading.js';
 import { createRaster } from './raster.js';
 import { planRaster } from './rasterPlan.js';
 
 const MAX_PIXEL_RATIO = 2;
-// Rounding leaves terms of about 1e-16, which would cost the compositor its axis-aligned path.
-const MIN_MATRIX_TERM = 1e-10;
-
-function formatMatrix3d(homography) {
-  const [a, b, c, d, e, f, g, h, i] = homography.map((term) =>
-    Math.abs(term) < MIN_MATRIX_TERM ? 0 : term,
-  );
-  return `matrix3d(${[a, d, 0, g, b, e, 0, h, 0, 0, 1, 0, c, f, 0, i].join(',')})`;
-}
-
-// Safari allocates a layer by its CSS size times the device's pixel ratio.
-function computeCssSize({ width, height }) {
-  return {
-    width: Math.ceil(width / devicePixelRatio),
-    height: Math.ceil(height / devicePixelRatio),
-  };
-}
-
-/** The image points at the corners of a plan's canvas. */
-function listCanvasCorners({ basis, rectangle }) {
-  const rasterToImage = invertHomography(basis);
-  return listRectangleCorners(rectangle).map((corner) => applyHomography(rasterToImage, corner));
-}
 
 /** Draws one image from its pyramid, onto any convex quadrilateral of the screen. */
-export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
+export function createPyramidView(parent, { requestRender, waitForDrawSlot }) {
   const element = appendElement(parent, 'div', 'overlay');
   let overview = { key: null, image: null };
   let raster = null;
@@ -64,32 +47,32 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
   }
 
   function releaseRaster() {
-    raster?.dispose();
+    raster?.cancel();
+    if (raster) releaseCanvas(raster.canvas);
     raster = null;
     element.ariaBusy = 'false';
   }
 
   function replaceRaster(source, plan) {
     const previous = raster;
-    const next = createRaster({
+    const canvas = plan.reusesCanvas ? previous.canvas : appendCanvas(element, plan.rectangle);
+    // The system can discard a canvas's pixels while the app is in the background.
+    canvas.addEventListener('contextrestored', invalidateRaster);
+    previous?.cancel();
+    raster = createRaster({
+      canvas,
       source,
       overview: overview.image,
       plan,
       previous,
-      waitForDrawTurn,
+      waitForDrawSlot,
     });
-    releaseRaster();
-    raster = next;
+    if (previous && !plan.reusesCanvas) releaseCanvas(previous.canvas);
     isRasterOutdated = false;
-    // The system can discard a canvas's pixels while the app is in the background.
-    raster.element.addEventListener('contextrestored', invalidateRaster);
-    const { width, height } = computeCssSize(plan.rectangle);
-    Object.assign(raster.element.style, { width: `${width}px`, height: `${height}px` });
-    raster.element.dataset.imageCorners = JSON.stringify(listCanvasCorners(plan));
-    element.append(raster.element);
+    canvas.dataset.imageCorners = JSON.stringify(listCanvasCorners(plan));
     element.ariaBusy = 'true';
-    next.completion.finally(() => {
-      if (raster === next) element.ariaBusy = 'false';
+    raster.completion.finally(() => {
+      if (raster?.plan === plan) element.ariaBusy = 'false';
     });
   }
 
@@ -110,17 +93,13 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
       pixelRatio,
       isMoving,
       isTurning,
-      isCrowded: source.isCrowded,
+      hasHighOverdraw: source.hasHighOverdraw,
     };
     const plan = planRaster(isRasterOutdated ? null : raster?.plan, view);
     if (plan !== raster?.plan) replaceRaster(source, plan);
 
-    const canvasToScreen = computeHomography(
-      listRectangleCorners(computeCssSize(plan.rectangle)),
-      listCanvasCorners(plan).map((corner) => applyHomography(imageToScreen, corner)),
-    );
-    raster.element.style.transform = formatMatrix3d(canvasToScreen);
-    raster.element.style.opacity = source.opacity;
+    transformCanvas(raster.canvas, plan, imageToScreen);
+    raster.canvas.style.opacity = source.opacity;
   }
 
   function dispose() {
@@ -132,7 +111,7 @@ export function createPyramidView(parent, { requestRender, waitForDrawTurn }) {
     element,
     dispose,
 
-    /** `source` is a MapImage with `opacity`, and optionally a `resolution` factor and `isCrowded`. */
+    /** `source` is a MapImage with `opacity`, and optionally `resolution` and `hasHighOverdraw`. */
     render(source, screenCorners, viewport) {
       const isInView = clipPolygonToFrame(screenCorners, viewport.frame, 0).length >= 3;
       if (!isInView || !Number.isInteger(source.image?.finestReadyLevel)) return dispose();

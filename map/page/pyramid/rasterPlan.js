@@ -17,6 +17,7 @@ import {
  * @property {number[]} basis The linear map from image pixels to raster pixels, as a homography.
  *   It turns and scales the image as the screen did when the basis was chosen.
  * @property {Rectangle} rectangle The canvas, in whole raster pixels.
+ * @property {boolean} [reusesCanvas] The plan is drawn into the canvas of the plan before it.
  */
 
 // Half of what an iOS canvas can hold. Only a steep perspective on a tablet reaches it.
@@ -24,8 +25,8 @@ const MAX_PIXEL_COUNT = 8_400_000;
 // The canvas reaches this far beyond the view, so that most frames of a pan only move it.
 const MARGIN_PX = 100;
 // In a deep stack of overlays, memory matters more than the redraws that a narrow margin causes.
-const CROWDED_MARGIN_PX = 20;
-// While zooming out, it has half the resolution and covers the next whole zoom.
+const HIGH_OVERDRAW_MARGIN_PX = 20;
+// While zooming out, the canvas has half the resolution and covers the next whole zoom.
 const ZOOM_OUT_MARGIN_PX = 400;
 // How far the screen's scale and rotation may differ from the basis before it is chosen anew.
 const RESTING_TOLERANCE = 0.12;
@@ -58,15 +59,15 @@ function encloseInRectangle(matrix, points) {
   };
 }
 
-/** `slackPx` absorbs the rounding of a rectangle that was derived again from the same points. */
-export function containsRectangle(outer, inner, slackPx = 0) {
-  const overhangs = [
+/** `tolerancePx` absorbs the rounding of a rectangle that was derived again from the same points. */
+export function containsRectangle(outer, inner, tolerancePx = 0) {
+  const overflows = [
     outer.x - inner.x,
     outer.y - inner.y,
     inner.x + inner.width - outer.x - outer.width,
     inner.y + inner.height - outer.y - outer.height,
   ];
-  return Math.max(...overhangs) <= slackPx;
+  return Math.max(...overflows) <= tolerancePx;
 }
 
 function createPlan(basis, polygon) {
@@ -74,6 +75,22 @@ function createPlan(basis, polygon) {
   const excess = (rectangle.width * rectangle.height) / MAX_PIXEL_COUNT;
   if (excess <= 1) return { basis, rectangle };
   return createPlan(multiplyBasis(basis, 0.99 / Math.sqrt(excess)), polygon);
+}
+
+/** Gives `plan` the size of the current canvas, unless `requiredPolygon` would not fit into it. */
+function reuseCanvasSize(plan, { width, height }, requiredPolygon) {
+  const center = computeRectangleCenter(plan.rectangle);
+  const [x, y] = [Math.round(center.x - width / 2), Math.round(center.y - height / 2)];
+  const rectangle = { x, y, width, height };
+  const isLargeEnough = containsRectangle(
+    rectangle,
+    encloseInRectangle(plan.basis, requiredPolygon),
+  );
+  return isLargeEnough ? { basis: plan.basis, rectangle, reusesCanvas: true } : plan;
+}
+
+export function computeImageToCanvas({ basis, rectangle }) {
+  return multiplyHomographies([1, 0, -rectangle.x, 0, 1, -rectangle.y, 0, 0, 1], basis);
 }
 
 function isUsableInMotion(magnification, { isMoving, isTurning }) {
@@ -88,7 +105,7 @@ function isUsableInMotion(magnification, { isMoving, isTurning }) {
  */
 export function planRaster(currentPlan, view) {
   const { imageToScreen, clipToView, pixelRatio, isMoving } = view;
-  const marginPx = view.isCrowded ? CROWDED_MARGIN_PX : MARGIN_PX;
+  const marginPx = view.hasHighOverdraw ? HIGH_OVERDRAW_MARGIN_PX : MARGIN_PX;
   const visiblePolygon = clipToView(0);
   const visibleCenter = computeRectangleCenter(computeBoundingRectangle(visiblePolygon));
   const screenBasis = computeBasis(imageToScreen, visibleCenter);
@@ -103,10 +120,17 @@ export function planRaster(currentPlan, view) {
   const isUsable = isSharp || isUsableInMotion(magnification, view);
   const isCovered = containsRectangle(rectangle, encloseInRectangle(basis, visiblePolygon), 1);
   if (isUsable && isCovered) return currentPlan;
-  if (isSharp) return createPlan(basis, clipToView(marginPx));
-  const isZoomingOut = isMoving && magnification < 1 - RESTING_TOLERANCE;
-  if (!isZoomingOut) return idealPlan;
-  return createPlan(multiplyBasis(idealPlan.basis, 0.5), clipToView(ZOOM_OUT_MARGIN_PX));
+
+  function createNextPlan() {
+    if (isSharp) return createPlan(basis, clipToView(marginPx));
+    const isZoomingOut = isMoving && magnification < 1 - RESTING_TOLERANCE;
+    if (!isZoomingOut) return idealPlan;
+    return createPlan(multiplyBasis(idealPlan.basis, 0.5), clipToView(ZOOM_OUT_MARGIN_PX));
+  }
+  // Allocating a canvas takes several frames. At rest it is worth that, to free the spare buffers
+  // that the browser keeps for a canvas that changes.
+  if (!isMoving && !view.isTurning) return createNextPlan();
+  return reuseCanvasSize(createNextPlan(), rectangle, clipToView(marginPx / 2));
 }
 
 /**

@@ -129,6 +129,7 @@ body {
   position: absolute;
   right: 76px;
   left: 12px;
+  z-index: 0;
   display: flex;
   flex-direction: column;
   align-items: flex-start;
@@ -160,7 +161,16 @@ body {
 }
 
 .attribution a {
+  position: relative;
   color: inherit;
   text-decoration: none;
   pointer-events: auto;
+}
+
+/* Makes the target 44 px high. It lies below the text of the other links. */
+.attribution a::before {
+  content: '';
+  position: absolute;
+  inset: -25px 0 -7px;
+  z-index: -1;
 }
