@@ -6,6 +6,8 @@ import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 const FILE_URL_PATTERN = /^(content|file):/;
 // iOS hands over a copy in a directory of this name, which the app has to delete.
 const INBOX_URL_PATTERN = /^file:.*Inbox\/[^/]+$/;
+// plugins/withIncomingFiles.cjs appends this and the provider's name for the file to a content URI.
+const DISPLAY_NAME_SEPARATOR = '#displayName=';
 const DEFAULT_FILE_NAME = 'Imported file';
 
 /** A content URI ends in a path for some providers and in an opaque id for others. */
@@ -17,8 +19,9 @@ function readFileName(url) {
 
 /** @returns {import('../driverTypes.js').IncomingFiles} */
 export function createIncomingFiles({ fileStore, system }) {
-  async function storeFile(url) {
-    const name = readFileName(url);
+  async function storeFile(deliveredUrl) {
+    const [url, displayName] = deliveredUrl.split(DISPLAY_NAME_SEPARATOR);
+    const name = displayName ? decodeURIComponent(displayName) : readFileName(url);
     const uri = fileStore.getCacheUri(`incoming-${system.createUuid()}`);
     if (INBOX_URL_PATTERN.test(url)) await fileStore.moveFile(url, uri);
     else await copyAsync({ from: url, to: uri });

@@ -78,10 +78,19 @@ describe('incoming files', () => {
     expect(await drivers.fileStore.getFileInfo(url)).toMatchObject({ size: 1 });
   });
 
-  test('a content URI with an opaque id gets the default name', async () => {
-    const url = 'content://media/external/downloads/1000041';
+  test('a display name never becomes part of the path of the copy', async () => {
+    const url = 'content://mail/attachment/7';
     mockPhone.providedContent.set(url, Uint8Array.of(1));
-    expect((await receiveUrl(url)).name).toBe('Imported file');
+    const { uri } = await receiveUrl(`${url}#displayName=..%2Fdocuments%2Fmap.pdf`);
+    expect(uri).toMatch(/^file:\/\/\/app\/cache\/[\w-]+$/);
+  });
+
+  test.each([
+    ['content://storage/document/primary%3ADownload%2FLake%20map.pdf', 'Lake map.pdf'],
+    ['content://media/external/downloads/1000041', 'Imported file'],
+  ])('without a display name, %s is named "%s"', async (url, expectedName) => {
+    mockPhone.providedContent.set(url, Uint8Array.of(1));
+    expect((await receiveUrl(url)).name).toBe(expectedName);
   });
 
   test('a content URI that cannot be read is reported as an error', async () => {

@@ -27,8 +27,8 @@ export function deliverFile({ name, bytes }) {
     deliverUrl(putMockFile(`${DOCUMENT_PATH}/Inbox/${name}`, bytes));
     return;
   }
-  const documentId = encodeURIComponent(`primary:Download/${name}`);
-  const url = `content://com.android.externalstorage.documents/document/${documentId}`;
+  const url = `content://media/external/downloads/${mockPhone.providedContent.size}`;
   mockPhone.providedContent.set(url, bytes);
-  deliverUrl(url);
+  // As plugins/withIncomingFiles.cjs makes the main activity do.
+  deliverUrl(`${url}#displayName=${encodeURIComponent(name)}`);
 }
