@@ -9,11 +9,19 @@ import { createOverlayImageStore, OverlayImageContext } from './overlayImageStat
 import { RecordStoreContext } from './recordHooks.js';
 import { openRecordStore } from './recordStore.js';
 
+// Android remounts the app when it recreates the activity, while an import or a restore keeps
+// running. A second store over the same storage would delete the chunks of the first.
+const storePromisesByDrivers = new WeakMap();
+
 function loadStore(drivers, setResult) {
-  return openRecordStore(drivers).then(
+  if (!storePromisesByDrivers.has(drivers)) {
+    storePromisesByDrivers.set(drivers, openRecordStore(drivers));
+  }
+  return storePromisesByDrivers.get(drivers).then(
     (recordStore) => setResult({ recordStore }),
     (error) => {
       console.warn('Opening the record store failed.', error);
+      storePromisesByDrivers.delete(drivers);
       setResult({ error });
     },
   );

@@ -23,7 +23,7 @@ import { writeSnapshot } from './writeSnapshot.js';
  * @property {'ready' | 'damaged' | 'readOnly'} status 'damaged': a chunk did not load.
  *   'readOnly': the root did not load.
  * @property {string[]} damagedCollections Names of the collections that have a damaged chunk.
- * @property {number} recoveredImageCount Images that came back as overlays at this start.
+ * @property {number} recoveredImageCount Images recovered as overlays at this start.
  * @property {import('../formats/records.js').Overlay[]} overlays
  * @property {import('../formats/records.js').ControlPoint[]} controlPoints
  * @property {import('../formats/records.js').Waypoint[]} waypoints
@@ -48,7 +48,7 @@ function createDefaultSettings(regionCode) {
 }
 
 // Returns the state fields in which `snapshot` differs from `previous`.
-function describeDifference(previous, snapshot, defaultSettings) {
+function getChangedState(previous, snapshot, defaultSettings) {
   const damagedCollections = COLLECTION_NAMES.filter((name) =>
     snapshot.chunks[name].some(({ isDamaged }) => isDamaged),
   );
@@ -67,7 +67,7 @@ function describeDifference(previous, snapshot, defaultSettings) {
 function createRecordStore(drivers, initialSnapshot, initialState) {
   const defaultSettings = createDefaultSettings(drivers.system.getRegionCode());
   const { getState, getInitialState, setState, subscribe } = createStore(() => ({
-    ...describeDifference(null, initialSnapshot, defaultSettings),
+    ...getChangedState(null, initialSnapshot, defaultSettings),
     ...initialState,
   }));
   let snapshot = initialSnapshot;
@@ -79,12 +79,21 @@ function createRecordStore(drivers, initialSnapshot, initialState) {
     return result;
   }
 
+  // A caller deletes its new images when a commit rejects, so a stored change must resolve.
+  function publishState(changedState) {
+    try {
+      setState(changedState);
+    } catch (error) {
+      console.warn('A subscriber of the record store threw.', error);
+    }
+  }
+
   async function saveChange(baseSnapshot, change, signal) {
     const awaitCheckpoint = createCheckpoint(signal);
     const changedSnapshot = await applyChange(baseSnapshot, change, awaitCheckpoint);
     const previous = snapshot;
     snapshot = await writeSnapshot(drivers, changedSnapshot, awaitCheckpoint);
-    setState(describeDifference(previous, snapshot, defaultSettings));
+    publishState(getChangedState(previous, snapshot, defaultSettings));
     await removeSuperseded(drivers, previous, snapshot);
   }
 
@@ -111,9 +120,9 @@ function createRecordStore(drivers, initialSnapshot, initialState) {
           detail: 'Your saved data is damaged. Repair it in Settings, under Backup and restore.',
         });
       } else {
-        // Looking at the map changes settings. Here they last only until the app closes.
+        // Panning the map changes `lastMapView`, so settings are accepted and kept in memory.
         snapshot = await applyChange(snapshot, change, createCheckpoint(signal));
-        setState({ settings: { ...defaultSettings, ...snapshot.settings } });
+        publishState({ settings: { ...defaultSettings, ...snapshot.settings } });
       }
     });
   }
@@ -144,11 +153,8 @@ function createRecordStore(drivers, initialSnapshot, initialState) {
     /** Keeps every valid record, recovers the images that lost their record and drops damaged values. */
     discardDamagedData: () =>
       enqueue(async () => {
-        const { keyValueStore } = drivers;
-        const { overlays, controlPoints, waypoints } = await salvageRecords(
-          keyValueStore,
-          snapshot,
-        );
+        const records = await salvageRecords(drivers.keyValueStore, snapshot);
+        const { overlays, controlPoints, waypoints } = records;
         const overlayIds = new Set(overlays.map(({ id }) => id));
         await saveRecordSet({
           overlays: [...overlays, ...(await recoverImages(drivers, overlays))],

@@ -6,6 +6,7 @@ import { CancellationError } from '../../formats/taskControl.js';
 import { createArchiveBytes } from '../support/archiveBytes.js';
 import { createFullRecordSet } from '../support/fullRecordSet.js';
 import { createOverlay, createWaypoint } from '../support/records.js';
+import { silenceWarnings } from '../support/silenceWarnings.js';
 import {
   createDevice,
   listFileNames,
@@ -165,6 +166,19 @@ describe('restoring', () => {
       onProgress: (each) => fractions.push(each),
     });
     expect(fractions).toEqual([0.5, 1].map((fraction) => expect.closeTo(fraction, 1)));
+  });
+});
+
+describe('a subscriber of the store that throws', () => {
+  silenceWarnings();
+
+  test('does not make a restore delete the images that it has committed', async () => {
+    const device = await createDevice();
+    device.recordStore.subscribe(() => {
+      throw new Error('A faulty subscriber');
+    });
+    await restoreBytes(device, backupBytes);
+    expect(await listImageNames(device.drivers)).toHaveLength(2);
   });
 });
 

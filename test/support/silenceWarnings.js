@@ -1,4 +1,4 @@
-/** Call at the top of a test file whose failures are logged on purpose. */
+/** Call in a test file or a `describe` block whose failures are logged on purpose. */
 export function silenceWarnings() {
   let spy;
   beforeEach(() => {
