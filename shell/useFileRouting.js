@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { useDrivers } from '../drivers/DriversContext.js';
 import { identifyFile } from '../formats/identifyFile.js';
 import { withFileReader } from '../storage/fileHandles.js';
+import { attemptCleanup } from '../storage/writeFailure.js';
 import { openTab } from '../ui/navigation.js';
 import { useDialogs } from '../ui/useDialogs.js';
 import { useIncomingFiles } from './useIncomingFiles.js';
@@ -31,7 +32,7 @@ export function useFileRouting(navigation, isReady) {
         const kind = await withFileReader(fileStore, file.uri, identifyFile);
         openImportingScreen(navigation, { ...file, kind });
       } catch (error) {
-        await fileStore.remove(file.uri);
+        await attemptCleanup(() => fileStore.remove(file.uri));
         throw error;
       }
     },

@@ -6,8 +6,8 @@ import { isUserBusy, useDialogStore } from '../ui/dialogs/dialogStore.js';
 import { useDialogs } from '../ui/useDialogs.js';
 
 /**
- * Passes each file from another app to `routeFile` once `isReady`. A file waits while a dialog, a
- * task or an unsaved form is open, because routing it closes the current screen.
+ * Passes each file from another app to `routeFile` once `isReady`. A file waits for the previous
+ * one, and while a dialog, a task or an unsaved form is open, because routing it closes the screen.
  */
 export function useIncomingFiles(routeFile, isReady) {
   const { incomingFiles } = useDrivers();
@@ -15,6 +15,7 @@ export function useIncomingFiles(routeFile, isReady) {
   const { store } = useDialogStore();
   const isBusy = useStore(store, isUserBusy);
   const [queuedFiles, setQueuedFiles] = useState([]);
+  const [isRouting, setIsRouting] = useState(false);
   const [nextFile] = queuedFiles;
 
   useEffect(() => {
@@ -28,12 +29,15 @@ export function useIncomingFiles(routeFile, isReady) {
   }, [incomingFiles, isReady, store, showError, showToast]);
 
   useEffect(() => {
-    if (isBusy || !nextFile) return undefined;
+    if (isBusy || isRouting || !nextFile) return undefined;
     // The timer skips the gap between two consecutive dialogs of one task.
     const timer = setTimeout(() => {
       setQueuedFiles((files) => files.slice(1));
-      routeFile(nextFile).catch(showError);
+      setIsRouting(true);
+      routeFile(nextFile)
+        .catch(showError)
+        .finally(() => setIsRouting(false));
     });
     return () => clearTimeout(timer);
-  }, [isBusy, nextFile, routeFile, showError]);
+  }, [isBusy, isRouting, nextFile, routeFile, showError]);
 }

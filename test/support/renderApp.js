@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import App from '../../App.js';
@@ -7,16 +7,27 @@ import FakeMapView from '../../dev/fakes/FakeMapView.js';
 import { addAppDrivers } from '../../shell/addAppDrivers.js';
 import { storeRecords } from './storedData.js';
 
+// React Native's Jest mock ends a native animation after the first delay. BottomTabView updates its
+// state after the second, also on mounting, which React reports when it happens outside act().
+const MOCK_ANIMATION_MS = 16;
+const TAB_DETACH_DELAY_MS = 32;
+
+async function waitForTabTransition() {
+  const onEnd = jest.fn();
+  setTimeout(() => setTimeout(onEnd, TAB_DETACH_DELAY_MS), MOCK_ANIMATION_MS);
+  await waitFor(() => expect(onEnd).toHaveBeenCalled());
+}
+
+export async function openTab(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await waitForTabTransition();
+}
+
 /**
- * Renders the real App over fake drivers and waits for its tabs, unless `shouldWaitForTabs` is
- * false. `drivers` replaces single drivers; `setUp({ drivers, controls })` runs before the render.
+ * Renders the real App over fake drivers and waits for its tabs. `drivers` replaces single drivers;
+ * `setUp({ drivers, controls })` runs before the render.
  */
-export async function renderApp({
-  drivers: replacedDrivers,
-  records,
-  setUp,
-  shouldWaitForTabs = true,
-} = {}) {
+export async function renderApp({ drivers: replacedDrivers, records, setUp } = {}) {
   const { drivers: platformDrivers, controls } = createFakeDrivers();
   const drivers = {
     ...addAppDrivers({ ...platformDrivers, ...replacedDrivers }),
@@ -30,6 +41,7 @@ export async function renderApp({
       <App drivers={drivers} />
     </SafeAreaProvider>,
   );
-  if (shouldWaitForTabs) await screen.findByLabelText('Overlays');
+  await screen.findByLabelText('Overlays');
+  await waitForTabTransition();
   return { drivers, controls };
 }
