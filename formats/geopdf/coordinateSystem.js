@@ -8,25 +8,27 @@ import { getDatumShift } from './datumShift.js';
 /**
  * @typedef {object} CoordinateSystem Plane points are in metres, or degrees when `isGeographic`.
  * @property {boolean} isGeographic
- * @property {number} metresPerUnit Of the unit that the definition declares.
+ * @property {(point: { x: number, y: number }) => { x: number, y: number }} convertGridPoint
+ *   Turns grid coordinates, in the unit and axis directions of the definition, into a plane point.
  * @property {(coordinate: { lat: number, lon: number }) => { x: number, y: number }} project
  *   Takes a coordinate on the system's own datum.
  * @property {(origin: { x: number, y: number }) => Function} createLocator Returns the function
  *   from a plane point to WGS 84, with the datum shift that applies at `origin`.
  */
 
-/** EPSG codes that proj4 does not bundle: runs of UTM zones, as [code of zone 0, first, last]. */
+/** EPSG codes that proj4 does not bundle. The code of a UTM zone is `baseCode` plus its number. */
 const UTM_CODE_RANGES = [
-  { codes: [26700, 1, 22], parameters: '+datum=NAD27' },
-  { codes: [26900, 1, 23], parameters: '+ellps=GRS80' },
-  { codes: [25800, 28, 38], parameters: '+ellps=GRS80' },
-  { codes: [28300, 48, 58], parameters: '+south +ellps=GRS80' },
-  { codes: [7800, 46, 59], parameters: '+south +ellps=GRS80' },
+  { baseCode: 26700, firstZone: 1, lastZone: 22, parameters: '+datum=NAD27' },
+  { baseCode: 26900, firstZone: 1, lastZone: 23, parameters: '+ellps=GRS80' },
+  { baseCode: 25800, firstZone: 28, lastZone: 38, parameters: '+ellps=GRS80' },
+  { baseCode: 28300, firstZone: 48, lastZone: 58, parameters: '+south +ellps=GRS80' },
+  { baseCode: 7800, firstZone: 46, lastZone: 59, parameters: '+south +ellps=GRS80' },
 ];
 const GEOGRAPHIC_CODES = {
   4258: '+proj=longlat +ellps=GRS80',
   4267: '+proj=longlat +datum=NAD27',
   4283: '+proj=longlat +ellps=GRS80',
+  7844: '+proj=longlat +ellps=GRS80',
 };
 
 export function createUnknownProjectionError(cause) {
@@ -39,20 +41,40 @@ export function createUnknownProjectionError(cause) {
 
 export function getEpsgDefinition(code) {
   const range = UTM_CODE_RANGES.find(
-    ({ codes: [base, firstZone, lastZone] }) => code >= base + firstZone && code <= base + lastZone,
+    ({ baseCode, firstZone, lastZone }) =>
+      code >= baseCode + firstZone && code <= baseCode + lastZone,
   );
-  if (range) return `+proj=utm +zone=${code - range.codes[0]} ${range.parameters}`;
+  if (range) return `+proj=utm +zone=${code - range.baseCode} ${range.parameters}`;
   return GEOGRAPHIC_CODES[code] ?? `EPSG:${code}`;
 }
 
 function parseDefinition(definition) {
   try {
-    const projection = new proj4.Proj(definition);
-    if (!projection.local) return projection;
+    return new proj4.Proj(definition);
   } catch (error) {
     throw createUnknownProjectionError(error);
   }
-  throw createUnknownProjectionError();
+}
+
+/** proj4 misreads Standard_Parallel_1, the latitude of true scale, in two of Esri's methods. */
+function applyEsriStandardParallel(projection) {
+  const { projName, lat1: standardParallelRad } = projection;
+  if (projName === 'Mercator') {
+    return parseDefinition({ ...projection, lat_ts: standardParallelRad });
+  }
+  if (projName === 'Stereographic_North_Pole') {
+    const polarParameters = { projName: 'stere', lat0: Math.PI / 2, lat_ts: standardParallelRad };
+    return parseDefinition({ ...projection, ...polarParameters });
+  }
+  return projection;
+}
+
+/**
+ * Whether `gridPoint` counts west and south, where proj4 counts east and north. Krovak grids exist
+ * in both forms, and their whole area lies south-west of the origin.
+ */
+function isSouthOriented({ projName }, gridPoint) {
+  return /south.orientated/i.test(projName) || (/^krovak/i.test(projName) && gridPoint.x > 0);
 }
 
 function requireFinite(point) {
@@ -65,8 +87,14 @@ function requireFinite(point) {
  * @returns {CoordinateSystem}
  */
 export function createCoordinateSystem(definition) {
-  const projection = parseDefinition(definition);
+  const projection = applyEsriStandardParallel(parseDefinition(definition));
+  if (projection.local) throw createUnknownProjectionError();
   const isGeographic = projection.projName === 'longlat';
+
+  function convertGridPoint(point) {
+    const scale = (projection.to_meter ?? 1) * (isSouthOriented(projection, point) ? -1 : 1);
+    return { x: point.x * scale, y: point.y * scale };
+  }
 
   // A projection's own forward and inverse leave out the datum, the linear unit and the axis order.
   function project({ lat, lon }) {
@@ -94,5 +122,5 @@ export function createCoordinateSystem(definition) {
     };
   }
 
-  return { isGeographic, metresPerUnit: projection.to_meter ?? 1, project, createLocator };
+  return { isGeographic, convertGridPoint, project, createLocator };
 }

@@ -17,9 +17,9 @@ const DEFAULT_BOUNDS = [
  * Returns the plane points of each way to read /GPTS. A point is latitude then longitude, or a pair
  * of grid coordinates, which writers put in either order.
  */
-function listPlaneReadings(groundPoints, { isGeographic, metresPerUnit, project }) {
+function listPlaneReadings(groundPoints, { isGeographic, convertGridPoint, project }) {
   if (!isGeographic && groundPoints.some(({ x, y }) => Math.abs(x) > 90 || Math.abs(y) > 360)) {
-    const points = groundPoints.map(({ x, y }) => ({ x: x * metresPerUnit, y: y * metresPerUnit }));
+    const points = groundPoints.map(convertGridPoint);
     return [points, points.map(({ x, y }) => ({ x: y, y: x }))];
   }
   const referenceLon = groundPoints[0].y;

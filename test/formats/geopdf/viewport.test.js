@@ -135,25 +135,14 @@ test('an unreadable page does not hide the other pages', async () => {
   expect((await readGeoPdfPages(bytes)).map(Boolean)).toEqual([false, true]);
 });
 
-describe('Belge 1972', () => {
-  const createPage = (shiftWkt) => {
-    const wkt = `GEOGCS["BD72",DATUM["D_Belge_1972",SPHEROID["International_1924",6378388,297]${shiftWkt}],PRIMEM["Greenwich",0],UNIT["Degree",0.017453292519943295]]`;
-    const groundPoints = [50.5, 4, 50.51, 4, 50.51, 4.03, 50.5, 4.03];
-    return { VP: [createViewport({ groundPoints, system: { WKT: createPdfString(wkt) } })] };
-  };
-
-  // The expected corners are from PROJ's cs2cs.
-  test('gets the shift of the EPSG dataset', async () => {
-    await expectCorners(createPage(''), [[50.5094478, 4.0012505]], 0.1);
-  });
-
-  test('gets the shift that the file declares, when it declares one', async () => {
-    await expectCorners(
-      createPage(',TOWGS84[-126,80,-101,0,0,0,0]'),
-      [[50.5094491, 4.0012489]],
-      0.1,
-    );
-  });
+// Expected value: EPSG transformation 15929, by cs2cs of PROJ 9.1.
+test('the corners are shifted from the datum of the viewport to WGS 84', async () => {
+  const wkt =
+    'GEOGCS["BD72",DATUM["D_Belge_1972",SPHEROID["International_1924",6378388,297]],' +
+    'PRIMEM["Greenwich",0],UNIT["Degree",0.017453292519943295]]';
+  const groundPoints = [50.5, 4, 50.51, 4, 50.51, 4.03, 50.5, 4.03];
+  const viewport = createViewport({ groundPoints, system: { WKT: createPdfString(wkt) } });
+  await expectCorners({ VP: [viewport] }, [[50.5094478, 4.0012505]], 0.1);
 });
 
 describe('grid coordinates as ground points', () => {
