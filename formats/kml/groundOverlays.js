@@ -1,12 +1,15 @@
 // Reads the GroundOverlay elements of one KML document (OGC KML 2.2, section 11.2).
-import { XMLParser } from 'fast-xml-parser';
-
 import { convertToRadians, unwrapLongitude } from '../../geodesy/angles.js';
-import { RefusalError } from '../RefusalError.js';
 import { parseDecimal } from '../fieldValues.js';
 import { decodeXml } from '../xml/decodeXml.js';
-import { XML_PARSER_OPTIONS } from '../xml/parserOptions.js';
-import { createKmzLimitError } from './kmzEntries.js';
+import {
+  CONTAINER_NAMES,
+  countGroundOverlays,
+  createKmlParser,
+  getChild,
+  getChildText,
+  listChildren,
+} from './kmlParser.js';
 
 /**
  * @typedef {object} GroundOverlay
@@ -25,45 +28,6 @@ import { createKmzLimitError } from './kmzEntries.js';
 
 export const CROP_DATA_NAME = 'groundsheetCrop';
 
-const CONTAINER_NAMES = ['kml', 'Document', 'Folder'];
-
-const READ_NAMES = new Set([
-  ...CONTAINER_NAMES,
-  ...['GroundOverlay', 'name', 'color', 'drawOrder', 'Region', 'Icon', 'href'],
-  ...['LatLonBox', 'north', 'south', 'east', 'west', 'rotation', 'LatLonQuad', 'coordinates'],
-  ...['ExtendedData', 'Data', 'value'],
-]);
-// 5,000 tiles, each in a folder, have about 100,000.
-const MAX_READ_ELEMENT_COUNT = 200_000;
-
-/** The parser keeps only the elements that are read, so that others cost no memory. */
-function createParser() {
-  let elementCount = 0;
-  return new XMLParser({
-    ...XML_PARSER_OPTIONS,
-    stopNodes: ['*.Placemark', '*.description', '*.Style'],
-    updateTag(name) {
-      if (!READ_NAMES.has(name)) return false;
-      elementCount += 1;
-      if (elementCount > MAX_READ_ELEMENT_COUNT) throw createKmzLimitError('200,000 KML elements');
-      return name;
-    },
-  });
-}
-
-function listChildren(element, name) {
-  return [element?.[name] ?? []].flat();
-}
-
-function getChild(element, name) {
-  return listChildren(element, name)[0];
-}
-
-function getText(element, name) {
-  const child = getChild(element, name);
-  return (typeof child === 'string' ? child : (child?.['#text'] ?? '')).trim();
-}
-
 /** Returns four tuples of numbers, or null. Writers put spaces after the commas too. */
 function parseFourTuples(text) {
   const tuples = text
@@ -80,7 +44,7 @@ function parseFourTuples(text) {
 
 /** The coordinates run anticlockwise from the image's bottom left corner. */
 function readQuadCorners(quad) {
-  const tuples = parseFourTuples(getText(quad, 'coordinates'))?.reverse();
+  const tuples = parseFourTuples(getChildText(quad, 'coordinates'))?.reverse();
   return tuples?.map(([lon, lat]) => ({ lat, lon: unwrapLongitude(lon, tuples[0][0]) })) ?? null;
 }
 
@@ -88,10 +52,10 @@ function readQuadCorners(quad) {
 function readBoxCorners(element) {
   const box = getChild(element, 'LatLonBox');
   const [north, south, east, west] = ['north', 'south', 'east', 'west'].map((side) =>
-    parseDecimal(getText(box, side)),
+    parseDecimal(getChildText(box, side)),
   );
   // KML 2.0 has `rotation` beside the box.
-  const rotationText = getText(box, 'rotation') || getText(element, 'rotation') || '0';
+  const rotationText = getChildText(box, 'rotation') || getChildText(element, 'rotation') || '0';
   const rotationRad = convertToRadians(parseDecimal(rotationText));
   const widthDeg = east - west + (east < west ? 360 : 0);
   const center = { lat: (north + south) / 2, lon: west + widthDeg / 2 };
@@ -114,21 +78,23 @@ function readBoxCorners(element) {
   });
 }
 
-function isOnEarth(corners) {
+function areCornersInRange(corners) {
   return corners?.every(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 540);
 }
 
 /** `color` is aabbggrr. A fully transparent overlay would look like a failed import. */
 function readOpacity(element) {
-  const [, alphaDigits] = /^#?([\da-f]{2})[\da-f]{6}$/i.exec(getText(element, 'color')) ?? [];
-  return Math.round((parseInt(alphaDigits, 16) / 255) * 100) / 100 || undefined;
+  const match = /^#?([\da-f]{2})[\da-f]{6}$/i.exec(getChildText(element, 'color'));
+  if (!match) return undefined;
+  const opacity = Math.round((parseInt(match[1], 16) / 255) * 100) / 100;
+  return opacity > 0 ? opacity : undefined;
 }
 
 function readCropPolygon(element) {
   const data = listChildren(getChild(element, 'ExtendedData'), 'Data').find(
     (candidate) => candidate['@_name'] === CROP_DATA_NAME,
   );
-  return parseFourTuples(getText(data, 'value'))?.map(([x, y]) => ({ x, y }));
+  return parseFourTuples(getChildText(data, 'value'))?.map(([x, y]) => ({ x, y }));
 }
 
 function readGroundOverlay(element, context) {
@@ -136,46 +102,41 @@ function readGroundOverlay(element, context) {
   const corners = quad ? readQuadCorners(quad) : readBoxCorners(element);
   return {
     ...context,
-    name: getText(element, 'name'),
-    href: getText(getChild(element, 'Icon'), 'href'),
-    drawOrder: parseDecimal(getText(element, 'drawOrder')) || 0,
+    name: getChildText(element, 'name'),
+    href: getChildText(getChild(element, 'Icon'), 'href'),
+    drawOrder: parseDecimal(getChildText(element, 'drawOrder')) || 0,
     hasRegion: context.hasRegion || getChild(element, 'Region') !== undefined,
     opacity: readOpacity(element),
     isQuad: Boolean(quad),
-    corners: isOnEarth(corners) ? corners : null,
+    corners: areCornersInRange(corners) ? corners : null,
     cropPolygon: readCropPolygon(element),
   };
 }
 
-function collectGroundOverlays(container, parentContext) {
-  const name = getText(container, 'name');
+/** Returns each GroundOverlay below `container`, with what it inherits from its ancestors. */
+function listOverlayElements(container, parentContext) {
+  const name = getChildText(container, 'name');
   const context = {
     containerName: name || parentContext.containerName,
     documentName: parentContext.documentName || name,
     hasRegion: parentContext.hasRegion || getChild(container, 'Region') !== undefined,
   };
+  const childContainers = CONTAINER_NAMES.flatMap((tagName) => listChildren(container, tagName));
   return [
-    ...listChildren(container, 'GroundOverlay').map((child) => readGroundOverlay(child, context)),
-    ...CONTAINER_NAMES.flatMap((containerName) => listChildren(container, containerName)).flatMap(
-      (child) => collectGroundOverlays(child, context),
-    ),
+    ...listChildren(container, 'GroundOverlay').map((element) => ({ element, context })),
+    ...childContainers.flatMap((child) => listOverlayElements(child, context)),
   ];
 }
 
-function parseKml(bytes) {
-  try {
-    return createParser().parse(decodeXml(bytes));
-  } catch (error) {
-    if (error instanceof RefusalError) throw error;
-    throw new RefusalError('damagedKml', 'The KML in this file is damaged', {
-      detail: 'Export or download it again.',
-      cause: error,
-    });
-  }
-}
-
-/** @returns {GroundOverlay[]} */
+/** @returns {{ overlays: GroundOverlay[], hasMalformedOverlay: boolean }} */
 export function readGroundOverlays(bytes) {
-  const context = { containerName: '', documentName: '', hasRegion: false };
-  return collectGroundOverlays(parseKml(bytes), context);
+  const text = decodeXml(bytes);
+  const parser = createKmlParser();
+  const rootContext = { containerName: '', documentName: '', hasRegion: false };
+  const overlays = [];
+  for (const { element, context } of listOverlayElements(parser.parseDocument(text), rootContext)) {
+    const parsedElement = parser.parseGroundOverlay(element);
+    if (parsedElement) overlays.push(readGroundOverlay(parsedElement, context));
+  }
+  return { overlays, hasMalformedOverlay: overlays.length < countGroundOverlays(text) };
 }

@@ -1,13 +1,5 @@
-import { RefusalError } from '../RefusalError.js';
-
 const REMOTE_HREF_PATTERN = /^(https?|ftp):/i;
 const PERCENT_ESCAPES_PATTERN = /(%[\da-f]{2})+/gi;
-
-export function createKmzLimitError(limitText) {
-  return new RefusalError('kmzTooLarge', 'This map file is too large', {
-    detail: `The limit is ${limitText}. Export a smaller area.`,
-  });
-}
 
 export function listKmlEntries(zip) {
   return zip.entries.filter(({ name }) => /\.kml$/i.test(name));

@@ -7,12 +7,8 @@ import { cleanLine } from '../fieldValues.js';
 import { hasZipSignature } from '../zip/centralDirectory.js';
 import { openZip } from '../zip/openZip.js';
 import { readGroundOverlays } from './groundOverlays.js';
-import {
-  createEntryResolver,
-  createKmzLimitError,
-  isRemoteHref,
-  listKmlEntries,
-} from './kmzEntries.js';
+import { createEntryResolver, isRemoteHref, listKmlEntries } from './kmzEntries.js';
+import { createDamagedKmlError, createKmzLimitError } from './kmzErrors.js';
 import { computeMosaic } from './mosaic.js';
 import { groupTiles } from './tileGroups.js';
 
@@ -30,7 +26,7 @@ const MAX_IMAGE_BYTE_COUNT = 200_000_000;
 const MAX_TILE_COUNT = 5000;
 const MAX_OVERLAY_COUNT = 50;
 
-function requireAtMost(count, limit, limitText) {
+function requireWithinLimit(count, limit, limitText) {
   if (count > limit) throw createKmzLimitError(limitText);
 }
 
@@ -46,24 +42,31 @@ function wrapBareKml(byteSource) {
 async function readAllGroundOverlays(zip, { signal, onProgress }) {
   const kmlEntries = listKmlEntries(zip);
   const kmlByteCount = kmlEntries.reduce((sum, { size }) => sum + size, 0);
-  requireAtMost(kmlByteCount, MAX_KML_BYTE_COUNT, `${formatByteCount(MAX_KML_BYTE_COUNT)} of KML`);
+  requireWithinLimit(
+    kmlByteCount,
+    MAX_KML_BYTE_COUNT,
+    `${formatByteCount(MAX_KML_BYTE_COUNT)} of KML`,
+  );
 
   const resolveHref = createEntryResolver(zip.entries);
   const awaitCheckpoint = createCheckpoint(signal);
-  const overlays = [];
+  const groundOverlays = [];
+  const markupErrors = [];
   for (const [index, entry] of kmlEntries.entries()) {
     const bytes = await zip.readEntry(entry, { maxSize: MAX_KML_BYTE_COUNT, signal });
-    for (const overlay of readGroundOverlays(bytes)) {
-      overlays.push({ ...overlay, imageEntry: resolveHref(overlay.href, entry.name) });
+    const { overlays, hasMalformedOverlay } = readGroundOverlays(bytes);
+    if (hasMalformedOverlay) markupErrors.push(createDamagedKmlError());
+    for (const overlay of overlays) {
+      groundOverlays.push({ ...overlay, imageEntry: resolveHref(overlay.href, entry.name) });
     }
-    requireAtMost(overlays.length, MAX_TILE_COUNT, '5,000 image tiles');
+    requireWithinLimit(groundOverlays.length, MAX_TILE_COUNT, '5,000 image tiles');
     onProgress?.((index + 1) / kmlEntries.length);
     await awaitCheckpoint();
   }
-  return overlays;
+  return { groundOverlays, markupErrors };
 }
 
-function findProblem({ href, imageEntry, corners }) {
+function findOverlayError({ href, imageEntry, corners }) {
   if (isRemoteHref(href)) {
     return new RefusalError('remoteImage', 'The map image is a web link', {
       detail: 'Groundsheet never downloads images. Save the map as a KMZ with its image inside.',
@@ -77,22 +80,32 @@ function findProblem({ href, imageEntry, corners }) {
   return corners && isUnmirrored(corners) ? null : createInvalidPositionError();
 }
 
+/** Returns the usable overlays in drawing order, and an error for each of the others. */
+function partitionOverlays(groundOverlays) {
+  const usableOverlays = [];
+  const overlayErrors = [];
+  for (const overlay of groundOverlays) {
+    const error = findOverlayError(overlay);
+    if (error) overlayErrors.push(error);
+    else usableOverlays.push(overlay);
+  }
+  usableOverlays.sort((first, second) => first.drawOrder - second.drawOrder);
+  return { usableOverlays, overlayErrors };
+}
+
 /** A tile is often named after its image file, which says less than its folder's name. */
 function chooseName(tiles) {
   const { name, containerName, documentName, href } = tiles[0];
-  const isFileName = href
-    .split(/[/\\]/)
-    .pop()
-    .startsWith(`${name.replace(/\.\w+$/, '')}.`);
-  const candidates = tiles.length > 1 ? [documentName] : [!isFileName && name, containerName, name];
-  const chosenName = candidates.find(Boolean) ?? '';
-  return cleanLine(chosenName.replace(/\.km[lz]$/i, ''), RECORD_LIMITS.nameLength);
+  if (tiles.length > 1) return documentName;
+  const imageFileName = href.split(/[/\\]/).pop();
+  const isNamedAfterImage = imageFileName.startsWith(`${name.replace(/\.\w+$/, '')}.`);
+  return isNamedAfterImage ? containerName || name : name || containerName;
 }
 
 function createKmzOverlay(zip, tiles, signal) {
   const { regions, georeference } = computeMosaic(tiles);
   return {
-    name: chooseName(tiles),
+    name: cleanLine(chooseName(tiles).replace(/\.km[lz]$/i, ''), RECORD_LIMITS.nameLength),
     opacity: tiles[0].opacity ?? DEFAULT_OPACITY,
     georeference,
     cropPolygon: tiles.length === 1 ? tiles[0].cropPolygon : undefined,
@@ -105,27 +118,28 @@ function createKmzOverlay(zip, tiles, signal) {
 
 /**
  * Reads a KMZ, or a bare KML in order to say why it has no image. One unusable overlay becomes a
- * warning; with none left, the first problem is thrown. `byteSource` must stay open for `readBytes`.
+ * warning; with none left, the first error is thrown. `byteSource` must stay open for `readBytes`.
  *
  * @returns {Promise<{ overlays: KmzOverlay[], warnings: string[] }>} The bottom overlay first.
  */
 export async function readKmz(byteSource, taskOptions = {}) {
   const isZip = hasZipSignature(await byteSource.read(0, 4));
   const zip = isZip ? await openZip(byteSource) : wrapBareKml(byteSource);
-  const groundOverlays = await readAllGroundOverlays(zip, taskOptions);
-  if (groundOverlays.length === 0) {
+  const { groundOverlays, markupErrors } = await readAllGroundOverlays(zip, taskOptions);
+  if (groundOverlays.length === 0 && markupErrors.length === 0) {
     throw new RefusalError('noGroundOverlay', 'This file has no map image', {
       detail: 'Only image overlays are read from KMZ and KML. For places, export a GPX file.',
     });
   }
 
-  const findings = groundOverlays.map(findProblem);
-  const problems = findings.filter(Boolean);
-  const usableOverlays = groundOverlays
-    .filter((_, index) => !findings[index])
-    .sort((first, second) => first.drawOrder - second.drawOrder);
+  const { usableOverlays, overlayErrors } = partitionOverlays(groundOverlays);
+  const errors = [...markupErrors, ...overlayErrors];
   const groups = await groupTiles(usableOverlays, createCheckpoint(taskOptions.signal));
-  requireAtMost(groups.length, MAX_OVERLAY_COUNT, `${MAX_OVERLAY_COUNT} separate maps in one file`);
+  requireWithinLimit(
+    groups.length,
+    MAX_OVERLAY_COUNT,
+    `${MAX_OVERLAY_COUNT} separate maps in one file`,
+  );
 
   const overlays = [];
   for (const tiles of groups) {
@@ -133,10 +147,10 @@ export async function readKmz(byteSource, taskOptions = {}) {
       overlays.push(createKmzOverlay(zip, tiles, taskOptions.signal));
     } catch (error) {
       if (!(error instanceof RefusalError)) throw error;
-      problems.push(error);
+      errors.push(error);
     }
   }
-  if (overlays.length === 0) throw problems[0];
-  const warnings = problems.map(({ message }) => `Part of this file was left out. ${message}.`);
+  if (overlays.length === 0) throw errors[0];
+  const warnings = errors.map(({ message }) => `Part of this file was left out. ${message}.`);
   return { overlays, warnings: [...new Set(warnings)] };
 }

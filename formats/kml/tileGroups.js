@@ -3,7 +3,7 @@ import { unwrapLongitude } from '../../geodesy/angles.js';
 import { applyHomography, computeHomography, invertHomography } from '../../geodesy/homography.js';
 import { listRectangleCorners } from '../../geodesy/rectangles.js';
 import { computeBoundingRegion, WHOLE_REGION } from '../georeference.js';
-import { createKmzLimitError } from './kmzEntries.js';
+import { createKmzLimitError } from './kmzErrors.js';
 
 // Fractions of a tile's side or area.
 const EDGE_TOLERANCE = 0.02;

@@ -18,22 +18,17 @@ const GPX_OMITTED_NAMES = [
   ...['description', 'CacheImages', 'LogImages', 'placed_by', 'owner', 'country', 'state'],
 ];
 
-const GPX_SPLITTING = {
+const GPX_SPLITTER_OPTIONS = {
   entryName: 'wpt',
   omittedNames: GPX_OMITTED_NAMES,
-  bareNames: ['cache'],
-  notedNames: ['gpx', 'trk', 'rte'],
+  attributelessNames: ['cache'],
+  trackedNames: ['gpx', 'trk', 'rte'],
 };
-const LOC_SPLITTING = {
-  entryName: 'waypoint',
-  omittedNames: [],
-  bareNames: [],
-  notedNames: ['loc'],
-};
+const LOC_SPLITTER_OPTIONS = { entryName: 'waypoint', trackedNames: ['loc'] };
 
 const FORMATS = new Map([
-  ['gpx', { splitting: GPX_SPLITTING, readEntry: readGpxEntry }],
-  ['loc', { splitting: LOC_SPLITTING, readEntry: readLocEntry }],
+  ['gpx', { splitterOptions: GPX_SPLITTER_OPTIONS, readEntry: readGpxEntry }],
+  ['loc', { splitterOptions: LOC_SPLITTER_OPTIONS, readEntry: readLocEntry }],
 ]);
 
 function identifyDocument(headerBytes) {
@@ -62,14 +57,15 @@ function identifyDocument(headerBytes) {
  * @param {() => Promise<void>} options.awaitCheckpoint
  */
 export function createDocumentReader(headerBytes, { onEntry, awaitCheckpoint }) {
-  const { rootName, splitting, readEntry, creator, isEmptyElement } = identifyDocument(headerBytes);
+  const { rootName, splitterOptions, readEntry, creator, isEmptyElement } =
+    identifyDocument(headerBytes);
   const decoder = createXmlDecoder(headerBytes);
-  const splitter = createEntrySplitter(splitting);
+  const splitter = createEntrySplitter(splitterOptions);
   let batch = [];
   let batchLength = 0;
 
   function flushBatch() {
-    for (const element of parseEntries(batch, splitting.entryName)) {
+    for (const element of parseEntries(batch, splitterOptions.entryName)) {
       onEntry(element ? readEntry(element, creator) : { skipReason: 'malformed' });
     }
     batch = [];

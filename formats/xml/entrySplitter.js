@@ -3,13 +3,17 @@
 
 const PREFIX_SOURCE = '(?:[\\w.-]+:)?';
 const SECTION_TERMINATORS = { '<![CDATA[': '\\]\\]>', '<!--': '-->' };
+// The capture groups of a token that is a tag. A token that opens a section has none.
+const SLASH_GROUP = 1;
+const PREFIX_GROUP = 2;
+const NAME_GROUP = 3;
 
 /**
  * @typedef {object} SplitterOptions Element names have no namespace prefix.
  * @property {string} entryName
- * @property {string[]} omittedNames Descendants of an entry that are cut from its markup.
- * @property {string[]} bareNames Descendants of an entry whose attributes are cut.
- * @property {string[]} notedNames Elements outside entries whose end tag is recorded.
+ * @property {string[]} [omittedNames] Descendants of an entry that are cut from its markup.
+ * @property {string[]} [attributelessNames] Descendants of an entry whose attributes are cut.
+ * @property {string[]} [trackedNames] Elements outside entries whose end tag is recorded.
  */
 
 function createSectionPatterns(entryName) {
@@ -72,7 +76,7 @@ function applyOmission(entry, text, token) {
  * searches are several times as fast as the token pattern.
  */
 function findPlainContentEnd(text, token, entryName) {
-  const endIndex = text.indexOf(`</${token[2]}${token[3]}>`, token.index);
+  const endIndex = text.indexOf(`</${token[PREFIX_GROUP]}${token[NAME_GROUP]}>`, token.index);
   if (endIndex === -1) return -1;
   const content = text.slice(token.index, endIndex);
   return content.includes('<!') || content.includes(entryName) ? -1 : endIndex;
@@ -88,8 +92,13 @@ function closeEntry(entry, text, endIndex) {
 }
 
 /** @param {SplitterOptions} options */
-export function createEntrySplitter({ entryName, omittedNames, bareNames, notedNames }) {
-  const nameSource = [entryName, ...omittedNames, ...bareNames, ...notedNames].join('|');
+export function createEntrySplitter({
+  entryName,
+  omittedNames = [],
+  attributelessNames = [],
+  trackedNames = [],
+}) {
+  const nameSource = [entryName, ...omittedNames, ...attributelessNames, ...trackedNames].join('|');
   const tokenPattern = new RegExp(
     `<(?:(/?)(${PREFIX_SOURCE})(${nameSource})(?:>|[\\s/][^<>]*>?)|!\\[CDATA\\[|!--)`,
     'g',
@@ -117,7 +126,7 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
   function handleOmittedTag(text, token) {
     const tag = token[0];
     const tagEndIndex = token.index + tag.length;
-    const isOpening = entry.omittedName === null && !token[1] && !tag.endsWith('/>');
+    const isOpening = entry.omittedName === null && !token[SLASH_GROUP] && !tag.endsWith('/>');
     const endIndex = isOpening && canSkipContent ? findPlainContentEnd(text, token, entryName) : -1;
     if (endIndex === -1) {
       if (isOpening) canSkipContent = false;
@@ -131,10 +140,10 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
 
   /** Returns the index at which scanning continues. */
   function handleOtherTag(text, token) {
-    const name = token[3];
+    const name = token[NAME_GROUP];
     if (entry !== null && omittedNames.includes(name)) return handleOmittedTag(text, token);
-    if (entry !== null && bareNames.includes(name)) cutAttributes(entry, text, token);
-    else if (token[1]) closedNames.add(name);
+    if (entry !== null && attributelessNames.includes(name)) cutAttributes(entry, text, token);
+    else if (token[SLASH_GROUP]) closedNames.add(name);
     return token.index + token[0].length;
   }
 
@@ -147,15 +156,15 @@ export function createEntrySplitter({ entryName, omittedNames, bareNames, notedN
       const token = matchFrom(tokenPattern, text, index);
       if (!token || token.index >= limitIndex) return Math.max(index, limitIndex);
       index = tokenPattern.lastIndex;
-      if (token[3] === entryName) yield* handleEntryTag(text, token);
-      else if (token[3]) index = handleOtherTag(text, token);
+      if (token[NAME_GROUP] === entryName) yield* handleEntryTag(text, token);
+      else if (token[NAME_GROUP]) index = handleOtherTag(text, token);
       else index = findSectionEnd(sectionPatterns[token[0]], text, index, isFinal);
       if (index === -1) return token.index;
     }
   }
 
   return {
-    /** Has each of `notedNames` whose end tag has been seen. */
+    /** Has each of `trackedNames` whose end tag has been seen. */
     closedNames,
 
     /** Yields the markup of each entry that `text` completes, or null for a broken one. */

@@ -135,6 +135,64 @@ describe('images', () => {
   });
 });
 
+describe('malformed markup', () => {
+  const DAMAGE_WARNING = 'Part of this file was left out. The KML in this file is damaged.';
+
+  /** Overlays with different `west` values lie apart. */
+  const formatNamedOverlay = (name, west) =>
+    formatBoxOverlay({ west, east: west + 0.02, markup: `<name>${name}</name>` });
+  const readBetweenIntactOverlays = (markup) =>
+    readContent(`${formatNamedOverlay('A', 11)}${markup}${formatNamedOverlay('C', 12)}`);
+
+  describe.each([
+    ['an unclosed child', formatBoxOverlay({ markup: '<name>B' })],
+    ['an unclosed child that is not read', formatBoxOverlay({ markup: '<altitude>0' })],
+    ['an unclosed description', formatBoxOverlay({ markup: '<description>B' })],
+    ['stray end tags', formatBoxOverlay({ markup: '</name></name></name>' })],
+    ['a stray end tag before its rotation', formatBoxOverlay({ west: '10</west>', rotation: 30 })],
+    ['a misspelt start tag', formatBoxOverlay().replace('<GroundOverlay>', '<GroundOverlya>')],
+  ])('in an overlay with %s', (_, markup) => {
+    test('leaves its siblings readable', async () => {
+      const { overlays } = await readBetweenIntactOverlays(markup);
+      expect(overlays.map(({ name }) => name)).toEqual(['A', 'C']);
+    });
+
+    test('gives a warning', async () => {
+      expect((await readBetweenIntactOverlays(markup)).warnings).toEqual([DAMAGE_WARNING]);
+    });
+  });
+
+  test('that hides an intact overlay gives a warning', async () => {
+    const { warnings } = await readBetweenIntactOverlays('<Folder><name>B');
+    expect(warnings).toEqual([DAMAGE_WARNING]);
+  });
+
+  test.each([
+    ['the only overlay', formatBoxOverlay({ markup: '<name>B' })],
+    ['the end tag of an overlay', formatBoxOverlay().replace('</GroundOverlay>', '')],
+  ])('in %s is refused as damaged', async (_, content) => {
+    await expect(readContent(content)).rejects.toMatchObject({ code: 'damagedKml' });
+  });
+
+  test.each([
+    ['HTML in a description', formatBoxOverlay({ markup: '<description>A<br>B</description>' })],
+    ['an overlay in a comment', `<!-- ${formatBoxOverlay()} -->${formatBoxOverlay()}`],
+    [
+      'a tour that animates an overlay',
+      `${formatBoxOverlay()}<gx:Tour><Update><Change><GroundOverlay targetId="a"/></Change></Update></gx:Tour>`,
+    ],
+    ['an id attribute', formatBoxOverlay().replace('<GroundOverlay>', '<GroundOverlay id="a">')],
+    ['a namespace prefix', formatBoxOverlay().replaceAll('GroundOverlay', 'k:GroundOverlay')],
+  ])('is not reported for %s', async (_, content) => {
+    expect((await readContent(content)).warnings).toEqual([]);
+  });
+});
+
+test('a GroundOverlay can be the root element', async () => {
+  const files = { 'doc.kml': formatBoxOverlay(), 'map.png': 'image' };
+  expect((await readContent('', files)).overlays).toHaveLength(1);
+});
+
 test.each([
   ['<name>North loop</name>', 'North loop'],
   ['<name>map</name>', 'Valley'],

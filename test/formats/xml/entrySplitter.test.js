@@ -6,8 +6,7 @@ function splitChunks(...chunks) {
   const splitter = createEntrySplitter({
     entryName: 'wpt',
     omittedNames: ['logs'],
-    bareNames: ['cache'],
-    notedNames: [],
+    attributelessNames: ['cache'],
   });
   return [
     ...chunks.flatMap((chunk) => [...splitter.split(chunk, false)]),
@@ -33,7 +32,7 @@ test('cuts an omitted element, whatever it holds', () => {
   ]);
 });
 
-test('cuts the attributes of a bare element', () => {
+test('cuts the attributes of an element in attributelessNames', () => {
   expect(splitChunks('<wpt a="1"><x:cache id="1">b</x:cache></wpt>')).toEqual([
     '<wpt a="1"><x:cache>b</x:cache></wpt>',
   ]);
