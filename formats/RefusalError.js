@@ -13,3 +13,8 @@ export class RefusalError extends Error {
     this.cause = cause;
   }
 }
+
+/** `detail` says why the file cannot be used, or which files can. */
+export function createUnsupportedFileError(detail, cause) {
+  return new RefusalError('unsupportedFile', 'Unsupported file', { detail, cause });
+}

@@ -1,7 +1,7 @@
 // The zip that backups and overlay packages share: manifest.json and images/<overlayId>.<ext>.
 import { formatByteCount } from './byteSize.js';
 import { decodeManifest, identifyManifest, parseManifest } from './manifest.js';
-import { RefusalError } from './RefusalError.js';
+import { createUnsupportedFileError, RefusalError } from './RefusalError.js';
 import { openZip } from './zip/openZip.js';
 import { createCorruptZipError, createZipLimitError } from './zip/zipErrors.js';
 
@@ -99,9 +99,7 @@ export async function readArchive(zip, taskOptions = {}) {
   const manifestEntry = findManifestEntry(zip);
   const manifest = manifestEntry && (await readManifest(zip, manifestEntry, taskOptions));
   if (!identifyManifest(manifest)) {
-    throw new RefusalError('unsupportedFile', 'Unsupported file', {
-      detail: 'This zip is not a Groundsheet backup or overlay package.',
-    });
+    throw createUnsupportedFileError('This zip is not a Groundsheet backup or overlay package.');
   }
   const archive = await parseManifest(manifest, taskOptions);
   requireSafeNames(zip);

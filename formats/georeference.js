@@ -17,24 +17,17 @@ import { RefusalError } from './RefusalError.js';
 
 export const WHOLE_REGION = { x: 0, y: 0, width: 1, height: 1 };
 
+// Web Mercator ends at 85.0511°, and files round that up.
 const MAX_LATITUDE = 85.06;
 const NOMINAL_SIZE = { widthPx: 4000, heightPx: 4000 };
 // Errors of the drawn overlay, as fractions of its diagonal.
-const NEGLIGIBLE_ERROR = 0.0002;
-const MAX_ERROR = 0.005;
+const NEGLIGIBLE_ERROR_RATIO = 0.0002;
+const MAX_ERROR_RATIO = 0.005;
 
 export function createInvalidPositionError(cause) {
   return new RefusalError('invalidGeoreference', 'The map position in this file is not valid', {
     cause,
   });
-}
-
-/** Returns the smallest region that holds `points`. */
-export function computeBoundingRegion(points) {
-  const xs = points.map((point) => point.x);
-  const ys = points.map((point) => point.y);
-  const [x, y] = [Math.min(...xs), Math.min(...ys)];
-  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
 
 function listGridPoints({ x, y, width, height }, intervalCount) {
@@ -68,11 +61,11 @@ export function isUnmirrored(corners) {
   return measurePlaneDistance(first, third) > 0 && turn < 0 && isConvexQuadrilateral(vertices);
 }
 
-function measureWorstErrorM(points, probes) {
+function measureMaxErrorM(points, samplePoints) {
   const { transform } = fitTransform(createControlPoints({ points }, NOMINAL_SIZE), NOMINAL_SIZE);
   if (!transform) throw createInvalidPositionError();
-  const errorsM = createControlPoints({ points: probes }, NOMINAL_SIZE).map((probe) =>
-    computeDistance(probe, projectImagePoint(transform, probe)),
+  const errorsM = createControlPoints({ points: samplePoints }, NOMINAL_SIZE).map((samplePoint) =>
+    computeDistance(samplePoint, projectImagePoint(transform, samplePoint)),
   );
   return Math.max(...errorsM);
 }
@@ -87,7 +80,7 @@ function measureWorstErrorM(points, probes) {
  * @returns {Georeference}
  */
 export function createGeoreference(locatePoint, mapRegion = WHOLE_REGION) {
-  function locateChecked(point) {
+  function locateValidPoint(point) {
     const { lat, lon } = locatePoint(point);
     if (!(Math.abs(lat) <= 90 && Number.isFinite(lon))) throw createInvalidPositionError();
     if (Math.abs(lat) > MAX_LATITUDE) {
@@ -95,26 +88,25 @@ export function createGeoreference(locatePoint, mapRegion = WHOLE_REGION) {
     }
     return { lat, lon: wrapLongitude(lon) };
   }
-  const locateAll = (points) => points.map((point) => ({ ...point, ...locateChecked(point) }));
+  const locatePoints = (points) =>
+    points.map((point) => ({ ...point, ...locateValidPoint(point) }));
 
-  const corners = listRectangleCorners(WHOLE_REGION).map(locateChecked);
-  const cornerPoints = locateAll(listRectangleCorners(mapRegion));
+  const corners = listRectangleCorners(WHOLE_REGION).map(locateValidPoint);
+  const cornerPoints = locatePoints(listRectangleCorners(mapRegion));
   if (!isUnmirrored(cornerPoints)) throw createInvalidPositionError();
 
-  const probes = locateAll(listGridPoints(mapRegion, 4));
+  const samplePoints = locatePoints(listGridPoints(mapRegion, 4));
   const diagonalM = computeDistance(cornerPoints[0], cornerPoints[2]);
-  if (measureWorstErrorM(cornerPoints, probes) <= NEGLIGIBLE_ERROR * diagonalM) {
+  if (measureMaxErrorM(cornerPoints, samplePoints) <= NEGLIGIBLE_ERROR_RATIO * diagonalM) {
     return { points: cornerPoints, corners };
   }
-  const gridPoints = locateAll(listGridPoints(mapRegion, 2));
-  if (measureWorstErrorM(gridPoints, probes) <= MAX_ERROR * diagonalM) {
+  const gridPoints = locatePoints(listGridPoints(mapRegion, 2));
+  if (measureMaxErrorM(gridPoints, samplePoints) <= MAX_ERROR_RATIO * diagonalM) {
     return { points: gridPoints, corners };
   }
   throw new RefusalError(
     'areaTooLarge',
     'This map covers too large an area to be placed accurately',
-    {
-      detail: 'Export a smaller area, or export it in the Web Mercator projection.',
-    },
+    { detail: 'Export a smaller area, or export it in the Web Mercator projection.' },
   );
 }

@@ -1,10 +1,11 @@
 import { identifyArchive } from './archive.js';
 import { detectImageType } from './imageType.js';
 import { listKmlEntries } from './kml/kmzEntries.js';
-import { RefusalError } from './RefusalError.js';
-import { hasWaypointEntries, isBinaryLoc } from './waypoints/detection.js';
+import { readLatin1 } from './latin1.js';
+import { createUnsupportedFileError } from './RefusalError.js';
+import { isBinaryLoc, listWaypointEntries } from './waypoints/detection.js';
 import { findRootElementName, XML_HEADER_BYTE_COUNT } from './xml/rootElement.js';
-import { hasZipSignature } from './zip/centralDirectory.js';
+import { isZipFile } from './zip/centralDirectory.js';
 import { openZip } from './zip/openZip.js';
 
 /** @typedef {'image' | 'pdf' | 'kml' | 'kmz' | 'overlayPackage' | 'backup' | 'waypoints'} FileKind */
@@ -23,14 +24,14 @@ async function identifyZip(byteSource) {
   const zip = await openZip(byteSource);
   const archiveKind = await identifyArchive(zip);
   if (archiveKind) return archiveKind;
-  if (hasWaypointEntries(zip)) return 'waypoints';
+  if (listWaypointEntries(zip).length > 0) return 'waypoints';
   return listKmlEntries(zip).length > 0 ? 'kmz' : undefined;
 }
 
-async function findKind(byteSource) {
+async function findFileKind(byteSource) {
+  if (await isZipFile(byteSource)) return identifyZip(byteSource);
   const headerBytes = await byteSource.read(0, XML_HEADER_BYTE_COUNT);
-  const headerText = String.fromCharCode(...headerBytes.subarray(0, PDF_SIGNATURE_RANGE));
-  if (hasZipSignature(headerBytes)) return identifyZip(byteSource);
+  const headerText = readLatin1(headerBytes, 0, PDF_SIGNATURE_RANGE);
   if (detectImageType(headerBytes)) return 'image';
   if (isBinaryLoc(headerBytes)) return 'waypoints';
   const xmlKind = KINDS_BY_ROOT_ELEMENT.get(findRootElementName(headerBytes)?.toLowerCase());
@@ -44,12 +45,11 @@ async function findKind(byteSource) {
  * @returns {Promise<FileKind>}
  */
 export async function identifyFile(byteSource) {
-  const kind = await findKind(byteSource);
+  const kind = await findFileKind(byteSource);
   if (kind) return kind;
-  throw new RefusalError('unsupportedFile', 'Unsupported file', {
-    detail:
-      byteSource.size === 0
-        ? 'The file is empty. Download or copy it again.'
-        : 'Groundsheet opens pictures, PDF, KMZ, GPX and LOC files, and its own packages and backups.',
-  });
+  throw createUnsupportedFileError(
+    byteSource.size === 0
+      ? 'The file is empty. Download or copy it again.'
+      : 'Groundsheet opens pictures, PDF, KMZ, GPX and LOC files, and its own packages and backups.',
+  );
 }

@@ -1,3 +1,5 @@
+import { readLatin1 } from './latin1.js';
+
 /** @typedef {'jpeg' | 'png' | 'webp' | 'heic' | 'avif' | 'gif' | 'bmp' | 'tiff'} ImageType */
 
 const SIGNATURE_BYTE_COUNT = 32;
@@ -23,10 +25,6 @@ const WEBP_ALPHA_FLAG = 0x10;
 // The auxiliary image types that mark an alpha plane in HEIC and AVIF (ISO/IEC 23008-12).
 const HEIF_ALPHA_PATTERN = /hevc:2015:auxid:1|auxiliary:alpha/;
 const HEIF_METADATA_BYTE_COUNT = 8192;
-
-function readLatin1(bytes, start, end) {
-  return String.fromCharCode(...bytes.subarray(start, end));
-}
 
 /**
  * @param {Uint8Array} headerBytes At least the first 32 bytes of a file.

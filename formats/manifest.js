@@ -111,7 +111,7 @@ async function parseCollection(name, values, awaitCheckpoint) {
   return [...recordsById.values()];
 }
 
-// The stored transform serves only when the points no longer fit, so that no alignment is lost.
+// The stored transform is used only when the points no longer fit, so that no alignment is lost.
 function deriveAlignment(overlay, points) {
   if (overlay.state === 'unaligned') return { ...overlay, transform: null };
   points.sort((first, second) => first.index - second.index);

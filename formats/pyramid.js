@@ -16,7 +16,7 @@ export function getOverviewLevel({ widthPx, heightPx }) {
   return Math.max(0, Math.ceil(Math.log2(Math.max(widthPx, heightPx) / MAX_OVERVIEW_SIDE_PX)));
 }
 
-export function getTileGrid(size, level) {
+function getTileGrid(size, level) {
   const { widthPx, heightPx } = getLevelSize(size, level);
   return {
     columnCount: Math.ceil(widthPx / TILE_SIZE_PX),

@@ -2,6 +2,8 @@
 // optional field or relax a rule; it may never tighten one.
 import * as v from 'valibot';
 
+import { COORDINATE_FORMATS } from '../geodesy/coordinateFormat.js';
+
 /**
  * @typedef {object} Overlay
  * @property {string} id
@@ -222,13 +224,7 @@ export const settingsSchema = v.partial(
     units: v.picklist(['metric', 'imperial']),
     activeOverlayId: v.nullable(id),
     navTargetId: v.nullable(id),
-    coordinateFormat: v.picklist([
-      'decimal',
-      'degreesMinutes',
-      'degreesMinutesSeconds',
-      'utm',
-      'mgrs',
-    ]),
+    coordinateFormat: v.picklist(COORDINATE_FORMATS),
     northReference: v.picklist(['true', 'magnetic']),
     hiddenGroups: v.array(text),
     lastBackupAt: v.nullable(timestampSchema),

@@ -3,30 +3,33 @@
 import { open } from 'node:fs/promises';
 import path from 'node:path';
 
-import { describeFile } from './inspect/describeFile.js';
 import { RefusalError } from '../formats/RefusalError.js';
+import { describeFile } from './inspect/describeFile.js';
 
 async function openFile(filePath) {
   try {
-    const handle = await open(filePath);
-    const stats = await handle.stat();
-    if (stats.isFile()) return { handle, size: stats.size };
-    await handle.close();
-  } catch (error) {
-    throw new RefusalError('unreadablePath', `Cannot open ${filePath}: ${error.code}`);
+    return await open(filePath);
+  } catch (cause) {
+    throw new RefusalError('unreadablePath', `Cannot open ${filePath}: ${cause.code}`, { cause });
   }
-  throw new RefusalError('unreadablePath', `${filePath} is not a file`);
 }
 
-async function inspectFile(filePath) {
-  const { handle, size } = await openFile(filePath);
+/** @returns {import('../formats/byteSource.js').ByteSource} */
+function createFileSource(handle, size) {
   async function read(offset, length) {
     const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
     await handle.read(bytes, 0, bytes.length, offset);
     return bytes;
   }
+  return { size, read };
+}
+
+async function inspectFile(filePath) {
+  const handle = await openFile(filePath);
   try {
-    return await describeFile({ size, read }, path.parse(filePath).name);
+    const stats = await handle.stat();
+    if (!stats.isFile()) throw new RefusalError('unreadablePath', `${filePath} is not a file`);
+    return await describeFile(createFileSource(handle, stats.size), path.parse(filePath).name);
   } finally {
     await handle.close();
   }

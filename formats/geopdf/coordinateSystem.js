@@ -77,7 +77,7 @@ function isSouthOriented({ projName }, gridPoint) {
   return /south.orientated/i.test(projName) || (/^krovak/i.test(projName) && gridPoint.x > 0);
 }
 
-function requireFinite(point) {
+function requireFinitePoint(point) {
   if (!(Number.isFinite(point?.x) && Number.isFinite(point.y))) throw createInvalidPositionError();
   return point;
 }
@@ -99,14 +99,14 @@ export function createCoordinateSystem(definition) {
   // A projection's own forward and inverse leave out the datum, the linear unit and the axis order.
   function project({ lat, lon }) {
     if (isGeographic) return { x: lon, y: lat };
-    return requireFinite(
+    return requireFinitePoint(
       projection.forward({ x: convertToRadians(lon), y: convertToRadians(lat) }),
     );
   }
 
   function unproject({ x, y }) {
     if (isGeographic) return { lat: y, lon: x };
-    const radians = requireFinite(projection.inverse({ x, y }));
+    const radians = requireFinitePoint(projection.inverse({ x, y }));
     return { lat: convertToDegrees(radians.y), lon: convertToDegrees(radians.x) };
   }
 
@@ -117,7 +117,7 @@ export function createCoordinateSystem(definition) {
     const converter = proj4(datum, 'EPSG:4326');
     return (point) => {
       const { lat, lon } = unproject(point);
-      const shifted = requireFinite(converter.forward({ x: lon, y: lat }));
+      const shifted = requireFinitePoint(converter.forward({ x: lon, y: lat }));
       return { lat: shifted.y, lon: shifted.x };
     };
   }

@@ -2,7 +2,7 @@
 import { createInvalidPositionError } from '../georeference.js';
 import { createCoordinateSystem } from './coordinateSystem.js';
 import { formatProjString } from './lgiProjection.js';
-import { findLargest, fitPageToPlane } from './mapFrame.js';
+import { findLargestFrame, fitPageToPlane } from './mapFrame.js';
 import { convertToNumbers, getEntry, getPoints, listElements } from './pdfValues.js';
 
 function readMatrix(frame) {
@@ -20,7 +20,7 @@ function readMatrix(frame) {
 export function readLgiFrame(pageDictionary) {
   const frames = listElements(getEntry(pageDictionary, 'LGIDict'));
   if (frames.length === 0) return null;
-  const frame = findLargest(frames, (candidate) => getPoints(candidate, 'Neatline'));
+  const frame = findLargestFrame(frames, (candidate) => getPoints(candidate, 'Neatline'));
   return {
     outline: getPoints(frame, 'Neatline'),
     pageToPlaneMatrix: readMatrix(frame),

@@ -39,25 +39,25 @@ const ELLIPSOIDS = { WE: 'WGS84', RF: 'GRS80', CC: 'clrk66', IN: 'intl', BR: 'be
 // /Units applies to the false origin only; /CTM and /Registration are always in metres.
 const METRES_PER_UNIT = { M: 1, FT: 0.3048, USSF: 1200 / 3937 };
 
-function requireKnown(value) {
+function requireDefined(value) {
   if (value === undefined) throw createUnknownProjectionError();
   return value;
 }
 
 function formatEllipsoid(datum) {
   const code = getText(datum, 'Ellipsoid');
-  if (code) return `+ellps=${requireKnown(ELLIPSOIDS[code])}`;
+  if (code) return `+ellps=${requireDefined(ELLIPSOIDS[code])}`;
   const ellipsoid = getEntry(datum, 'Ellipsoid');
   const inverseFlattening = getNumber(ellipsoid, 'InvFlattening');
   const shape = inverseFlattening
     ? `+rf=${inverseFlattening}`
-    : `+b=${requireKnown(getNumber(ellipsoid, 'SemiMinorAxis'))}`;
-  return `+a=${requireKnown(getNumber(ellipsoid, 'SemiMajorAxis'))} ${shape}`;
+    : `+b=${requireDefined(getNumber(ellipsoid, 'SemiMinorAxis'))}`;
+  return `+a=${requireDefined(getNumber(ellipsoid, 'SemiMajorAxis'))} ${shape}`;
 }
 
 function formatDatum(projection) {
   const code = getText(projection, 'Datum');
-  if (code) return requireKnown(DATUMS[code.slice(0, 3).toUpperCase()]);
+  if (code) return requireDefined(DATUMS[code.slice(0, 3).toUpperCase()]);
   const datum = getEntry(projection, 'Datum');
   const shift = getEntry(datum, 'ToWGS84');
   if (!shift) {
@@ -73,7 +73,7 @@ function formatDatum(projection) {
 function formatOrigin(projection, name) {
   if (name === 'longlat') return '';
   if (name === 'utm') return /^s/i.test(getText(projection, 'Hemisphere') ?? '') ? '+south' : '';
-  const unit = requireKnown(METRES_PER_UNIT[(getText(projection, 'Units') ?? 'M').toUpperCase()]);
+  const unit = requireDefined(METRES_PER_UNIT[(getText(projection, 'Units') ?? 'M').toUpperCase()]);
   const [x, y] = ['FalseEasting', 'FalseNorthing'].map(
     (key) => (getNumber(projection, key) ?? 0) * unit,
   );
@@ -82,13 +82,13 @@ function formatOrigin(projection, name) {
 
 export function formatProjString(projection) {
   const type = getText(projection, 'ProjectionType')?.toUpperCase();
-  const [name, parameterKeys] = requireKnown(PROJECTIONS[type]);
+  const [name, parameterKeys] = requireDefined(PROJECTIONS[type]);
   // A Mercator origin off the equator means a standard parallel to some writers and not to others.
   if (name === 'merc' && getNumber(projection, 'OriginLatitude')) {
     throw createUnknownProjectionError();
   }
   const parameters = Object.entries(parameterKeys).map(
-    ([parameter, key]) => `+${parameter}=${requireKnown(getNumber(projection, key))}`,
+    ([parameter, key]) => `+${parameter}=${requireDefined(getNumber(projection, key))}`,
   );
   return [
     `+proj=${name}`,

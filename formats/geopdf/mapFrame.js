@@ -4,7 +4,8 @@ import {
   measureWidestSeparation,
 } from '../../geodesy/fitting/planeGeometry.js';
 import { applyHomography } from '../../geodesy/homography.js';
-import { computeBoundingRegion, createInvalidPositionError } from '../georeference.js';
+import { computeBoundingRectangle } from '../../geodesy/rectangles.js';
+import { createInvalidPositionError } from '../georeference.js';
 
 /**
  * @typedef {object} MapFrame One georeferenced area of a page, in PDF user space.
@@ -15,18 +16,18 @@ import { computeBoundingRegion, createInvalidPositionError } from '../georeferen
 
 const MAX_PAIR_COUNT = 1000;
 // A fraction of the map's diagonal.
-const MAX_RESIDUAL = 0.02;
+const MAX_RESIDUAL_RATIO = 0.02;
 
-function measureArea(outline) {
+function measureOutlineArea(outline) {
   if (!outline) return Infinity;
-  const { width, height } = computeBoundingRegion(outline);
+  const { width, height } = computeBoundingRectangle(outline);
   return width * height;
 }
 
 /** Insets and even logos are georeferenced; the map is the largest frame. */
-export function findLargest(dictionaries, getOutline) {
+export function findLargestFrame(dictionaries, getOutline) {
   return dictionaries
-    .map((dictionary) => ({ dictionary, area: measureArea(getOutline(dictionary)) }))
+    .map((dictionary) => ({ dictionary, area: measureOutlineArea(getOutline(dictionary)) }))
     .reduce((largest, candidate) => (candidate.area > largest.area ? candidate : largest))
     .dictionary;
 }
@@ -36,7 +37,7 @@ export function fitPageToPlane(pairs) {
   if (pairs.length < 2 || pairs.length > MAX_PAIR_COUNT) throw createInvalidPositionError();
   const weightedPairs = pairs.map((pair) => ({ ...pair, sigma: 1 }));
   const matrix = fitModel(pairs.length === 2 ? SIMILARITY : AFFINE, weightedPairs);
-  const tolerance = MAX_RESIDUAL * measureWidestSeparation(pairs.map(({ target }) => target));
+  const tolerance = MAX_RESIDUAL_RATIO * measureWidestSeparation(pairs.map(({ target }) => target));
   const isConsistent = pairs.every(
     ({ source, target }) =>
       measurePlaneDistance(applyHomography(matrix, source), target) < tolerance,

@@ -1,12 +1,11 @@
-import { computeCentroid } from '../../geodesy/fitting/planeGeometry.js';
 import { applyHomography, computeHomography, invertHomography } from '../../geodesy/homography.js';
-import { intersectRectangles, listRectangleCorners } from '../../geodesy/rectangles.js';
 import {
-  computeBoundingRegion,
-  createGeoreference,
-  createInvalidPositionError,
-  WHOLE_REGION,
-} from '../georeference.js';
+  computeBoundingRectangle,
+  computeRectangleCenter,
+  intersectRectangles,
+  listRectangleCorners,
+} from '../../geodesy/rectangles.js';
+import { createGeoreference, createInvalidPositionError, WHOLE_REGION } from '../georeference.js';
 import { RefusalError } from '../RefusalError.js';
 import { readLgiFrame } from './lgiFrame.js';
 import { getNumber, getPoints } from './pdfValues.js';
@@ -14,27 +13,27 @@ import { readViewportFrame } from './viewportFrame.js';
 
 function readBox(page, key) {
   const points = getPoints(page, key);
-  return points?.length === 2 ? computeBoundingRegion(points) : null;
+  return points?.length === 2 ? computeBoundingRectangle(points) : null;
 }
 
-/** The rendered image shows the crop box, turned clockwise by /Rotate. */
+/** The rendered image shows the crop box, rotated clockwise by /Rotate. */
 function computeImageToPageMatrix(page) {
   const mediaBox = readBox(page, 'MediaBox');
   if (!mediaBox) throw createInvalidPositionError();
   const box = intersectRectangles(readBox(page, 'CropBox') ?? mediaBox, mediaBox) ?? mediaBox;
   // User space has y pointing up, so the reversed order runs clockwise from the top left.
   const corners = listRectangleCorners(box).reverse();
-  const angle = getNumber(page, 'Rotate') ?? 0;
-  const turnCount = angle % 90 === 0 ? (((angle / 90) % 4) + 4) % 4 : 0;
-  const turnedCorners = corners.map((_, index) => corners[(index + 4 - turnCount) % 4]);
-  return computeHomography(listRectangleCorners(WHOLE_REGION), turnedCorners);
+  const rotationDeg = getNumber(page, 'Rotate') ?? 0;
+  const quarterTurnCount = rotationDeg % 90 === 0 ? (((rotationDeg / 90) % 4) + 4) % 4 : 0;
+  const rotatedCorners = corners.map((_, index) => corners[(index + 4 - quarterTurnCount) % 4]);
+  return computeHomography(listRectangleCorners(WHOLE_REGION), rotatedCorners);
 }
 
 function convertFrame(page, { outline, pageToPlaneMatrix, coordinateSystem }) {
   const imageToPageMatrix = computeImageToPageMatrix(page);
   const pageToImageMatrix = invertHomography(imageToPageMatrix);
   const frameRegion = outline
-    ? computeBoundingRegion(outline.map((point) => applyHomography(pageToImageMatrix, point)))
+    ? computeBoundingRectangle(outline.map((point) => applyHomography(pageToImageMatrix, point)))
     : WHOLE_REGION;
   const mapRegion = intersectRectangles(frameRegion, WHOLE_REGION);
   if (!mapRegion) throw createInvalidPositionError();
@@ -42,12 +41,12 @@ function convertFrame(page, { outline, pageToPlaneMatrix, coordinateSystem }) {
   const projectToPlane = (point) =>
     applyHomography(pageToPlaneMatrix, applyHomography(imageToPageMatrix, point));
   const locatePlanePoint = coordinateSystem.createLocator(
-    projectToPlane(computeCentroid(listRectangleCorners(mapRegion))),
+    projectToPlane(computeRectangleCenter(mapRegion)),
   );
   return createGeoreference((point) => locatePlanePoint(projectToPlane(point)), mapRegion);
 }
 
-/** A page can carry both encodings: the second one serves when the first is unreadable. */
+/** A page can carry both encodings: the second is used when the first is unreadable. */
 export function readPageGeoreference(page) {
   let firstError = null;
   for (const readFrame of [readViewportFrame, readLgiFrame]) {
@@ -64,8 +63,6 @@ export function readPageGeoreference(page) {
   throw new RefusalError(
     'encryptedPdf',
     'This PDF is protected, so its map position can’t be read',
-    {
-      cause: firstError,
-    },
+    { cause: firstError },
   );
 }

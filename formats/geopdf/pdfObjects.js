@@ -16,7 +16,7 @@ import { getEntry, getText, listElements } from './pdfValues.js';
 
 const MAX_INFLATED_BYTE_COUNT = 20_000_000;
 const MAX_VALUE_COUNT = 1_000_000;
-// One step inflates to at most 1,032 times this.
+// In bytes. One step inflates to at most 1,032 times this.
 const INFLATE_STEP_SIZE = 4096;
 
 /** Returns the function that adds to a total, and throws once the total exceeds `limit`. */

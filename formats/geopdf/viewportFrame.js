@@ -1,9 +1,9 @@
 // Georeferencing by /VP and /Measure: ISO 32000-2, sections 12.9 and 12.10.
 import { unwrapLongitude } from '../../geodesy/angles.js';
-import { listRectangleCorners } from '../../geodesy/rectangles.js';
-import { computeBoundingRegion, createInvalidPositionError } from '../georeference.js';
+import { computeBoundingRectangle, listRectangleCorners } from '../../geodesy/rectangles.js';
+import { createInvalidPositionError } from '../georeference.js';
 import { createCoordinateSystem, getEpsgDefinition } from './coordinateSystem.js';
-import { findLargest, fitPageToPlane } from './mapFrame.js';
+import { findLargestFrame, fitPageToPlane } from './mapFrame.js';
 import { getEntry, getNumber, getPoints, getText, listElements } from './pdfValues.js';
 
 const DEFAULT_BOUNDS = [
@@ -17,7 +17,7 @@ const DEFAULT_BOUNDS = [
  * Returns the plane points of each way to read /GPTS. A point is latitude then longitude, or a pair
  * of grid coordinates, which writers put in either order.
  */
-function listPlaneReadings(groundPoints, { isGeographic, convertGridPoint, project }) {
+function listPlanePointCandidates(groundPoints, { isGeographic, convertGridPoint, project }) {
   if (!isGeographic && groundPoints.some(({ x, y }) => Math.abs(x) > 90 || Math.abs(y) > 360)) {
     const points = groundPoints.map(convertGridPoint);
     return [points, points.map(({ x, y }) => ({ x: y, y: x }))];
@@ -42,7 +42,7 @@ function fitUnitSquare([first, second], unitPoints, planePoints) {
   );
 }
 
-function isMirroring([a, b, , d, e]) {
+function isReflection([a, b, , d, e]) {
   return a * e - b * d < 0;
 }
 
@@ -54,8 +54,8 @@ function readMeasure(measure) {
   const coordinateSystem = createCoordinateSystem(
     getText(system, 'WKT') || getEpsgDefinition(getNumber(system, 'EPSG')),
   );
-  const planeReadings = listPlaneReadings(groundPoints, coordinateSystem);
-  return { coordinateSystem, unitPoints, planeReadings };
+  const planePointCandidates = listPlanePointCandidates(groundPoints, coordinateSystem);
+  return { coordinateSystem, unitPoints, planePointCandidates };
 }
 
 /** @returns {import('./mapFrame.js').MapFrame | null} Null when the page has no such viewport. */
@@ -65,21 +65,23 @@ export function readViewportFrame(pageDictionary) {
   );
   if (viewports.length === 0) return null;
 
-  const viewport = findLargest(viewports, (candidate) => getPoints(candidate, 'BBox'));
+  const viewport = findLargestFrame(viewports, (candidate) => getPoints(candidate, 'BBox'));
   const box = getPoints(viewport, 'BBox');
   if (box?.length !== 2) throw createInvalidPositionError();
-  const { coordinateSystem, unitPoints, planeReadings } = readMeasure(
+  const { coordinateSystem, unitPoints, planePointCandidates } = readMeasure(
     getEntry(viewport, 'Measure'),
   );
 
-  // Writers also disagree on whether a reversed /BBox reverses the unit square. A wrong reading of
-  // either mirrors the map. When both are in doubt, two positions remain and the file is refused.
-  const outline = listRectangleCorners(computeBoundingRegion(box));
+  // Writers also disagree on whether a reversed /BBox reverses the unit square. A wrong candidate for
+  // either mirrors the map. When both are ambiguous, two positions remain and the file is refused.
+  const outline = listRectangleCorners(computeBoundingRectangle(box));
   const isBoxReversed = (box[1].x - box[0].x) * (box[1].y - box[0].y) < 0;
-  const boxReadings = isBoxReversed ? [box, [outline[0], outline[2]]] : [box];
-  const matrices = boxReadings
-    .flatMap((corners) => planeReadings.map((points) => fitUnitSquare(corners, unitPoints, points)))
-    .filter((matrix) => !isMirroring(matrix));
+  const boxCandidates = isBoxReversed ? [box, [outline[0], outline[2]]] : [box];
+  const matrices = boxCandidates
+    .flatMap((corners) =>
+      planePointCandidates.map((points) => fitUnitSquare(corners, unitPoints, points)),
+    )
+    .filter((matrix) => !isReflection(matrix));
   if (matrices.length !== 1) throw createInvalidPositionError();
   return { outline, pageToPlaneMatrix: matrices[0], coordinateSystem };
 }

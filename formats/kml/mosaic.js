@@ -1,9 +1,9 @@
 import { fitModel, PROJECTIVE } from '../../geodesy/fitting/models.js';
 import { applyHomography, computeHomography } from '../../geodesy/homography.js';
 import { projectToMercator, unprojectFromMercator } from '../../geodesy/mercator.js';
-import { listRectangleCorners } from '../../geodesy/rectangles.js';
-import { computeBoundingRegion, createGeoreference, WHOLE_REGION } from '../georeference.js';
-import { projectIntoTile } from './tileGroups.js';
+import { computeBoundingRectangle, listRectangleCorners } from '../../geodesy/rectangles.js';
+import { createGeoreference, WHOLE_REGION } from '../georeference.js';
+import { computeArea, projectIntoTile } from './tileGroups.js';
 
 // Enough tiles, spread over the map, to fit its position.
 const MAX_FITTED_TILE_COUNT = 32;
@@ -17,18 +17,16 @@ const QUAD_PLANE = {
 };
 
 function computeRegions(tiles) {
-  const frameTile = tiles.reduce((widest, tile) =>
-    tile.bounds.width * tile.bounds.height > widest.bounds.width * widest.bounds.height
-      ? tile
-      : widest,
+  const frameTile = tiles.reduce((largest, tile) =>
+    computeArea(tile.bounds) > computeArea(largest.bounds) ? tile : largest,
   );
-  const regions = tiles.map((tile) => computeBoundingRegion(projectIntoTile(frameTile, tile)));
-  const whole = computeBoundingRegion(regions.flatMap(listRectangleCorners));
+  const regions = tiles.map((tile) => computeBoundingRectangle(projectIntoTile(frameTile, tile)));
+  const bounds = computeBoundingRectangle(regions.flatMap(listRectangleCorners));
   return regions.map(({ x, y, width, height }) => ({
-    x: (x - whole.x) / whole.width,
-    y: (y - whole.y) / whole.height,
-    width: width / whole.width,
-    height: height / whole.height,
+    x: (x - bounds.x) / bounds.width,
+    y: (y - bounds.y) / bounds.height,
+    width: width / bounds.width,
+    height: height / bounds.height,
   }));
 }
 

@@ -4,7 +4,7 @@ import { DEFAULT_OPACITY, RECORD_LIMITS } from '../records.js';
 import { RefusalError } from '../RefusalError.js';
 import { createCheckpoint } from '../taskControl.js';
 import { cleanLine } from '../fieldValues.js';
-import { hasZipSignature } from '../zip/centralDirectory.js';
+import { isZipFile } from '../zip/centralDirectory.js';
 import { openZip } from '../zip/openZip.js';
 import { readGroundOverlays } from './groundOverlays.js';
 import { createEntryResolver, isRemoteHref, listKmlEntries } from './kmzEntries.js';
@@ -123,8 +123,7 @@ function createKmzOverlay(zip, tiles, signal) {
  * @returns {Promise<{ overlays: KmzOverlay[], warnings: string[] }>} The bottom overlay first.
  */
 export async function readKmz(byteSource, taskOptions = {}) {
-  const isZip = hasZipSignature(await byteSource.read(0, 4));
-  const zip = isZip ? await openZip(byteSource) : wrapBareKml(byteSource);
+  const zip = (await isZipFile(byteSource)) ? await openZip(byteSource) : wrapBareKml(byteSource);
   const { groundOverlays, markupErrors } = await readAllGroundOverlays(zip, taskOptions);
   if (groundOverlays.length === 0 && markupErrors.length === 0) {
     throw new RefusalError('noGroundOverlay', 'This file has no map image', {

@@ -1,29 +1,29 @@
 // Finds the ground overlays that are tiles of one map: Garmin custom maps and super-overlays.
 import { unwrapLongitude } from '../../geodesy/angles.js';
 import { applyHomography, computeHomography, invertHomography } from '../../geodesy/homography.js';
-import { listRectangleCorners } from '../../geodesy/rectangles.js';
-import { computeBoundingRegion, WHOLE_REGION } from '../georeference.js';
+import { computeBoundingRectangle, listRectangleCorners } from '../../geodesy/rectangles.js';
+import { WHOLE_REGION } from '../georeference.js';
 import { createKmzLimitError } from './kmzErrors.js';
 
 // Fractions of a tile's side or area.
 const EDGE_TOLERANCE = 0.02;
-const MAX_NEIGHBOUR_OVERLAP = 0.25;
+const MAX_ADJACENT_OVERLAP = 0.25;
 const MIN_COVERAGE = 0.95;
 const MAX_FINER_AREA = 0.9;
 // A pyramid of 5,000 tiles has about 70,000 pairs that touch. A stack of them has 12 million.
 const MAX_NEAR_PAIR_COUNT = 200_000;
 
-function computeArea({ width, height }) {
+export function computeArea({ width, height }) {
   return width * height;
 }
 
-/** Adds `outline`, with x as longitude and y as latitude, its `bounds`, and both mappings. */
+/** Adds `outline`, with x as longitude and y as latitude, its `bounds`, and `toTileMatrix`. */
 function createTile(overlay, referenceLon) {
   const lonOffset = unwrapLongitude(overlay.corners[0].lon, referenceLon) - overlay.corners[0].lon;
   const outline = overlay.corners.map(({ lat, lon }) => ({ x: lon + lonOffset, y: lat }));
   const toGroundMatrix = computeHomography(listRectangleCorners(WHOLE_REGION), outline);
   const toTileMatrix = invertHomography(toGroundMatrix);
-  return { ...overlay, outline, bounds: computeBoundingRegion(outline), toTileMatrix };
+  return { ...overlay, outline, bounds: computeBoundingRectangle(outline), toTileMatrix };
 }
 
 /** Returns the corners of `tile` in the frame in which `frameTile` is the unit square. */
@@ -34,7 +34,7 @@ export function projectIntoTile(frameTile, tile) {
 /** Returns the region of `tile` in `frameTile`'s frame, or null unless their edges are parallel. */
 function findParallelRegion(frameTile, tile) {
   const corners = projectIntoTile(frameTile, tile);
-  const region = computeBoundingRegion(corners);
+  const region = computeBoundingRectangle(corners);
   const tolerance = EDGE_TOLERANCE * Math.max(region.width, region.height);
   const isParallel = listRectangleCorners(region).every(
     ({ x, y }, index) => Math.hypot(x - corners[index].x, y - corners[index].y) <= tolerance,
@@ -50,10 +50,10 @@ function measureOverlap({ x, y, width, height }) {
   };
 }
 
-/** Lists the parallel tiles that touch or overlap, by a sweep from west to east. */
-async function listContacts(tiles, awaitCheckpoint) {
+/** Lists the pairs of parallel tiles that touch or overlap, by a sweep from west to east. */
+async function listTilePairs(tiles, awaitCheckpoint) {
   const sortedTiles = [...tiles].sort((first, second) => first.bounds.x - second.bounds.x);
-  const contacts = [];
+  const tilePairs = [];
   let nearPairCount = 0;
   for (const [index, tile] of sortedTiles.entries()) {
     const { x, y, width, height } = tile.bounds;
@@ -69,25 +69,25 @@ async function listContacts(tiles, awaitCheckpoint) {
         throw createKmzLimitError('about 600 images on top of each other');
       }
       const [larger, smaller] =
-        computeArea(other.bounds) > width * height ? [other, tile] : [tile, other];
+        computeArea(other.bounds) > computeArea(tile.bounds) ? [other, tile] : [tile, other];
       const region = findParallelRegion(larger, smaller);
-      if (region) contacts.push({ larger, smaller, region, overlap: measureOverlap(region) });
+      if (region) tilePairs.push({ larger, smaller, region, overlap: measureOverlap(region) });
     }
     await awaitCheckpoint();
   }
-  return contacts;
+  return tilePairs;
 }
 
-function measureOverlapShare({ region, overlap }) {
+function measureOverlapRatio({ region, overlap }) {
   return (Math.max(overlap.width, 0) * Math.max(overlap.height, 0)) / computeArea(region);
 }
 
 /** A pyramid can omit empty fine tiles, so Region elements decide where the file has them. */
-function findCoarseTiles(contacts) {
+function findCoarseTiles(tilePairs) {
   const coarseTiles = new Set();
   const coverages = new Map();
-  for (const contact of contacts.filter((entry) => measureOverlapShare(entry) >= MIN_COVERAGE)) {
-    const { larger, smaller, region } = contact;
+  for (const tilePair of tilePairs.filter((pair) => measureOverlapRatio(pair) >= MIN_COVERAGE)) {
+    const { larger, smaller, region } = tilePair;
     const isPyramid = larger.hasRegion && smaller.hasRegion;
     if (computeArea(region) <= MAX_FINER_AREA) {
       coverages.set(larger, (coverages.get(larger) ?? 0) + computeArea(region));
@@ -99,11 +99,11 @@ function findCoarseTiles(contacts) {
   return coarseTiles;
 }
 
-function isAdjacent(contact) {
-  const { width, height } = contact.overlap;
+function isAdjacent(tilePair) {
+  const { width, height } = tilePair.overlap;
   return (
     Math.min(width, height) >= -EDGE_TOLERANCE &&
-    measureOverlapShare(contact) <= MAX_NEIGHBOUR_OVERLAP
+    measureOverlapRatio(tilePair) <= MAX_ADJACENT_OVERLAP
   );
 }
 
@@ -115,12 +115,12 @@ function isAdjacent(contact) {
  */
 export async function groupTiles(overlays, awaitCheckpoint) {
   const tiles = overlays.map((overlay) => createTile(overlay, overlays[0].corners[0].lon));
-  const contacts = await listContacts(tiles, awaitCheckpoint);
-  const coarseTiles = findCoarseTiles(contacts);
+  const tilePairs = await listTilePairs(tiles, awaitCheckpoint);
+  const coarseTiles = findCoarseTiles(tilePairs);
   const groupsByTile = new Map(
     tiles.filter((tile) => !coarseTiles.has(tile)).map((tile) => [tile, [tile]]),
   );
-  for (const { larger, smaller } of contacts.filter(isAdjacent)) {
+  for (const { larger, smaller } of tilePairs.filter(isAdjacent)) {
     const groups = [groupsByTile.get(larger), groupsByTile.get(smaller)];
     if (!groups[0] || !groups[1] || groups[0] === groups[1]) continue;
     const [shorter, longer] = groups.sort((first, second) => first.length - second.length);

@@ -1,4 +1,4 @@
-import { RefusalError } from '../RefusalError.js';
+import { createUnsupportedFileError, RefusalError } from '../RefusalError.js';
 import { createXmlDecoder } from '../xml/decodeXml.js';
 import { parseEntries } from '../xml/entryParser.js';
 import { createEntrySplitter } from '../xml/entrySplitter.js';
@@ -39,9 +39,9 @@ function identifyDocument(headerBytes) {
   }
   const root = findRootElement(headerBytes);
   if (!FORMATS.has(root?.name)) {
-    throw new RefusalError('unsupportedFile', 'Unsupported file', {
-      detail: 'Waypoints can be imported from a GPX file, a LOC file or a zipped pocket query.',
-    });
+    throw createUnsupportedFileError(
+      'Waypoints can be imported from a GPX file, a LOC file or a zipped pocket query.',
+    );
   }
   const creator = /\bcreator\s*=\s*["']([^"']*)/.exec(root.attributeText)?.[1] ?? '';
   const isEmptyElement = root.attributeText.endsWith('/');

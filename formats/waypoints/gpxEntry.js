@@ -1,8 +1,8 @@
+import { convertHtmlToText, parseDecimal } from '../fieldValues.js';
 import { RECORD_LIMITS, SYMBOLS } from '../records.js';
 import { getText, indexChildren } from '../xml/entryParser.js';
 import { deriveChildCode, findUrlCode, isCacheCode } from './cacheCodes.js';
 import { createGeocache, createImportedWaypoint, readCoordinate } from './entryWaypoint.js';
-import { convertHtmlToText, parseDecimal } from '../fieldValues.js';
 import { matchSymbol } from './gpxSymbols.js';
 
 export const GPX_CREATOR = 'Groundsheet';
@@ -44,7 +44,7 @@ function readGeocache({ cache = {}, sym, type }, convertHint) {
   });
 }
 
-/** Reads what gpxWriter.js wrote, with no guessing. */
+/** Reads what gpxWriter.js wrote, without heuristics. */
 function readSharedEntry(coordinate, fields) {
   const { group, symbol, code, accuracyM } = fields.groundsheet;
   const waypoint = createImportedWaypoint(coordinate, {
@@ -54,7 +54,7 @@ function readSharedEntry(coordinate, fields) {
     symbol: SYMBOLS.includes(symbol) ? symbol : 'pin',
     source: 'shared',
     externalCode: code,
-    geocache: fields.cache && readGeocache(fields, String),
+    geocache: fields.cache && readGeocache(fields, (hint) => hint),
   });
   const parsedAccuracyM = parseDecimal(accuracyM);
   const hasAccuracy = Number.isFinite(parsedAccuracyM) && parsedAccuracyM >= 0;
@@ -109,7 +109,7 @@ function chooseSymbol({ cache, sym, type }, isChild) {
   return isChild && symbol === 'cache' ? 'flag' : symbol;
 }
 
-function readForeignEntry(coordinate, fields, creator) {
+function readThirdPartyEntry(coordinate, fields, creator) {
   const isChild = fields.type.startsWith('Waypoint|') || getText(fields.gsak.Parent) !== '';
   const symbol = chooseSymbol(fields, isChild);
   const externalCode = isChild ? findChildCode(fields) : findCacheCode(fields, symbol);
@@ -138,5 +138,5 @@ export function readGpxEntry(element, creator) {
   if (coordinate.skipReason) return coordinate;
   return isShared
     ? readSharedEntry(coordinate, fields)
-    : readForeignEntry(coordinate, fields, creator);
+    : readThirdPartyEntry(coordinate, fields, creator);
 }

@@ -14,7 +14,7 @@ const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
 `;
 const DOCUMENT_END = '</gpx>\n';
 
-const escapeValue = (name, value) => escapeXmlText(String(value));
+const escapeValue = (_name, value) => escapeXmlText(String(value));
 
 // The builder's own escaping lets control characters through. It leaves out an undefined value.
 const builder = new XMLBuilder({
@@ -27,22 +27,22 @@ const builder = new XMLBuilder({
   attributeValueProcessor: escapeValue,
 });
 
-function omitEmpty(value) {
+function omitEmptyValue(value) {
   return value === null || value === '' ? undefined : value;
 }
 
 function createCacheNode({ name, geocache }) {
   return {
     'groundspeak:name': name,
-    'groundspeak:type': omitEmpty(geocache.cacheType),
-    'groundspeak:container': omitEmpty(geocache.containerSize),
-    'groundspeak:difficulty': omitEmpty(geocache.difficulty),
-    'groundspeak:terrain': omitEmpty(geocache.terrain),
-    'groundspeak:encoded_hints': omitEmpty(geocache.hint),
+    'groundspeak:type': omitEmptyValue(geocache.cacheType),
+    'groundspeak:container': omitEmptyValue(geocache.containerSize),
+    'groundspeak:difficulty': omitEmptyValue(geocache.difficulty),
+    'groundspeak:terrain': omitEmptyValue(geocache.terrain),
+    'groundspeak:encoded_hints': omitEmptyValue(geocache.hint),
   };
 }
 
-function describeGeocache(waypoint) {
+function createGeocacheFields(waypoint) {
   const { name, externalCode, geocache } = waypoint;
   return {
     // Geocaching apps take the code from `name` and the title from the cache element.
@@ -56,14 +56,14 @@ function describeGeocache(waypoint) {
 // The schema fixes the order of the elements.
 function createWaypointNode(waypoint) {
   const { name, sym, type, cacheNode } = waypoint.geocache
-    ? describeGeocache(waypoint)
+    ? createGeocacheFields(waypoint)
     : { name: waypoint.name, sym: GPX_SYMBOL_NAMES[waypoint.symbol], type: waypoint.group };
   return {
     '@_lat': formatXmlDecimal(waypoint.lat),
     // The schema's longitude range excludes 180.
     '@_lon': formatXmlDecimal(waypoint.lon === 180 ? -180 : waypoint.lon),
     name,
-    desc: omitEmpty(waypoint.note),
+    desc: omitEmptyValue(waypoint.note),
     sym,
     type,
     extensions: {
@@ -71,8 +71,8 @@ function createWaypointNode(waypoint) {
       'gs:groundsheetWaypoint': {
         '@_group': waypoint.group,
         '@_symbol': waypoint.symbol,
-        '@_code': omitEmpty(waypoint.externalCode),
-        '@_accuracyM': omitEmpty(waypoint.accuracyM),
+        '@_code': omitEmptyValue(waypoint.externalCode),
+        '@_accuracyM': omitEmptyValue(waypoint.accuracyM),
       },
     },
   };

@@ -1,9 +1,10 @@
+import { formatByteCount } from '../byteSize.js';
 import { concatenateBytes } from '../concatenateBytes.js';
 import { formatCount } from '../countText.js';
 import { RefusalError } from '../RefusalError.js';
 import { createCheckpoint } from '../taskControl.js';
 import { XML_HEADER_BYTE_COUNT } from '../xml/rootElement.js';
-import { hasZipSignature } from '../zip/centralDirectory.js';
+import { isZipFile } from '../zip/centralDirectory.js';
 import { openZip } from '../zip/openZip.js';
 import { listWaypointEntries } from './detection.js';
 import { createDocumentReader } from './documentReader.js';
@@ -17,16 +18,15 @@ import { createDocumentReader } from './documentReader.js';
  * @property {boolean} isTruncated The XML ends before its root element does.
  */
 
-const MAX_XML_MB = 100;
+const MAX_XML_BYTE_COUNT = 100_000_000;
 // 100 MB can hold millions of empty entries, which would exhaust a phone's memory.
 const MAX_WAYPOINT_COUNT = 500_000;
 const CHUNK_BYTE_COUNT = 64 * 1024;
-const ZIP_SIGNATURE_LENGTH = 4;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** Returns the file as one document, or each GPX and LOC member when it is a zip. */
 async function listDocuments(byteSource) {
-  if (hasZipSignature(await byteSource.read(0, ZIP_SIGNATURE_LENGTH))) {
+  if (await isZipFile(byteSource)) {
     const zip = await openZip(byteSource);
     return listWaypointEntries(zip).map((entry) => ({
       size: entry.size,
@@ -108,8 +108,8 @@ function createEmptyFileError({ hasTracks, isTruncated }) {
 export async function readWaypointFile(byteSource, { signal, onProgress } = {}) {
   const documents = await listDocuments(byteSource);
   const totalByteCount = documents.reduce((sum, { size }) => sum + size, 0);
-  if (totalByteCount > MAX_XML_MB * 1024 * 1024) {
-    throw createLimitError(`${MAX_XML_MB} MB, after unzipping`);
+  if (totalByteCount > MAX_XML_BYTE_COUNT) {
+    throw createLimitError(`${formatByteCount(MAX_XML_BYTE_COUNT)}, after unzipping`);
   }
 
   const file = { waypoints: [], skippedCount: 0, skipCounts: {}, garbledCount: 0 };
@@ -130,7 +130,7 @@ export async function readWaypointFile(byteSource, { signal, onProgress } = {}) 
   if (file.waypoints.length + file.skippedCount === 0) {
     throw createEmptyFileError({
       isTruncated,
-      hasTracks: summaries.some((each) => each.hasTracks),
+      hasTracks: summaries.some((summary) => summary.hasTracks),
     });
   }
   return { ...file, isTruncated };

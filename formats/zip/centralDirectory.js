@@ -22,7 +22,8 @@ export const MAX_ENTRY_COUNT = 0xffff;
 const MAX_DIRECTORY_SIZE = 16_000_000;
 const MAX_COMMENT_LENGTH = 0xffff;
 
-const END_RECORD = { signature: 0x06054b50, length: 22 };
+const SIGNATURE_LENGTH = 4;
+export const END_RECORD = { signature: 0x06054b50, length: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
 const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 };
 const CENTRAL_HEADER = { signature: 0x02014b50, length: 46 };
@@ -140,9 +141,9 @@ export async function readDataOffset(byteSource, entry) {
 }
 
 /** Whether a file starts as a zip does: with an entry, or with the end record of an empty one. */
-export function hasZipSignature(headerBytes) {
-  const view = createView(headerBytes);
+export async function isZipFile(byteSource) {
+  const view = createView(await byteSource.read(0, SIGNATURE_LENGTH));
   return [LOCAL_HEADER, END_RECORD].some(({ signature }) =>
-    hasRecord(view, 0, { signature, length: 4 }),
+    hasRecord(view, 0, { signature, length: SIGNATURE_LENGTH }),
   );
 }

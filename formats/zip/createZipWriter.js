@@ -2,18 +2,18 @@ import { Zip } from 'fflate';
 
 import { createByteSource } from '../byteSource.js';
 import { createCheckpoint } from '../taskControl.js';
+import { END_RECORD } from './centralDirectory.js';
 import { CHECKSUM_CHUNK_SIZE, updateCrc32 } from './crc32.js';
 
 const COPY_CHUNK_SIZE = 512 * 1024;
-// Local header, data descriptor and central header; then the end record.
+// Local header, data descriptor and central header, without the name that both headers hold.
 const ENTRY_OVERHEAD = 30 + 16 + 46;
-const END_RECORD_LENGTH = 22;
 
 /** The exact size of the zip that holds these entries, whose names are ASCII. */
 export function computeZipSize(entries) {
   return entries.reduce(
     (total, { name, size }) => total + ENTRY_OVERHEAD + 2 * name.length + size,
-    END_RECORD_LENGTH,
+    END_RECORD.length,
   );
 }
 
@@ -29,7 +29,7 @@ export function createZipWriter(writeBytes) {
     pendingChunks.push(bytes);
   });
 
-  async function flush() {
+  async function flushChunks() {
     for (const bytes of pendingChunks.splice(0)) {
       if (bytes.length > 0) await writeBytes(bytes);
     }
@@ -51,12 +51,12 @@ export function createZipWriter(writeBytes) {
       }
       if (!isCrcKnown) file.crc = updateCrc32(file.crc, bytes);
       file.ondata(null, bytes, false);
-      await flush();
+      await flushChunks();
       onProgress?.((offset + length) / byteSource.size);
       await awaitCheckpoint();
     }
     file.ondata(null, new Uint8Array(0), true);
-    await flush();
+    await flushChunks();
   }
 
   return {
@@ -64,7 +64,7 @@ export function createZipWriter(writeBytes) {
     addBytes: (name, bytes, options) => addSource(name, createByteSource(bytes), options),
     finish() {
       zip.end();
-      return flush();
+      return flushChunks();
     },
   };
 }

@@ -22,6 +22,6 @@ export function decodeEntryName(bytes) {
 }
 
 /** Directories, and the metadata files that macOS and Windows add. */
-export function isJunkEntry(name) {
+export function isIgnoredEntry(name) {
   return /(^|\/)(__MACOSX\/|\._[^/]*$|\.DS_Store$|Thumbs\.db$|desktop\.ini$|$)/.test(name);
 }

@@ -7,7 +7,7 @@ import { RefusalError } from '../RefusalError.js';
 import { createCheckpoint } from '../taskControl.js';
 import { readCentralDirectory, readDataOffset } from './centralDirectory.js';
 import { CHECKSUM_CHUNK_SIZE, updateCrc32 } from './crc32.js';
-import { isJunkEntry } from './entryName.js';
+import { isIgnoredEntry } from './entryName.js';
 import { createCorruptZipError, createZipLimitError } from './zipErrors.js';
 
 /**
@@ -42,7 +42,7 @@ function requirePlausibleSizes(entries, fileSize) {
   }
 }
 
-function requireReadable({ isEncrypted, method }) {
+function requireReadableEntry({ isEncrypted, method }) {
   if (isEncrypted) {
     throw new RefusalError('encryptedZip', 'The zip file is password-protected', {
       detail: 'Unzip it with its password, then zip it again without one.',
@@ -58,7 +58,7 @@ function requireReadable({ isEncrypted, method }) {
 const createEntryError = (entry, cause) =>
   createCorruptZipError(`"${entry.name}" is corrupt.`, cause);
 
-// Returns a generator function that turns each compressed chunk into uncompressed ones.
+/** Returns a generator function that turns each compressed chunk into uncompressed ones. */
 function createInflater(entry) {
   let output;
   const inflate = new Inflate((bytes) => {
@@ -80,7 +80,7 @@ function createInflater(entry) {
 }
 
 async function streamEntry(byteSource, entry, onChunk, { signal, onProgress } = {}) {
-  requireReadable(entry);
+  requireReadableEntry(entry);
   const awaitCheckpoint = createCheckpoint(signal);
   const start = await readDataOffset(byteSource, entry);
   const end = start + entry.compressedSize;
@@ -108,7 +108,7 @@ async function readEntry(byteSource, entry, { maxSize, ...taskOptions }) {
   if (entry.size > maxSize) {
     throw createZipLimitError(`"${entry.name}" is over the limit of ${formatByteCount(maxSize)}.`);
   }
-  requireReadable(entry);
+  requireReadableEntry(entry);
   const content = new Uint8Array(entry.size);
   let offset = 0;
   const appendChunk = (bytes) => {
@@ -127,7 +127,7 @@ export async function openZip(byteSource) {
   const allEntries = await readCentralDirectory(byteSource);
   requirePlausibleSizes(allEntries, byteSource.size);
   return {
-    entries: allEntries.filter(({ name }) => !isJunkEntry(name)),
+    entries: allEntries.filter(({ name }) => !isIgnoredEntry(name)),
     readEntry: (entry, options) => readEntry(byteSource, entry, options),
     streamEntry: (entry, onChunk, options) => streamEntry(byteSource, entry, onChunk, options),
   };

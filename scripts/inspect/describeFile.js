@@ -5,12 +5,13 @@ import { readKmz } from '../../formats/kml/readKmz.js';
 import { readWaypointFile } from '../../formats/waypoints/readWaypointFile.js';
 
 async function describeWaypoints(byteSource) {
-  const { waypoints, skippedCount } = await readWaypointFile(byteSource, {});
+  const { waypoints, skippedCount } = await readWaypointFile(byteSource);
   return { waypoints, skippedCount };
 }
 
 async function describeKmz(byteSource, fileStem) {
   const { overlays } = await readKmz(byteSource);
+  // Reading an image verifies its checksum.
   for (const tile of overlays.flatMap(({ tiles }) => tiles)) await tile.readBytes();
   return {
     overlays: overlays.map(({ name, georeference }) => ({
@@ -36,8 +37,8 @@ const DESCRIBERS = {
   kml: describeKmz,
   pdf: describePdf,
   image: () => ({ overlays: [] }),
-  backup: (byteSource) => verifyArchive(byteSource),
-  overlayPackage: (byteSource) => verifyArchive(byteSource),
+  backup: verifyArchive,
+  overlayPackage: verifyArchive,
 };
 
 export async function describeFile(byteSource, fileStem) {
