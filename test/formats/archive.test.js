@@ -12,7 +12,7 @@ import { editArchive } from '../support/zipFiles.js';
 import { getMutationOptions } from '../support/mutationOptions.js';
 
 const records = createFullRecordSet();
-const openBytes = (bytes) => openZip(createByteSource(bytes));
+const openZipBytes = (bytes) => openZip(createByteSource(bytes));
 
 let backupBytes;
 beforeAll(async () => {
@@ -27,7 +27,7 @@ test.each([
   [{ name: 'A browser extension', version: '1.0' }, null],
   [null, null],
 ])('the manifest %j identifies %s', async (manifest, expectedKind) => {
-  const zip = await openBytes(zipSync({ 'manifest.json': strToU8(JSON.stringify(manifest)) }));
+  const zip = await openZipBytes(zipSync({ 'manifest.json': strToU8(JSON.stringify(manifest)) }));
   expect(await identifyArchive(zip)).toBe(expectedKind);
 });
 
@@ -39,12 +39,10 @@ test('verifyArchive counts the overlays and waypoints', async () => {
 });
 
 test('an overlay package carries the crop, the extra points and their accuracies', async () => {
-  const {
-    controlPoints,
-    overlays: [overlay],
-  } = records;
+  const { controlPoints } = records;
+  const [overlay] = records.overlays;
   const bytes = await createArchiveBytes({ overlays: [overlay], controlPoints }, 'overlayPackage');
-  expect(await readArchive(await openBytes(bytes))).toMatchObject({
+  expect(await readArchive(await openZipBytes(bytes))).toMatchObject({
     kind: 'overlayPackage',
     records: { overlays: [{ cropPolygon: overlay.cropPolygon }], controlPoints, waypoints: [] },
   });
@@ -52,7 +50,7 @@ test('an overlay package carries the crop, the extra points and their accuracies
 
 test('a manifest of several megabytes keeps its multi-byte text', async () => {
   const waypoints = createWaypoints(450, () => ({ note: '山🌲é'.repeat(600) }));
-  const zip = await openBytes(await createArchiveBytes({ waypoints }));
+  const zip = await openZipBytes(await createArchiveBytes({ waypoints }));
   expect((await readArchive(zip)).records.waypoints).toEqual(waypoints);
 });
 
@@ -65,13 +63,14 @@ test('a refusal names the record and its field', async () => {
 
 describe('a mutated archive', () => {
   // Resolves to the verified content, or to null for a named refusal.
-  async function readOrRefuse(bytes) {
+  async function readArchiveOrNull(bytes) {
     try {
-      const zip = await openBytes(bytes);
+      const zip = await openZipBytes(bytes);
       const archive = await readArchive(zip);
       const images = [];
-      for (const { entry } of archive.images)
+      for (const { entry } of archive.images) {
         images.push(await zip.readEntry(entry, { maxSize: 1e6 }));
+      }
       return { records: archive.records, images };
     } catch (error) {
       if (error instanceof RefusalError) return null;
@@ -79,25 +78,15 @@ describe('a mutated archive', () => {
     }
   }
 
-  const overwriteBytes = (bytes, offset, values) => {
-    const mutant = bytes.slice();
-    mutant.set(values.subarray(0, bytes.length - offset), offset);
-    return mutant;
-  };
+  function overwriteBytes(bytes, offset, values) {
+    const mutatedBytes = bytes.slice();
+    mutatedBytes.set(values.subarray(0, bytes.length - offset), offset);
+    return mutatedBytes;
+  }
   const MUTATORS = [
     overwriteBytes,
-    (bytes, offset, values) =>
-      overwriteBytes(
-        bytes,
-        offset,
-        values.map(() => 0xff),
-      ),
-    (bytes, offset, values) =>
-      overwriteBytes(
-        bytes,
-        offset,
-        values.map(() => 0),
-      ),
+    (bytes, offset, { length }) => bytes.slice().fill(0xff, offset, offset + length),
+    (bytes, offset, { length }) => bytes.slice().fill(0, offset, offset + length),
     (bytes, offset) => bytes.slice(0, offset),
     (bytes, offset, values) =>
       Uint8Array.from([...bytes.slice(0, offset), ...values, ...bytes.slice(offset)]),
@@ -108,7 +97,8 @@ describe('a mutated archive', () => {
     ['deflated', (bytes) => zipSync(unzipSync(bytes))],
   ])('of %s entries reads as the original or is refused by name', async (_, encode) => {
     const bytes = encode(backupBytes);
-    const original = await readOrRefuse(bytes);
+    const original = await readArchiveOrNull(bytes);
+    expect(original?.records.waypoints).toEqual(records.waypoints);
     // The central directory is at the end, and holds most of the structure.
     const arbitraryOffset = fc.oneof(
       fc.nat(bytes.length - 1),
@@ -122,7 +112,7 @@ describe('a mutated archive', () => {
         arbitraryValues,
         async (mutate, offset, values) => {
           expect([null, original]).toContainEqual(
-            await readOrRefuse(mutate(bytes, offset, values)),
+            await readArchiveOrNull(mutate(bytes, offset, values)),
           );
         },
       ),
@@ -145,7 +135,7 @@ describe('a mutated archive', () => {
         const bytes = editArchive(backupBytes, ({ manifest }) =>
           replaceField(manifest, path, value),
         );
-        await expect(readOrRefuse(bytes)).resolves.toBeDefined();
+        await expect(readArchiveOrNull(bytes)).resolves.toBeDefined();
       }),
       getMutationOptions(250),
     );

@@ -12,15 +12,26 @@ test.each([
   expect(createSafeFileName(text, 'zip')).toBe(expectedName);
 });
 
-test('any text gives one visible path segment that a URI and a file system accept', () => {
+describe('any text gives a name that', () => {
   const codeUnit = fc.integer({ min: 0, max: 0xffff }).map((code) => String.fromCharCode(code));
   const unit = fc.oneof(codeUnit, fc.constantFrom('🌲', '/', '.', '\\', ' '));
-  fc.assert(
-    fc.property(fc.string({ unit, maxLength: 300, size: 'max' }), (text) => {
-      const name = createSafeFileName(text, 'zip');
-      expect(name).toMatch(/^[^./\\][^/\\]*\.zip$/);
-      expect(Buffer.byteLength(decodeURIComponent(encodeURIComponent(name)))).toBeLessThan(256);
-    }),
-    { seed: 1 },
-  );
+  const arbitraryName = fc
+    .string({ unit, maxLength: 300, size: 'max' })
+    .map((text) => createSafeFileName(text, 'zip'));
+
+  function expectForAnyName(checkName) {
+    fc.assert(fc.property(arbitraryName, checkName), { seed: 1 });
+  }
+
+  test('is one visible path segment', () => {
+    expectForAnyName((name) => expect(name).toMatch(/^[^./\\][^/\\]*\.zip$/));
+  });
+
+  test('a URI can encode', () => {
+    expectForAnyName((name) => expect(() => encodeURIComponent(name)).not.toThrow());
+  });
+
+  test('has at most 255 bytes', () => {
+    expectForAnyName((name) => expect(Buffer.byteLength(name)).toBeLessThan(256));
+  });
 });

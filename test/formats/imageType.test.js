@@ -56,7 +56,7 @@ test.each([
   expect(isOpaqueImage(createBytes(header))).toBe(false);
 });
 
-test('arbitrary bytes after a PNG signature give an answer', () => {
+test('arbitrary bytes after a PNG signature give a boolean', () => {
   fc.assert(
     fc.property(fc.uint8Array({ maxLength: 200, size: 'max' }), (tail) => {
       const bytes = Uint8Array.of(...createBytes('\x89PNG\r\n\x1a\n'), ...tail);

@@ -11,7 +11,7 @@ test.each([
   ['symbol', 'star'],
   ['createdAt', 'yesterday'],
   ['id', '../a'],
-])('an invalid waypoint %s is named (case %#)', (field, value) => {
+])('an invalid waypoint %s is named in the error (case %#)', (field, value) => {
   expect(() => parseRecord(waypointSchema, createWaypoint({ [field]: value }))).toThrow(
     `Invalid field "${field}"`,
   );

@@ -31,7 +31,7 @@ test.each([
   expect(validateTileUrlTemplate(text)).toEqual({ error: expect.stringContaining(cause) });
 });
 
-test('fills in a subdomain, a southern row origin and a resolution suffix', () => {
+test('substitutes a subdomain, a southern row origin and a resolution suffix', () => {
   const { template } = validateTileUrlTemplate('https://{s}.tiles.example/{z}/{x}/{-y}{r}.png');
   expect(createTileUrl(template, { z: 3, x: 2, y: 1 })).toBe('https://a.tiles.example/3/2/6.png');
 });

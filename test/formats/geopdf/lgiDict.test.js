@@ -42,13 +42,13 @@ test('registration points replace a missing CTM', async () => {
   expect(await measureTopLeftErrorM(page, UTM_10N_CORNER)).toBeLessThan(0.1);
 });
 
-test('the frame with the largest neatline wins', async () => {
+test('the frame with the largest neatline is used', async () => {
   const inset = { ...createFrame(UTM_10N, [400000, 0]), Neatline: [0, 0, 0, 9, 9, 9, 9, 0] };
   const page = { LGIDict: [inset, createFrame(UTM_10N)] };
   expect(await measureTopLeftErrorM(page, UTM_10N_CORNER)).toBeLessThan(0.1);
 });
 
-test('it serves when the page’s viewport is unreadable', async () => {
+test('an LGIDict is used when the page’s viewport is unreadable', async () => {
   const page = { VP: [createViewport({ system: {} })], LGIDict: createFrame(UTM_10N) };
   expect(await measureTopLeftErrorM(page, UTM_10N_CORNER)).toBeLessThan(0.1);
 });

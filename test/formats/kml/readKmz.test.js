@@ -30,7 +30,7 @@ describe('position', () => {
     await expectOneOverlay(formatBoxOverlay(), BOX_CORNERS);
   });
 
-  test('a rotation of 90° turns the top edge to the west, keeping ground lengths', async () => {
+  test('a rotation of 90° moves the top edge to the west, keeping ground lengths', async () => {
     const box = { north: 60.01, south: 59.99, east: 10.04, west: 9.96, rotation: 90 };
     await expectOneOverlay(formatBoxOverlay(box), [
       [59.98, 9.98],
@@ -74,7 +74,9 @@ describe('tiles', () => {
   test('adjacent tiles become one overlay', async () => {
     const content = [westTile, eastTile].map(formatBoxOverlay).join('');
     const { tiles } = await expectOneOverlay(content, BOX_CORNERS);
-    const spans = tiles.map(({ region }) => [region.x, region.width].map((n) => n.toFixed(6)));
+    const spans = tiles.map(({ region }) =>
+      [region.x, region.width].map((value) => value.toFixed(6)),
+    );
     expect(spans.sort()).toEqual([
       ['0.000000', '0.750000'],
       ['0.750000', '0.250000'],
@@ -107,7 +109,7 @@ describe('tiles', () => {
     ['an inset on top of a map', { east: 10.005, north: 47.005 }],
     ['two floors of one building', {}],
     ['maps of different areas', { west: 11, east: 11.02 }],
-  ])('%s stay separate overlays', async (_, secondBox) => {
+  ])('separate overlays are kept for %s', async (_, secondBox) => {
     const { overlays } = await readContent([{}, secondBox].map(formatBoxOverlay).join(''));
     expect(overlays.map(({ tiles }) => tiles.length)).toEqual([1, 1]);
   });

@@ -21,24 +21,30 @@ async function exportAndImport(overlay) {
 }
 
 test('a projective overlay anywhere on Earth re-imports to within 1 m', async () => {
-  const sheets = fc.record({
+  const arbitraryPlacement = fc.record({
     lat: fc.integer({ min: -80, max: 80 }),
     lon: fc.integer({ min: -180, max: 180 }),
     azimuthDeg: fc.integer({ min: 0, max: 359 }),
     radiiM: fc.array(fc.integer({ min: 4000, max: 5000 }), { minLength: 4, maxLength: 4 }),
   });
-  const property = fc.asyncProperty(sheets, async ({ azimuthDeg, radiiM, ...center }) => {
-    const points = listImageCorners({ widthPx: 1000, heightPx: 800 }).map((corner, index) => ({
-      ...corner,
-      ...computeDestination(center, radiiM[index], azimuthDeg + 90 * index),
-    }));
-    const { overlay } = createAlignedOverlay({}, points);
-    const { georeference } = await exportAndImport(overlay);
-    const { transform } = fitTransform(createControlPoints(georeference, overlay), overlay);
-    const pixel = { imgX: 420, imgY: 310 };
-    const [before, after] = [overlay.transform, transform].map((t) => projectImagePoint(t, pixel));
-    expect(computeDistance(before, after)).toBeLessThan(1);
-  });
+  const property = fc.asyncProperty(
+    arbitraryPlacement,
+    async ({ azimuthDeg, radiiM, ...center }) => {
+      const points = listImageCorners({ widthPx: 1000, heightPx: 800 }).map((corner, index) => ({
+        ...corner,
+        ...computeDestination(center, radiiM[index], azimuthDeg + 90 * index),
+      }));
+      const { overlay } = createAlignedOverlay({}, points);
+      const { georeference } = await exportAndImport(overlay);
+      const { transform } = fitTransform(createControlPoints(georeference, overlay), overlay);
+      const pixel = { imgX: 420, imgY: 310 };
+      const errorM = computeDistance(
+        projectImagePoint(overlay.transform, pixel),
+        projectImagePoint(transform, pixel),
+      );
+      expect(errorM).toBeLessThan(1);
+    },
+  );
   await fc.assert(property, {
     seed: 5,
     numRuns: 40,
@@ -51,12 +57,12 @@ test('a name with markup stays text', async () => {
   expect((await exportAndImport(createAlignedOverlay({ name }).overlay)).name).toBe(name);
 });
 
-test('the opacity survives', async () => {
+test('the opacity is preserved', async () => {
   const { overlay } = createAlignedOverlay({ opacity: 0.85 });
   expect((await exportAndImport(overlay)).opacity).toBe(0.85);
 });
 
-test('the crop survives as fractions of the image', async () => {
+test('the crop is preserved as fractions of the image', async () => {
   const cropPolygon = listImageCorners({ widthPx: 500, heightPx: 200 });
   const imported = await exportAndImport(createAlignedOverlay({ cropPolygon }).overlay);
   expect(imported.cropPolygon[2]).toEqual({ x: 0.5, y: 0.25 });

@@ -9,7 +9,7 @@ async function readEntry(entry) {
   return (await readWaypointContent(createGpx(entry))).waypoints[0];
 }
 
-const readContent = (content) => readEntry(createWpt(content));
+const readEntryContent = (content) => readEntry(createWpt(content));
 
 test('reads a pocket query entry', async () => {
   expect(await readEntry(createCacheWpt())).toEqual({
@@ -37,7 +37,7 @@ test('reads the found state from the symbol', async () => {
 });
 
 test('reads cache details inside GPX 1.1 extensions', async () => {
-  const waypoint = await readContent(
+  const waypoint = await readEntryContent(
     '<name>TC12AB</name><extensions><t:terracache><t:name>Heron Pond</t:name><t:hint>Low</t:hint></t:terracache></extensions>',
   );
   expect(waypoint).toMatchObject({
@@ -74,7 +74,7 @@ describe('code', () => {
       'OCDD12-01',
     ],
   ])('comes from %s', async (_, content, expected) => {
-    expect((await readContent(content)).externalCode).toBe(expected);
+    expect((await readEntryContent(content)).externalCode).toBe(expected);
   });
 
   test.each([
@@ -84,7 +84,7 @@ describe('code', () => {
     ['a child without a parent', '<name>FINAL</name><type>Waypoint|Final Location</type>'],
     ['a car park that links to a cache', `<name>Lot</name>${CACHE_URL}<sym>Parking Area</sym>`],
   ])('is absent for %s', async (_, content) => {
-    expect((await readContent(content)).externalCode).toBeNull();
+    expect((await readEntryContent(content)).externalCode).toBeNull();
   });
 });
 
@@ -105,7 +105,7 @@ describe('name', () => {
     ['loses illegal character references', '<name>Old&#x15; mill</name>', 'Old mill'],
     ['is shortened between code points', `<name>${'🦆'.repeat(81)}</name>`, `${'🦆'.repeat(79)}…`],
   ])('%s', async (_, content, expected) => {
-    expect((await readContent(content)).name).toBe(expected);
+    expect((await readEntryContent(content)).name).toBe(expected);
   });
 });
 
@@ -121,12 +121,12 @@ describe('note', () => {
     ['keeps angle brackets that are not HTML', '<desc>depth &lt;3 m&gt;</desc>', 'depth <3 m>'],
     ['is shortened', `<desc>${'x'.repeat(2001)}</desc>`, `${'x'.repeat(1999)}…`],
   ])('%s', async (_, content, expected) => {
-    expect((await readContent(`<name>A</name>${content}`)).note).toBe(expected);
+    expect((await readEntryContent(`<name>A</name>${content}`)).note).toBe(expected);
   });
 
   test('keeps the whole of a shortened name', async () => {
     const name = 'n'.repeat(100);
-    expect((await readContent(`<name>${name}</name>`)).note).toBe(name);
+    expect((await readEntryContent(`<name>${name}</name>`)).note).toBe(name);
   });
 });
 
@@ -139,7 +139,7 @@ test.each([
   ['Golf Course', 'hole'],
   ['Amusement Park', 'pin'],
 ])('maps the sym %s to %s', async (sym, expected) => {
-  expect((await readContent(`<name>A</name><sym>${sym}</sym>`)).symbol).toBe(expected);
+  expect((await readEntryContent(`<name>A</name><sym>${sym}</sym>`)).symbol).toBe(expected);
 });
 
 test('takes the group of an OsmAnd favourite from its type', async () => {

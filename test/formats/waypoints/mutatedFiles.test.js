@@ -30,21 +30,8 @@ const FIXTURES = {
   zip: zipSync({ 'a.gpx': GPX_BYTES }, { mtime: new Date(2026, 0, 1) }),
 };
 const INSERTIONS = [
-  ...[
-    '',
-    '<',
-    '>',
-    '/',
-    '"',
-    '&',
-    '&#0;',
-    '&#xD800;',
-    '<![CDATA[',
-    ']]>',
-    '<!--',
-    '<?',
-    '<!DOCTYPE',
-  ],
+  ...['', '<', '>', '/', '"', '&', '&#0;', '&#xD800;'],
+  ...['<![CDATA[', ']]>', '<!--', '<?', '<!DOCTYPE'],
   ...['<wpt>', '</wpt>', '</batch>', '<toString/>', '<constructor>', '<:@/>', '<#text/>', '1e999'],
 ];
 

@@ -15,7 +15,7 @@ import {
 const createNamedWpt = (name) => createWpt(`<name>${name}</name>`);
 const listNames = (file) => file.waypoints.map(({ name }) => name);
 
-describe('a broken entry costs no other', () => {
+describe('a malformed entry is skipped without its neighbours', () => {
   test.each([
     ['no end tag', '<wpt lat="1" lon="2"><name>B</name>'],
     ['a damaged start tag', '<wtp lat="1" lon="2"><name>B</name></wpt>'],
@@ -29,17 +29,27 @@ describe('a broken entry costs no other', () => {
     ['unclosed logs', createWpt('<logs><name>B</name>')],
     ['a reserved element name', createWpt('<__proto__>B</__proto__>')],
     ['deep nesting', createWpt(`${'<a>'.repeat(200)}${'</a>'.repeat(200)}`)],
-  ])('with %s', async (_, brokenEntry) => {
-    const text = createGpx(createNamedWpt('A'), brokenEntry, createNamedWpt('<![CDATA[C]]>'));
+  ])('with %s', async (_, malformedEntry) => {
+    const text = createGpx(createNamedWpt('A'), malformedEntry, createNamedWpt('<![CDATA[C]]>'));
     const file = await readWaypointContent(text);
     expect([listNames(file), file.skipCounts]).toEqual([['A', 'C'], { malformed: 1 }]);
   });
 });
 
-test('keeps the entries before the cut of a truncated file, and reports the cut', async () => {
+describe('a truncated file', () => {
   const text = createGpx(createNamedWpt('A'), createNamedWpt('B'));
-  const file = await readWaypointContent(text.slice(0, text.indexOf('B<')));
-  expect(file).toMatchObject({ waypoints: [{ name: 'A' }], skippedCount: 1, isTruncated: true });
+  const readTruncatedFile = () => readWaypointContent(text.slice(0, text.indexOf('B<')));
+
+  test('keeps its complete entries and skips the incomplete one', async () => {
+    expect(await readTruncatedFile()).toMatchObject({
+      waypoints: [{ name: 'A' }],
+      skippedCount: 1,
+    });
+  });
+
+  test('is reported as truncated', async () => {
+    expect((await readTruncatedFile()).isTruncated).toBe(true);
+  });
 });
 
 test('ignores track and route points', async () => {
@@ -58,11 +68,16 @@ test('leaves the entities of a document type unexpanded', async () => {
   expect(listNames(await readWaypointContent(text))).toEqual(['&a;']);
 });
 
-test('reads characters and entries that straddle chunks', async () => {
+test('reads characters and entries that span chunk boundaries', async () => {
   const names = Array.from({ length: 1500 }, (_, index) => `${'€🦆'.repeat(20)}${index}`);
   expect(listNames(await readWaypointContent(createGpx(...names.map(createNamedWpt))))).toEqual(
     names,
   );
+});
+
+test('skips an entry of more than 500,000 characters', async () => {
+  const file = await readWaypointContent(createGpx(createNamedWpt('x'.repeat(500_000))));
+  expect(file.skipCounts).toEqual({ tooLarge: 1 });
 });
 
 test('reads a cache whose logs are larger than the entry limit', async () => {
@@ -119,7 +134,7 @@ describe('refusal', () => {
 
   test('of more than 100 MB comes before the content is read', async () => {
     const read = jest.fn(async () => encodeText('<gpx'));
-    await expect(readWaypointFile({ size: 101 * 1024 * 1024, read })).rejects.toMatchObject({
+    await expect(readWaypointFile({ size: 100_000_001, read })).rejects.toMatchObject({
       code: 'fileTooLarge',
     });
     expect(read.mock.calls).toEqual([[0, 4]]);

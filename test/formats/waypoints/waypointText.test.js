@@ -13,7 +13,7 @@ test('gives the name, the chosen format, decimal degrees, the note and a map lin
   ]);
 });
 
-test('does not give away the hint', () => {
+test('omits the hint', () => {
   const waypoint = createWaypoint({ geocache: { hint: 'Under the flat stone' } });
   expect(formatWaypointText(waypoint, 'decimal')).not.toContain('stone');
 });

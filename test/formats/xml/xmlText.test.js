@@ -6,8 +6,16 @@ test('escapes the five markup characters', () => {
   );
 });
 
-test('drops control characters and unpaired surrogates, and keeps emoji', () => {
-  expect(escapeXmlText('a\u0000\u0015b\ud83d 🦆\uffff')).toBe('ab 🦆');
+test.each([
+  ['control characters', 'a\u0000\u0015b'],
+  ['an unpaired surrogate', 'a\ud83db'],
+  ['a noncharacter', 'a\uffffb'],
+])('drops %s', (_, text) => {
+  expect(escapeXmlText(text)).toBe('ab');
+});
+
+test('keeps an emoji', () => {
+  expect(escapeXmlText('a 🦆')).toBe('a 🦆');
 });
 
 test.each([

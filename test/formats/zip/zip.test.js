@@ -53,19 +53,15 @@ describe('the writer', () => {
     expect(await writeZip(files)).toHaveLength(computeZipSize(entries));
   });
 
-  test('writes any files so that both readers return them', async () => {
-    const arbitraryFiles = fc.dictionary(
-      fc.stringMatching(/^[a-zé山]{1,9}\.bin$/),
-      fc.uint8Array(),
-      {
-        noNullPrototype: true,
-      },
-    );
+  test.each([
+    ['fflate', unzipSync],
+    ['openZip', readAllEntries],
+  ])('writes any files so that %s reads them back', async (_, readZip) => {
+    const arbitraryName = fc.stringMatching(/^[a-zé山]{1,9}\.bin$/);
+    const arbitraryFiles = fc.dictionary(arbitraryName, fc.uint8Array(), { noNullPrototype: true });
     await fc.assert(
       fc.asyncProperty(arbitraryFiles, async (anyFiles) => {
-        const bytes = await writeZip(anyFiles);
-        expect(unzipSync(bytes)).toEqual(anyFiles);
-        expect(await readAllEntries(bytes)).toEqual(anyFiles);
+        expect(await readZip(await writeZip(anyFiles))).toEqual(anyFiles);
       }),
       { seed: 1, numRuns: 40 },
     );
@@ -117,8 +113,8 @@ describe('the reader', () => {
   test('stops when cancelled', async () => {
     const controller = new AbortController();
     controller.abort();
-    const reading = readAllEntries(zipSync({ a: TEXT }), { signal: controller.signal });
-    await expect(reading).rejects.toThrow(CancellationError);
+    const result = readAllEntries(zipSync({ a: TEXT }), { signal: controller.signal });
+    await expect(result).rejects.toThrow(CancellationError);
   });
 });
 
