@@ -22,10 +22,11 @@ const MAX_LISTED_NAME_COUNT = 3;
 function OmittedOverlaysNotice({ names = [] }) {
   if (names.length === 0) return null;
   const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const suffix = names.length > MAX_LISTED_NAME_COUNT ? ' and others' : '';
   return (
     <Notice
       title={`${formatCount(names.length, 'overlay')} will be left out`}
-      message={`The picture is missing from ${listedNames}${names.length > MAX_LISTED_NAME_COUNT ? ' and others' : ''}.`}
+      message={`The picture is missing from ${listedNames}${suffix}.`}
     />
   );
 }
@@ -37,7 +38,7 @@ function getButtonProps(isMain) {
 export default function BackupModal() {
   const { filePicker } = useDrivers();
   const routeFile = useFileRouter();
-  const state = useRecords((records) => records);
+  const state = useRecords((wholeState) => wholeState);
   const summary = useBackupSummary();
   const { outcome, createBackup, restoreFile, repairData } = useBackupActions();
   useRouteParam('incomingFile', restoreFile);

@@ -25,7 +25,9 @@ export default function FontLoader({ children }) {
   useEffect(() => {
     if (!isSettled) return;
     if (fontError) console.warn('Loading the bundled fonts failed.', fontError);
-    system.hideSplashScreen().catch((error) => console.warn('hideSplashScreen failed.', error));
+    system
+      .hideSplashScreen()
+      .catch((error) => console.warn('Hiding the splash screen failed.', error));
   }, [isSettled, fontError, system]);
 
   return isSettled ? children : null;

@@ -30,8 +30,8 @@ function renderTabLayout({ children }) {
   return <ErrorBoundary>{children}</ErrorBoundary>;
 }
 
-// Keep detachInactiveScreens on. Off, an inactive tab gets `display: none`, under which iOS deletes
-// the native views and the map page has to load again.
+// `detachInactiveScreens` must keep its default, true. With false, an inactive tab gets
+// `display: none`, under which iOS deletes the native views and the map page has to load again.
 export default function TabNavigator() {
   const insets = useSafeAreaInsets();
   return (

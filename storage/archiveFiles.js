@@ -12,10 +12,8 @@ import { attemptCleanup, explainWriteFailure, requireFreeSpace } from './writeFa
 // A zip's offsets have 32 bits. Its ZIP64 extension is read but not written.
 const MAX_ARCHIVE_SIZE = 4_000_000_000;
 
-const sumSizes = (items) => items.reduce((total, { size }) => total + size, 0);
-
 // Returns a function that gives each part of a task, in turn, its share of the progress range.
-function createPartOptions({ signal, onProgress }, totalSize) {
+function splitProgress({ signal, onProgress }, totalSize) {
   let nextStart = 0;
   return function getPartOptions(size) {
     const start = nextStart;
@@ -56,18 +54,19 @@ export async function planArchive({ fileStore, kind, records }, taskOptions) {
   return { createdAt, manifest, images, byteCount };
 }
 
+function createArchiveLimitError(detail) {
+  return new RefusalError('archiveTooLarge', 'Too much data for one zip file', { detail });
+}
+
 function requireWithinFormatLimits({ manifest, images, byteCount }) {
-  const refuse = (detail) => {
-    throw new RefusalError('archiveTooLarge', 'Too much data for one zip file', { detail });
-  };
   if (byteCount > MAX_ARCHIVE_SIZE || images.length >= MAX_ENTRY_COUNT) {
-    refuse(
+    throw createArchiveLimitError(
       `It would take ${formatByteCount(byteCount)}, and the limit is ` +
         `${formatByteCount(MAX_ARCHIVE_SIZE)}. Share some overlays one by one, then delete them.`,
     );
   }
   if (manifest.length > MAX_MANIFEST_SIZE) {
-    refuse(
+    throw createArchiveLimitError(
       `The waypoints take over ${formatByteCount(MAX_MANIFEST_SIZE)}. ` +
         'Share some as GPX, then delete them.',
     );
@@ -80,7 +79,7 @@ async function writePlannedArchive(
   writer,
   taskOptions,
 ) {
-  const getPartOptions = createPartOptions(taskOptions, byteCount);
+  const getPartOptions = splitProgress(taskOptions, byteCount);
   const zipWriter = createZipWriter((bytes) => writer.write(bytes));
   await zipWriter.addBytes(MANIFEST_NAME, manifest, getPartOptions(manifest.length));
   for (const { name, uri, size, crc32 } of images) {
@@ -132,8 +131,8 @@ export async function extractArchiveImages(request, commitOverlays, taskOptions 
     filePath: files[index].filePath,
     imageCrc32: files[index].entry.crc32,
   }));
-  const totalSize = sumSizes(files.map(({ entry }) => entry));
-  const getPartOptions = createPartOptions(taskOptions, totalSize);
+  const totalSize = files.reduce((total, { entry }) => total + entry.size, 0);
+  const getPartOptions = splitProgress(taskOptions, totalSize);
 
   try {
     await requireFreeSpace(fileStore, totalSize);

@@ -42,20 +42,20 @@ export function* encodeRecords(records) {
     yield { records, text };
     return;
   }
-  const middleIndex = records.length >> 1;
+  const middleIndex = Math.floor(records.length / 2);
   yield* encodeRecords(records.slice(0, middleIndex));
   yield* encodeRecords(records.slice(middleIndex));
 }
 
-// Takes each replacement that it uses out of `unplacedRecords`.
-function editChunk(chunk, unplacedRecords, removedIds) {
-  if (!chunk.records.some(({ id }) => unplacedRecords.has(id) || removedIds.has(id))) return chunk;
+// Deletes each replacement that it applies from `pendingRecords`.
+function editChunk(chunk, pendingRecords, removedIds) {
+  if (!chunk.records.some(({ id }) => pendingRecords.has(id) || removedIds.has(id))) return chunk;
   const records = [];
   for (const record of chunk.records) {
-    const replacement = unplacedRecords.get(record.id);
+    const replacement = pendingRecords.get(record.id);
     if (replacement) {
       records.push(replacement);
-      unplacedRecords.delete(record.id);
+      pendingRecords.delete(record.id);
     } else if (!removedIds.has(record.id)) {
       records.push(record);
     }
@@ -80,7 +80,7 @@ function appendChunk(chunks, chunk) {
 }
 
 /**
- * Returns `chunks` with records replaced in position, appended or removed. An id that is both put
+ * Returns `chunks` with records replaced at their index, appended or removed. An id that is both put
  * and removed is put. Untouched chunks keep their keys.
  * @param {Chunk[]} chunks
  * @param {{ putRecords: Map<string, object>, removedIds: Set<string> }} edit `putRecords` is consumed.

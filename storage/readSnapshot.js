@@ -83,10 +83,12 @@ export async function salvageRecords(keyValueStore, snapshot) {
 // An interrupted commit can leave two versions of a record, and only the root tells them apart.
 function removeRepeatedRecords(chunks) {
   const seenIds = new Set();
-  return chunks.map((chunk) => ({
-    ...chunk,
-    records: chunk.records.filter(({ id }) => !seenIds.has(id) && seenIds.add(id)),
-  }));
+  function isFirstOccurrence({ id }) {
+    if (seenIds.has(id)) return false;
+    seenIds.add(id);
+    return true;
+  }
+  return chunks.map((chunk) => ({ ...chunk, records: chunk.records.filter(isFirstOccurrence) }));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+
 import { wrapDegrees } from '../geodesy/angles.js';
 import { formatCoordinates } from '../geodesy/coordinateText.js';
 import { computeDeclination } from '../geodesy/declination.js';

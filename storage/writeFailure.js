@@ -38,7 +38,7 @@ export function explainWriteFailure(error) {
   });
 }
 
-/** Runs `cleanUp` without failing the task that it follows: the next start removes what is left. */
+/** Logs a failure of `cleanUp` instead of failing the task: the next start removes the orphans. */
 export async function attemptCleanup(cleanUp) {
   try {
     await cleanUp();

@@ -2,7 +2,7 @@ import { createSafeFileName } from '../../formats/fileName.js';
 import { planArchive, writeArchiveFile } from '../../storage/archiveFiles.js';
 import { createTemporaryPath } from '../../storage/overlayPaths.js';
 
-// One directory for every backup, so that a new one frees the space of the last.
+// One directory for every backup, so that a new one frees the space of the previous one.
 const BACKUP_DIRECTORY_ID = 'backup';
 
 // An overlay without its image would make the whole backup fail verification on restore.
@@ -11,7 +11,8 @@ async function selectRecords(fileStore, state) {
   const omittedOverlays = [];
   for (const overlay of state.overlays) {
     const info = await fileStore.getFileInfo(fileStore.getDocumentUri(overlay.filePath));
-    (info?.size ? overlays : omittedOverlays).push(overlay);
+    if (info?.size) overlays.push(overlay);
+    else omittedOverlays.push(overlay);
   }
   const { controlPoints, waypoints, settings } = state;
   return { records: { overlays, controlPoints, waypoints, settings }, omittedOverlays };

@@ -1,5 +1,5 @@
 // File.copy() transfers as many bytes as a content provider's descriptor reports, which is none
-// for a provider that streams through a pipe. This function reads to the end of the stream.
+// for a provider that streams through a pipe. copyAsync() reads to the end of the stream.
 import { copyAsync } from 'expo-file-system/legacy';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
