@@ -38,11 +38,15 @@ describe.each(DRIVER_IMPLEMENTATIONS)('%s fileStore content', (_name, createDriv
     expect(`${fileStore.getDocumentUri('')}/images/deep/map.jpg`).toBe(uri);
   });
 
-  test('file info gives the size and the time in milliseconds', async () => {
+  test('file info gives the size in bytes', async () => {
+    await fileStore.writeFile(uri, 'abc');
+    expect((await fileStore.getFileInfo(uri)).size).toBe(3);
+  });
+
+  test('file info gives the modification time in milliseconds', async () => {
     const startMs = Date.now();
     await fileStore.writeFile(uri, 'abc');
-    const { size, modifiedAtMs } = await fileStore.getFileInfo(uri);
-    expect([size, modifiedAtMs >= startMs]).toEqual([3, true]);
+    expect((await fileStore.getFileInfo(uri)).modifiedAtMs).toBeGreaterThanOrEqual(startMs);
   });
 
   test.each(['images/missing.jpg', 'images/deep'])('%s has no file info', async (path) => {
@@ -68,11 +72,16 @@ describe.each(DRIVER_IMPLEMENTATIONS)('%s fileStore content', (_name, createDriv
     await expect(fileStore[name](uri)).rejects.toThrow();
   });
 
-  test('a reader reads at any offset and stops at the end', async () => {
+  test('a reader has the size of its file', async () => {
+    await fileStore.writeFile(uri, Uint8Array.of(0, 1, 2, 3, 4));
+    expect((await fileStore.openReader(uri)).size).toBe(5);
+  });
+
+  test('a reader returns the bytes of each range that lie inside the file', async () => {
     await fileStore.writeFile(uri, Uint8Array.of(0, 1, 2, 3, 4));
     const reader = await fileStore.openReader(uri);
     const chunks = [await reader.read(3, 10), await reader.read(1, 2), await reader.read(5, 1)];
-    expect([reader.size, ...chunks.map((chunk) => [...chunk])]).toEqual([5, [3, 4], [1, 2], []]);
+    expect(chunks.map((chunk) => [...chunk])).toEqual([[3, 4], [1, 2], []]);
   });
 
   test('a closed reader rejects', async () => {
@@ -102,13 +111,16 @@ describe.each(DRIVER_IMPLEMENTATIONS)('%s fileStore operations', (_name, createD
     expect(await Promise.all([uri, otherUri].map(fileStore.readText))).toEqual(['new', 'new']);
   });
 
-  test('a move creates the destination directory and removes the source', async () => {
+  test('a move creates the destination directory', async () => {
     await fileStore.writeFile(otherUri, 'abc');
     await fileStore.moveFile(otherUri, uri);
-    expect([await fileStore.readText(uri), await fileStore.getFileInfo(otherUri)]).toEqual([
-      'abc',
-      null,
-    ]);
+    expect(await fileStore.readText(uri)).toBe('abc');
+  });
+
+  test('a move removes the source', async () => {
+    await fileStore.writeFile(otherUri, 'abc');
+    await fileStore.moveFile(otherUri, uri);
+    expect(await fileStore.getFileInfo(otherUri)).toBeNull();
   });
 
   test('moving a missing file leaves the destination intact', async () => {
@@ -117,7 +129,7 @@ describe.each(DRIVER_IMPLEMENTATIONS)('%s fileStore operations', (_name, createD
     expect(await fileStore.readText(uri)).toBe('kept');
   });
 
-  test('removing a directory spares a sibling whose name starts the same', async () => {
+  test('removing a directory keeps a sibling that has its name as a prefix', async () => {
     const siblingUri = fileStore.getDocumentUri('images2/map.jpg');
     await Promise.all([uri, siblingUri].map((fileUri) => fileStore.writeFile(fileUri, 'abc')));
     await fileStore.remove(fileStore.getDocumentUri('images'));
@@ -129,9 +141,13 @@ describe.each(DRIVER_IMPLEMENTATIONS)('%s fileStore operations', (_name, createD
     await expect(fileStore.remove(uri)).resolves.toBeUndefined();
   });
 
-  test('a write larger than the free space rejects', async () => {
+  test('the free space is reported in bytes', async () => {
     controls.setFreeByteCount(2);
     expect(await fileStore.getFreeByteCount()).toBe(2);
+  });
+
+  test('a write larger than the free space rejects', async () => {
+    controls.setFreeByteCount(2);
     await expect(fileStore.writeFile(uri, 'abc')).rejects.toThrow('No space left');
   });
 });

@@ -12,14 +12,14 @@ describe.each(DRIVER_IMPLEMENTATIONS)('%s locationProvider', (_name, createDrive
     controls.setHeading(null);
   });
 
-  /** Resolves to the values that the watch `functionName` reports while `change` runs. */
-  async function collectValues(functionName, change) {
+  /** Resolves to the values that the watch `functionName` reports while `changeState` runs. */
+  async function collectValues(functionName, changeState) {
     const values = [];
     const stopWatch = await locationProvider[functionName](
       (value) => values.push(value),
       jest.fn(),
     );
-    change(stopWatch);
+    changeState(stopWatch);
     stopWatch();
     return values;
   }
@@ -28,7 +28,7 @@ describe.each(DRIVER_IMPLEMENTATIONS)('%s locationProvider', (_name, createDrive
     ['precise', {}],
     ['approximate', { isApproximate: true }],
     ['switched off', { isServiceEnabled: false }],
-    ['denied for good', { permission: 'denied', canAskAgain: false }],
+    ['permanently denied', { permission: 'denied', canAskAgain: false }],
     ['not yet requested', { permission: 'undetermined' }],
   ])('access that is %s is reported as such', async (_description, change) => {
     controls.setLocationAccess(change);

@@ -3,14 +3,21 @@ import { DRIVER_IMPLEMENTATIONS } from './driverImplementations.js';
 const TILE_URL = 'https://tiles.example/3/4/2.png';
 
 describe.each(DRIVER_IMPLEMENTATIONS)('%s network drivers', (_name, createDrivers) => {
-  test('the monitor reports the current state and each change until it is unsubscribed', () => {
+  test('the monitor reports the current state and then each change', () => {
     const { drivers, controls } = createDrivers();
-    const states = [];
-    const unsubscribe = drivers.networkMonitor.subscribe((state) => states.push(state));
+    const onChange = jest.fn();
+    drivers.networkMonitor.subscribe(onChange);
     controls.setConnected(false);
+    expect(onChange.mock.calls).toEqual([[true], [false]]);
+  });
+
+  test('the monitor reports no change after unsubscribing', () => {
+    const { drivers, controls } = createDrivers();
+    const onChange = jest.fn();
+    const unsubscribe = drivers.networkMonitor.subscribe(onChange);
     unsubscribe();
-    controls.setConnected(true);
-    expect(states).toEqual([true, false]);
+    controls.setConnected(false);
+    expect(onChange.mock.calls).toEqual([[true]]);
   });
 
   test('a tile arrives with its content type and bytes', async () => {

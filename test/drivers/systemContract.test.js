@@ -56,7 +56,7 @@ describe.each(DRIVER_IMPLEMENTATIONS)('%s system drivers', (_name, createDrivers
     expect(drivers.system.getRegionCode()).toBe('US');
   });
 
-  test('leaving and returning are each reported once', () => {
+  test('each change between foreground and background is reported once', () => {
     const states = [];
     drivers.system.subscribeToForeground((isForeground) => states.push(isForeground));
     controls.setForeground(false);

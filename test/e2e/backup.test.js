@@ -80,12 +80,15 @@ describe('creating a backup', () => {
 describe('a backup from another app', () => {
   async function sendBackup() {
     const file = await createWaypointBackupFile(OTHER_WAYPOINTS);
-    const app = await openApp({ records, setUp: (each) => each.control('sendIncomingFile', file) });
+    const app = await openApp({
+      records,
+      setUp: ({ control }) => control('sendIncomingFile', file),
+    });
     await app.findByRole('group', 'Waypoints: 5 now, 3 in the backup').waitFor();
     return app;
   }
 
-  test('asks first, and changes nothing when the user cancels', async () => {
+  test('changes nothing when the user cancels', async () => {
     const app = await sendBackup();
     await app.pressButton('Cancel');
     await app.findByRole('group', 'Waypoints: 5').waitFor();
@@ -103,13 +106,16 @@ describe('a backup from another app', () => {
 test.each([
   ['Unknown file version', (bytes) => editArchive(bytes, ({ manifest }) => (manifest.version = 2))],
   ['The zip file is incomplete', (bytes) => bytes.slice(0, -40)],
-])('a bad backup is refused with "%s" and the data stays', async (message, corrupt) => {
-  const { name, bytes } = await createWaypointBackupFile(OTHER_WAYPOINTS);
-  const app = await openAtBackupModal();
-  await pickBackupFile(app, { name, bytes: corrupt(bytes) });
-  await app.waitForText(message);
-  expect(await app.readRecords()).toMatchObject(records);
-});
+])(
+  'an invalid backup is refused with "%s" and changes no record',
+  async (message, corruptBackup) => {
+    const { name, bytes } = await createWaypointBackupFile(OTHER_WAYPOINTS);
+    const app = await openAtBackupModal();
+    await pickBackupFile(app, { name, bytes: corruptBackup(bytes) });
+    await app.waitForText(message);
+    expect(await app.readRecords()).toMatchObject(records);
+  },
+);
 
 describe('damaged storage', () => {
   test('a corrupt chunk is announced and can be repaired', async () => {
@@ -132,7 +138,7 @@ describe('damaged storage', () => {
     expect(await app.readRecords()).toMatchObject({ status: 'ready', waypoints: OTHER_WAYPOINTS });
   });
 
-  test('erased records leave the pictures as recovered overlays', async () => {
+  test('erased records leave the images as recovered overlays', async () => {
     const app = await openApp({ records, setUp: corruptStoredValues('', null) });
     await app.waitForText('Your maps were recovered');
     await app.pressButton('Not now');
@@ -142,7 +148,7 @@ describe('damaged storage', () => {
   });
 
   test('a first start on a full disk succeeds once space is free', async () => {
-    const app = await openApp({ setUp: (each) => each.control('setFreeByteCount', 0) });
+    const app = await openApp({ setUp: ({ control }) => control('setFreeByteCount', 0) });
     await app.waitForText('Not enough storage space');
     await app.control('setFreeByteCount', 1e9);
     await app.pressButton('Try again');

@@ -11,7 +11,11 @@ const GPX_FILE = {
   bytes: strToU8('<gpx><wpt lat="50.92" lon="-114.62"><name>Gate</name></wpt></gpx>'),
 };
 
-test('acceptance check 1: first launch', async () => {
+function waitForImport(app) {
+  return app.page.getByText(/^1 imported/).waitFor();
+}
+
+test('acceptance check 1: First launch', async () => {
   const app = await openApp();
   const map = await findMap(app.page);
   await map.locatePositionDot();
@@ -29,13 +33,13 @@ test('a GPX given to the overlay button is imported as waypoints', async () => {
   await app.queueFile(GPX_FILE);
   await app.pressButton('Add overlay');
   await app.pressButton('Pick image or PDF');
-  await app.page.getByText(/^1 imported/).waitFor();
+  await waitForImport(app);
   expect((await app.readRecords()).waypoints).toMatchObject([{ name: 'Gate' }]);
 });
 
 test('a file that launches the app is imported', async () => {
   const app = await openApp({ setUp: ({ control }) => control('sendIncomingFile', GPX_FILE) });
-  await app.page.getByText(/^1 imported/).waitFor();
+  await waitForImport(app);
   expect((await app.readRecords()).waypoints).toHaveLength(1);
 });
 
@@ -43,7 +47,7 @@ test('a file that arrives while a modal is open is imported', async () => {
   const app = await openApp();
   await app.pressButton('Settings');
   await app.control('sendIncomingFile', GPX_FILE);
-  await app.page.getByText(/^1 imported/).waitFor();
+  await waitForImport(app);
   expect((await app.readRecords()).waypoints).toHaveLength(1);
 });
 
@@ -55,7 +59,7 @@ test('a file that arrives during an unsaved edit is imported after the save', as
   await app.control('sendIncomingFile', GPX_FILE);
   await app.waitForText('download.bin will open when you finish here');
   await app.pressButton('Save');
-  await app.page.getByText(/^1 imported/).waitFor();
+  await waitForImport(app);
   expect((await app.readRecords()).waypoints).toMatchObject([{ name: 'Car' }, { name: 'Gate' }]);
 });
 
@@ -66,7 +70,7 @@ test('a file that arrives while a dialog is open is imported after it closes', a
   await app.control('sendIncomingFile', GPX_FILE);
   await app.waitForText('download.bin will open when you finish here');
   await app.pressButton('Delete everything');
-  await app.page.getByText(/^1 imported/).waitFor();
+  await waitForImport(app);
   expect((await app.readRecords()).waypoints).toMatchObject([{ name: 'Gate' }]);
 });
 

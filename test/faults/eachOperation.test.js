@@ -10,7 +10,7 @@ import { createAlignedOverlay, createWaypoints } from '../support/records.js';
 import { silenceWarnings } from '../support/silenceWarnings.js';
 import { createDevice, reloadState, writeInputFile } from '../support/storedData.js';
 import { createGpxText } from './support/inputFiles.js';
-import { describeData, listLeftovers } from './support/inspectDevice.js';
+import { describeData, listOrphans } from './support/inspectDevice.js';
 import { startApp } from './support/startApp.js';
 
 silenceWarnings();
@@ -28,31 +28,31 @@ const TASKS = {
         controlPoints: OLD_RECORDS.controlPoints,
         waypoints: NEW_WAYPOINTS,
       }),
-    run: async ({ drivers, recordStore }, uri) =>
+    runTask: async ({ drivers, recordStore }, uri) =>
       restoreBackup(drivers, recordStore, await readBackup(drivers, uri)),
   },
   'image import': {
     createInput: () => createFakeImageBytes({ widthPx: 900, heightPx: 600 }),
-    run: (app, uri) => importImage(app, { uri, name: 'Imported' }),
+    runTask: (app, uri) => importImage(app, { uri, name: 'Imported' }),
   },
   'overlay package import': {
     createInput() {
       const { overlay, controlPoints } = createAlignedOverlay({ name: 'Shared' });
       return createArchiveBytes({ overlays: [overlay], controlPoints }, 'overlayPackage');
     },
-    run: (app, uri) => importPackage(app, { uri }),
+    runTask: (app, uri) => importPackage(app, { uri }),
   },
   'overlay deletion': {
     createInput: () => '',
-    run: ({ recordStore }) => deleteOverlay(recordStore, OLD_RECORDS.overlays[0].id),
+    runTask: ({ recordStore }) => deleteOverlay(recordStore, OLD_RECORDS.overlays[0].id),
   },
   'waypoint import': {
     createInput: () => createGpxText(NEW_WAYPOINTS),
-    run: (app, uri) => importWaypointFile(app, uri),
+    runTask: (app, uri) => importWaypointFile(app, uri),
   },
 };
 
-describe.each(Object.entries(TASKS))('%s', (_, { createInput, run }) => {
+describe.each(Object.entries(TASKS))('%s', (_, { createInput, runTask }) => {
   let input;
   let oldData;
   let cleanRun;
@@ -61,13 +61,13 @@ describe.each(Object.entries(TASKS))('%s', (_, { createInput, run }) => {
     const device = await createDevice(OLD_RECORDS);
     const uri = await writeInputFile(device.drivers, input);
     const app = await startApp(device);
-    const { outcome, operationCount } = await app.runTask(() => run(app, uri), fault);
+    const { outcome, operationCount } = await app.runTask(() => runTask(app, uri), fault);
     const liveData =
       outcome === 'stopped' ? null : await describeData(device.drivers, app.recordStore.getState());
     const state = await reloadState(device.drivers);
     const data = await describeData(device.drivers, state);
-    const leftovers = await listLeftovers(device.drivers, state);
-    return { fault, outcome, operationCount, liveData, data, leftovers };
+    const orphans = await listOrphans(device.drivers, state);
+    return { fault, outcome, operationCount, liveData, data, orphans };
   }
 
   async function runAtEachOperation(kind) {
@@ -90,11 +90,12 @@ describe.each(Object.entries(TASKS))('%s', (_, { createInput, run }) => {
     expect(cleanRun.data).not.toEqual(oldData);
   });
 
+  // Each comparison includes the run's own fields, so that a mismatch prints its fault.
   test('with a failure of each operation in turn is acknowledged and new, or rejected and old', async () => {
     const runs = await runAtEachOperation('fail');
     for (const faultyRun of runs) {
       const data = faultyRun.outcome === 'acknowledged' ? cleanRun.data : oldData;
-      expect(faultyRun).toEqual({ ...faultyRun, data, liveData: data, leftovers: [] });
+      expect(faultyRun).toEqual({ ...faultyRun, data, liveData: data, orphans: [] });
     }
     expect(runs.map(({ outcome }) => outcome)).toContain('rejected');
   });
@@ -107,7 +108,7 @@ describe.each(Object.entries(TASKS))('%s', (_, { createInput, run }) => {
     expect(commitIndex).toBeGreaterThan(0);
     runs.forEach((faultyRun, index) => {
       const data = index < commitIndex ? oldData : cleanRun.data;
-      expect(faultyRun).toEqual({ ...faultyRun, outcome: 'stopped', data, leftovers: [] });
+      expect(faultyRun).toEqual({ ...faultyRun, outcome: 'stopped', data, orphans: [] });
     });
   });
 });

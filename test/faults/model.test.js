@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { createFakeDrivers } from '../../dev/fakes/createFakeDrivers.js';
 import { silenceWarnings } from '../support/silenceWarnings.js';
-import { describeData, listLeftovers } from './support/inspectDevice.js';
+import { describeData, listOrphans } from './support/inspectDevice.js';
 import { EMPTY_DATA, MODEL_ACTIONS } from './support/modelActions.js';
 import { startApp } from './support/startApp.js';
 
@@ -13,8 +13,8 @@ const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 60);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const TIMEOUT_MS = 120_000 + SEQUENCE_COUNT * 1000;
 
-const USUAL_WEIGHT = 20;
-const WEIGHTS = {
+const DEFAULT_WEIGHT = 20;
+const ACTION_WEIGHTS = {
   addLongWaypoints: 1,
   deleteAllData: 5,
   importOverlay: 40,
@@ -31,20 +31,20 @@ const arbitraryStep = fc.record({
   actionName: fc.oneof(
     ...[...Object.keys(MODEL_ACTIONS), 'restart'].map((name) => ({
       arbitrary: fc.constant(name),
-      weight: WEIGHTS[name] ?? USUAL_WEIGHT,
+      weight: ACTION_WEIGHTS[name] ?? DEFAULT_WEIGHT,
     })),
   ),
   seed: fc.nat(999),
   fault: fc.option(arbitraryFault, { freq: 2 }),
 });
 
-// Too slow to be likely in a short run.
+// This slow action has a low weight, so a short run would otherwise omit it.
 const EXAMPLES = [[[{ actionName: 'addLongWaypoints', seed: 0, fault: null }]]];
 
 async function restartApp(device, startFault) {
   if (startFault) await startApp(device, startFault);
   const app = await startApp(device);
-  expect(await listLeftovers(device.drivers, app.recordStore.getState())).toEqual([]);
+  expect(await listOrphans(device.drivers, app.recordStore.getState())).toEqual([]);
   return app;
 }
 
@@ -55,9 +55,10 @@ async function runStep({ actionName, fault }, context) {
   const action = await MODEL_ACTIONS[actionName](context);
   if (!action) return { app, candidates: [data] };
 
-  const { outcome, error, operationCount } = await app.runTask(action.run, fault);
-  if (outcome === 'stopped')
+  const { outcome, error, operationCount } = await app.runTask(action.runTask, fault);
+  if (outcome === 'stopped') {
     return { app: await restartApp(device), candidates: [data, action.data] };
+  }
   if (outcome === 'acknowledged') return { app, candidates: [action.data] };
   if (!fault || fault.operationIndex >= operationCount) throw error;
   return { app, candidates: [data] };
@@ -75,9 +76,9 @@ async function runSequence(steps) {
     app = result.app;
     data = await describeData(device.drivers, app.recordStore.getState());
     const isExpected = result.candidates.some(
-      (each) => JSON.stringify(each) === JSON.stringify(data),
+      (candidate) => JSON.stringify(candidate) === JSON.stringify(data),
     );
-    // Comparing text is far quicker than toContainEqual, which then explains a mismatch.
+    // Comparing text is faster than toContainEqual, which only prints the diff of a mismatch.
     if (!isExpected) expect(result.candidates).toContainEqual(data);
   }
 }

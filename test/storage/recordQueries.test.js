@@ -6,15 +6,19 @@ describe('getActiveOverlay', () => {
   const top = createOverlay({ state: 'aligned', sortOrder: 1 });
   const hidden = createOverlay({ state: 'aligned', sortOrder: 2, visible: false });
   const unaligned = createOverlay({ sortOrder: 3 });
-  const findActive = (activeOverlayId) =>
+  const findActiveOverlay = (activeOverlayId) =>
     getActiveOverlay({ overlays: [top, bottom, hidden, unaligned], settings: { activeOverlayId } });
 
   test('returns the chosen overlay', () => {
-    expect(findActive(bottom.id)).toBe(bottom);
+    expect(findActiveOverlay(bottom.id)).toBe(bottom);
   });
 
-  test.each([null, hidden.id, unaligned.id])('returns the top drawn overlay for %s', (id) => {
-    expect(findActive(id)).toBe(top);
+  test.each([
+    ['none', null],
+    ['a hidden one', hidden.id],
+    ['an unaligned one', unaligned.id],
+  ])('returns the top drawn overlay when %s is chosen', (_, id) => {
+    expect(findActiveOverlay(id)).toBe(top);
   });
 });
 

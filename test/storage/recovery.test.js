@@ -3,11 +3,12 @@ import { ROOT_KEY } from '../../storage/storageKeys.js';
 import { createFullRecordSet } from '../support/fullRecordSet.js';
 import { createWaypoint, createWaypoints } from '../support/records.js';
 import { silenceWarnings } from '../support/silenceWarnings.js';
-import { createDevice, listImageNames, listKeysOf, reloadState } from '../support/storedData.js';
+import { createDevice, listImageNames, listChunkKeys, reloadState } from '../support/storedData.js';
 
 silenceWarnings();
 
-const addWaypoint = () => ({ put: { waypoints: [createWaypoint({ name: 'Added' })] } });
+const createWaypointChange = () => ({ put: { waypoints: [createWaypoint({ name: 'Added' })] } });
+const invalidateFirstLat = (value) => value.replace('47.6205', '147.6205');
 
 describe('start-up', () => {
   test.each([
@@ -22,22 +23,28 @@ describe('start-up', () => {
     expect(await drivers.fileStore.getFileInfo(uri)).toBeNull();
   });
 
-  test('removes a chunk that no root lists, and no foreign key', async () => {
+  test('removes a chunk that the root does not list', async () => {
     const { drivers } = await createDevice();
     await drivers.keyValueStore.setItem('groundsheet:v1:waypoints:orphan', '[]');
+    await openRecordStore(drivers);
+    expect(await drivers.keyValueStore.listKeys()).toEqual([ROOT_KEY]);
+  });
+
+  test('keeps a key without the prefix of the app', async () => {
+    const { drivers } = await createDevice();
     await drivers.keyValueStore.setItem('other', 'kept');
     await openRecordStore(drivers);
-    expect((await drivers.keyValueStore.listKeys()).sort()).toEqual([ROOT_KEY, 'other']);
+    expect(await drivers.keyValueStore.getItem('other')).toBe('kept');
   });
 });
 
 describe('a corrupt chunk', () => {
-  // Corrupts the first chunk of the collection, and keeps the means to undo that.
-  async function openDamagedStore(records, collectionName, corrupt = () => '[{"id":') {
+  // Corrupts the first chunk of the collection. `corruptText` returns null to remove it.
+  async function openDamagedStore(records, collectionName, corruptText = () => '[{"id":') {
     const { drivers } = await createDevice(records);
-    const [key] = await listKeysOf(drivers, collectionName);
+    const [key] = await listChunkKeys(drivers, collectionName);
     const value = await drivers.keyValueStore.getItem(key);
-    const corruptValue = corrupt(value);
+    const corruptValue = corruptText(value);
     if (corruptValue === null) await drivers.keyValueStore.removeItems([key]);
     else await drivers.keyValueStore.setItem(key, corruptValue);
     const undoCorruption = () => drivers.keyValueStore.setItem(key, value);
@@ -48,11 +55,11 @@ describe('a corrupt chunk', () => {
     ['truncated', (value) => value.slice(0, 1000)],
     ['missing', () => null],
     ['not a list', () => '{}'],
-    ['invalid', (value) => value.replace('47.6205', '147.6205')],
+    ['invalid', invalidateFirstLat],
     ['too large for Android to read', (value) => value.padEnd(2_200_000)],
-  ])('that is %s is reported, and the other chunks load', async (_, corrupt) => {
+  ])('that is %s is reported, and the other chunks load', async (_, corruptText) => {
     const waypoints = createWaypoints(500);
-    const { recordStore } = await openDamagedStore({ waypoints }, 'waypoints', corrupt);
+    const { recordStore } = await openDamagedStore({ waypoints }, 'waypoints', corruptText);
     expect(recordStore.getState()).toMatchObject({
       status: 'damaged',
       damagedCollections: ['waypoints'],
@@ -66,7 +73,7 @@ describe('a corrupt chunk', () => {
       { waypoints },
       'waypoints',
     );
-    await recordStore.commit(addWaypoint);
+    await recordStore.commit(createWaypointChange);
     await undoCorruption();
     expect(await reloadState(drivers)).toMatchObject({
       status: 'ready',
@@ -81,13 +88,16 @@ describe('a corrupt chunk', () => {
 
   test('loses only its invalid record when discarded', async () => {
     const waypoints = createWaypoints(3);
-    const corrupt = (value) => value.replace('47.6205', '147.6205');
-    const { drivers, recordStore } = await openDamagedStore({ waypoints }, 'waypoints', corrupt);
+    const { drivers, recordStore } = await openDamagedStore(
+      { waypoints },
+      'waypoints',
+      invalidateFirstLat,
+    );
     await recordStore.discardDamagedData();
     expect((await reloadState(drivers)).waypoints).toEqual(waypoints.slice(1));
   });
 
-  test('can be discarded, which brings its images back as unaligned overlays', async () => {
+  test('has its images recovered as unaligned overlays when discarded', async () => {
     const records = createFullRecordSet();
     const { drivers, recordStore } = await openDamagedStore(records, 'overlays');
     await recordStore.discardDamagedData();
@@ -121,13 +131,20 @@ describe.each([
 
   test('refuses a change to the records', async () => {
     const { recordStore } = await openReadOnlyStore();
-    await expect(recordStore.commit(addWaypoint)).rejects.toMatchObject({ code: 'readOnly' });
+    await expect(recordStore.commit(createWaypointChange)).rejects.toMatchObject({
+      code: 'readOnly',
+    });
   });
 
-  test('applies a setting without writing', async () => {
-    const { recordStore, setItem } = await openReadOnlyStore();
+  test('applies a setting', async () => {
+    const { recordStore } = await openReadOnlyStore();
     await recordStore.updateSettings({ baseView: 'hybrid' });
     expect(recordStore.getState().settings.baseView).toBe('hybrid');
+  });
+
+  test('is not overwritten by a setting', async () => {
+    const { recordStore, setItem } = await openReadOnlyStore();
+    await recordStore.updateSettings({ baseView: 'hybrid' });
     expect(setItem).not.toHaveBeenCalled();
   });
 
@@ -158,7 +175,7 @@ describe('after AsyncStorage has erased itself', () => {
     return device;
   }
 
-  test('the images come back as unaligned overlays', async () => {
+  test('the images are recovered as unaligned overlays', async () => {
     const { drivers } = await createErasedDevice();
     expect(await reloadState(drivers)).toMatchObject({
       recoveredImageCount: 2,

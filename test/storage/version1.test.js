@@ -2,13 +2,13 @@
 // whole, so never regenerate or edit them.
 import { readFileSync } from 'node:fs';
 
-import { readBackup, restoreBackup } from '../../backup/services/restoreBackup.js';
 import { createFakeDrivers } from '../../dev/fakes/createFakeDrivers.js';
 import { computeCrc32 } from '../../formats/zip/crc32.js';
 import { withFileReader } from '../../storage/fileHandles.js';
 import expectedRecords from '../fixtures/version1/records.json';
 import storedItems from '../fixtures/version1/storage.json';
-import { createDevice, reloadState, writeInputFile } from '../support/storedData.js';
+import { restoreBytes } from '../support/restoreBytes.js';
+import { createDevice, reloadState } from '../support/storedData.js';
 
 test('the version 1 storage snapshot opens whole', async () => {
   const { drivers } = createFakeDrivers();
@@ -25,9 +25,7 @@ describe('the version 1 backup', () => {
   beforeAll(async () => {
     const device = await createDevice();
     ({ drivers } = device);
-    const uri = await writeInputFile(drivers, readFileSync('test/fixtures/version1/backup.zip'));
-    await restoreBackup(drivers, device.recordStore, await readBackup(drivers, uri));
-    state = await reloadState(drivers);
+    state = await restoreBytes(device, readFileSync('test/fixtures/version1/backup.zip'));
   });
 
   test('restores every record', () => {

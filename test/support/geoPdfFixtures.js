@@ -1,4 +1,6 @@
-import { degrees, PDFDocument, PDFName, PDFString } from 'pdf-lib';
+import { degrees, PDFDocument, PDFString } from 'pdf-lib';
+
+import { PAGE_SIZE, setPageEntries } from './pdfFixtures.js';
 
 const WGS84_WKT =
   'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137,298.257223563]],' +
@@ -24,11 +26,9 @@ export function createViewport({
 export async function createPdf(pages, { useObjectStreams = false } = {}) {
   const document = await PDFDocument.create({ updateMetadata: false });
   for (const { rotationDeg = 0, ...entries } of pages) {
-    const page = document.addPage([200, 100]);
+    const page = document.addPage(PAGE_SIZE);
     page.setRotation(degrees(rotationDeg));
-    for (const [key, value] of Object.entries(entries)) {
-      page.node.set(PDFName.of(key), document.context.obj(value));
-    }
+    setPageEntries(page, entries);
   }
   return document.save({ useObjectStreams });
 }

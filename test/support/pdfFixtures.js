@@ -1,6 +1,12 @@
 import { degrees, PDFDocument, PDFHexString, PDFName, rgb, StandardFonts } from 'pdf-lib';
 
-const PAGE_SIZE = [200, 100];
+export const PAGE_SIZE = [200, 100];
+
+export function setPageEntries(page, entries) {
+  for (const [key, value] of Object.entries(entries)) {
+    page.node.set(PDFName.of(key), page.doc.context.obj(value));
+  }
+}
 
 /**
  * Each 200 × 100 pt page is red in its top left quarter and blue in its bottom right one, and shows
@@ -15,17 +21,15 @@ export async function createColorPdf({ pageCount = 1, rotationDeg = 0, entries =
     page.drawRectangle({ x: 0, y: 50, width: 100, height: 50, color: rgb(1, 0, 0) });
     page.drawRectangle({ x: 100, y: 0, width: 100, height: 50, color: rgb(0, 0, 1) });
     page.drawText(String(pageNumber), { x: 170, y: 80, size: 14, font });
-    for (const [key, value] of Object.entries(entries)) {
-      page.node.set(PDFName.of(key), document.context.obj(value));
-    }
+    setPageEntries(page, entries);
   }
   return document.save();
 }
 
-/** `draw(page, document)` fills the only page. */
-async function createSinglePagePdf(draw) {
+/** `drawPage(page, document)` fills the only page. */
+async function createSinglePagePdf(drawPage) {
   const document = await PDFDocument.create({ updateMetadata: false });
-  await draw(document.addPage(PAGE_SIZE), document);
+  await drawPage(document.addPage(PAGE_SIZE), document);
   return document.save({ useObjectStreams: false });
 }
 

@@ -1,4 +1,4 @@
-// Builders of valid records. Each takes the fields that a test cares about.
+// Builders of valid records. Each takes the fields that override its defaults.
 import { fitTransform } from '../../geodesy/transform.js';
 
 const TIMESTAMP = '2026-05-04T09:30:00.000Z';

@@ -30,7 +30,7 @@ export async function writeInputFile({ fileStore }, bytes, name = 'input') {
   return uri;
 }
 
-export async function listFileNames(fileStore, directoryUri) {
+async function listFileNames(fileStore, directoryUri) {
   return (await fileStore.listDirectory(directoryUri)).map(({ name }) => name).sort();
 }
 
@@ -38,6 +38,10 @@ export function listImageNames({ fileStore }) {
   return listFileNames(fileStore, fileStore.getDocumentUri('images'));
 }
 
-export async function listKeysOf({ keyValueStore }, collectionName) {
+export function listTemporaryFiles({ fileStore }) {
+  return listFileNames(fileStore, fileStore.getCacheUri('temporary'));
+}
+
+export async function listChunkKeys({ keyValueStore }, collectionName) {
   return (await keyValueStore.listKeys()).filter((key) => key.includes(`:${collectionName}:`));
 }

@@ -21,10 +21,10 @@ export function patchCentralHeader(zipBytes, name, fieldOffset, value) {
   return new Uint8Array(buffer);
 }
 
-/** Unzips an archive, lets `edit({ manifest, files })` change it, and deflates it again. */
-export function editArchive(zipBytes, edit) {
+/** Unzips an archive, lets `editContent({ manifest, files })` change it, and deflates it again. */
+export function editArchive(zipBytes, editContent) {
   const { 'manifest.json': manifestBytes, ...files } = unzipSync(zipBytes);
   const manifest = JSON.parse(Buffer.from(manifestBytes).toString());
-  edit({ manifest, files });
+  editContent({ manifest, files });
   return zipSync({ 'manifest.json': strToU8(JSON.stringify(manifest)), ...files });
 }

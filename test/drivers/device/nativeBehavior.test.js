@@ -1,4 +1,4 @@
-// What the device drivers do about behaviour that only the native libraries have.
+// Behaviour of the native libraries that the fake drivers lack, so no contract test covers it.
 
 import { Platform } from 'react-native';
 
@@ -72,7 +72,7 @@ describe('incoming files', () => {
     expect(await drivers.fileStore.getFileInfo(url)).toBeNull();
   });
 
-  test('a file outside the Inbox is left where it is', async () => {
+  test('a file outside the Inbox is not moved', async () => {
     const url = putMockFile('/app/shared/map.pdf', Uint8Array.of(1));
     await receiveUrl(url);
     expect(await drivers.fileStore.getFileInfo(url)).toMatchObject({ size: 1 });
@@ -133,13 +133,16 @@ describe('images', () => {
 });
 
 describe('network', () => {
-  test('a tile request names the app and sends no cookie', async () => {
+  test("a tile request's User-Agent names the app", async () => {
     await drivers.tileDownloader.downloadTile('https://tiles.example/0/0/0.png', {});
-    const { headers, credentials } = mockPhone.lastRequest;
-    expect({ headers, credentials }).toEqual({
-      headers: { 'User-Agent': 'Groundsheet/1.0.0 (org.example.app)' },
-      credentials: 'omit',
+    expect(mockPhone.lastRequest.headers).toEqual({
+      'User-Agent': 'Groundsheet/1.0.0 (org.example.app)',
     });
+  });
+
+  test('a tile request sends no cookie', async () => {
+    await drivers.tileDownloader.downloadTile('https://tiles.example/0/0/0.png', {});
+    expect(mockPhone.lastRequest.credentials).toBe('omit');
   });
 
   test('an unknown connection state counts as connected', () => {

@@ -30,8 +30,8 @@ function createHandle(path, mode) {
   const file = getFile(path);
   let isOpen = true;
   function requireMode(expectedMode) {
-    if (!isOpen || mode !== expectedMode)
-      throw new Error('The handle is closed or in another mode.');
+    if (!isOpen) throw new Error(`The handle of ${path} is closed.`);
+    if (mode !== expectedMode) throw new Error(`The handle has mode ${mode}, not ${expectedMode}.`);
   }
   return {
     offset: 0,

@@ -10,10 +10,11 @@ const UNKNOWN_VALUE = Platform.select({ ios: -1, android: 0 });
 export async function getForegroundPermissionsAsync() {
   const { permission, canAskAgain, isApproximate } = getPhoneState().locationAccess;
   const granted = permission === 'granted';
+  const androidAccuracy = isApproximate ? 'coarse' : 'fine';
   const details = Platform.select({
     // iOS reports reduced accuracy for an app without permission.
     ios: { ios: { accuracy: isApproximate || !granted ? 'reduced' : 'full' } },
-    android: { android: { accuracy: granted ? (isApproximate ? 'coarse' : 'fine') : 'none' } },
+    android: { android: { accuracy: granted ? androidAccuracy : 'none' } },
   });
   return { status: permission, granted, canAskAgain, ...details };
 }

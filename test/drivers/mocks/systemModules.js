@@ -15,7 +15,9 @@ const logCall = async (listName, entry) => addCallLogEntry(mockPhone.deviceState
 
 export const AsyncStorage = {
   getItem: async (key) => mockPhone.storedValues.get(key) ?? null,
-  setItem: async (key, value) => void mockPhone.storedValues.set(key, value),
+  async setItem(key, value) {
+    mockPhone.storedValues.set(key, value);
+  },
   multiRemove: async (keys) => keys.forEach((key) => mockPhone.storedValues.delete(key)),
   getAllKeys: async () => [...mockPhone.storedValues.keys()],
 };

@@ -33,13 +33,13 @@ export async function pickBackupFile(app, file) {
   await app.pressButton('Restore');
 }
 
-/** Returns a `setUp` that overwrites the stored value whose key contains `keyPart`; null erases it. */
+/** Returns a `setUp` that overwrites each stored value whose key contains `keyPart`; null erases it. */
 export function corruptStoredValues(keyPart, value = '[{"id":') {
   return ({ page }) =>
     page.evaluate(
       async ([part, corruptValue]) => {
         const { listKeys, setItem, removeItems } = window.previewDrivers.keyValueStore;
-        for (const key of (await listKeys()).filter((each) => each.includes(part))) {
+        for (const key of (await listKeys()).filter((storedKey) => storedKey.includes(part))) {
           await (corruptValue === null ? removeItems([key]) : setItem(key, corruptValue));
         }
       },

@@ -1,8 +1,9 @@
+import { createGpx, createWpt } from '../../support/waypointFiles.js';
+
 /** @param {Array<{ name: string, lat: number, note: string }>} waypoints */
 export function createGpxText(waypoints) {
-  const entries = waypoints.map(
-    ({ name, lat, note }) =>
-      `<wpt lat="${lat}" lon="1"><name>${name}</name><desc>${note}</desc></wpt>`,
+  const entries = waypoints.map(({ name, lat, note }) =>
+    createWpt(`<name>${name}</name><desc>${note}</desc>`, { lat }),
   );
-  return `<gpx version="1.1">${entries.join('')}</gpx>`;
+  return createGpx(...entries);
 }

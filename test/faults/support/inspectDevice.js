@@ -1,6 +1,6 @@
 import { readFakeImageSize } from '../../../dev/fakes/fakeImageFormat.js';
 import { ROOT_KEY } from '../../../storage/storageKeys.js';
-import { listFileNames, listImageNames } from '../../support/storedData.js';
+import { listImageNames, listTemporaryFiles } from '../../support/storedData.js';
 
 /** Describes `state` without generated ids, paths and dates. Rejects when an image is missing. */
 export async function describeData({ fileStore }, state) {
@@ -22,14 +22,14 @@ export async function describeData({ fileStore }, state) {
 }
 
 /** Lists the keys, images and temporary files that nothing in `state` refers to. */
-export async function listLeftovers(drivers, state) {
-  const { keyValueStore, fileStore } = drivers;
+export async function listOrphans(drivers, state) {
+  const { keyValueStore } = drivers;
   const rootText = await keyValueStore.getItem(ROOT_KEY);
   const keys = (await keyValueStore.listKeys()).filter((key) => key !== ROOT_KEY);
   const filePaths = state.overlays.map(({ filePath }) => filePath);
   return [
     ...keys.filter((key) => !rootText.includes(key)),
     ...(await listImageNames(drivers)).filter((name) => !filePaths.includes(`images/${name}`)),
-    ...(await listFileNames(fileStore, fileStore.getCacheUri('temporary'))),
+    ...(await listTemporaryFiles(drivers)),
   ];
 }

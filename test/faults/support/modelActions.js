@@ -1,5 +1,5 @@
 // Each action pairs a call of the app's own service with its effect on a plain model of the data.
-// It returns `{ run(), data }`, where `data` is the model once the call is acknowledged, or null
+// It returns `{ runTask(), data }`, where `data` is the model once the call is acknowledged, or null
 // when it does not apply. `seed` selects the record; `label` is unique within a sequence.
 import { createBackupFile } from '../../../backup/services/createBackup.js';
 import { readBackup, restoreBackup } from '../../../backup/services/restoreBackup.js';
@@ -22,7 +22,9 @@ export const EMPTY_DATA = { status: 'ready', overlays: [], waypoints: [], baseVi
 const appendItems = (data, name, items) => ({ ...data, [name]: [...data[name], ...items] });
 
 function updateItem(data, name, index, fields) {
-  const items = data[name].map((item, each) => (each === index ? { ...item, ...fields } : item));
+  const items = data[name].map((item, itemIndex) =>
+    itemIndex === index ? { ...item, ...fields } : item,
+  );
   return { ...data, [name]: items };
 }
 
@@ -34,10 +36,9 @@ function createModelWaypoints(label, count, note) {
 function defineItemAction(collectionName, createAction) {
   return (context) => {
     const records = context.app.recordStore.getState()[collectionName];
+    if (records.length === 0) return null;
     const index = context.seed % records.length;
-    return records.length === 0
-      ? null
-      : createAction({ ...context, index, record: records[index] });
+    return createAction({ ...context, index, record: records[index] });
   };
 }
 
@@ -45,7 +46,7 @@ export const MODEL_ACTIONS = {
   addWaypoint({ app, data, label, seed }) {
     const fields = { name: label, lat: seed % 90, note: '' };
     return {
-      run: () => addWaypoint(app, { ...fields, lon: 1, group: 'General', symbol: 'pin' }),
+      runTask: () => addWaypoint(app, { ...fields, lon: 1, group: 'General', symbol: 'pin' }),
       data: appendItems(data, 'waypoints', [fields]),
     };
   },
@@ -54,28 +55,24 @@ export const MODEL_ACTIONS = {
   addLongWaypoints({ app, data, label }) {
     const waypoints = createModelWaypoints(label, 380, '山'.repeat(2000));
     return {
-      run: () =>
+      runTask: () =>
         app.recordStore.commit(() => ({ put: { waypoints: waypoints.map(createWaypoint) } })),
       data: appendItems(data, 'waypoints', waypoints),
     };
   },
 
   editWaypoint: defineItemAction('waypoints', ({ app, data, label, index, record }) => ({
-    run: () => editWaypoint(app.recordStore, record, { note: label }),
+    runTask: () => editWaypoint(app.recordStore, record, { note: label }),
     data: updateItem(data, 'waypoints', index, { note: label }),
   })),
 
   deleteWaypoints({ app, data, seed }) {
-    const isDeleted = (_, index) => (index + seed) % (1 + (seed % 4)) === 0;
-    const ids = new Set(
-      app.recordStore
-        .getState()
-        .waypoints.filter(isDeleted)
-        .map(({ id }) => id),
-    );
+    const isDeleted = (index) => (index + seed) % (1 + (seed % 4)) === 0;
+    const { waypoints } = app.recordStore.getState();
+    const ids = new Set(waypoints.filter((_, index) => isDeleted(index)).map(({ id }) => id));
     return {
-      run: () => deleteWaypoints(app.recordStore, ids),
-      data: { ...data, waypoints: data.waypoints.filter((...item) => !isDeleted(...item)) },
+      runTask: () => deleteWaypoints(app.recordStore, ids),
+      data: { ...data, waypoints: data.waypoints.filter((_, index) => !isDeleted(index)) },
     };
   },
 
@@ -87,7 +84,7 @@ export const MODEL_ACTIONS = {
     );
     const uri = await writeInputFile(device.drivers, createGpxText(waypoints));
     return {
-      run: () => importWaypointFile(app, uri),
+      runTask: () => importWaypointFile(app, uri),
       data: appendItems(data, 'waypoints', waypoints),
     };
   },
@@ -99,7 +96,7 @@ export const MODEL_ACTIONS = {
       createFakeImageBytes({ widthPx, heightPx: 400 }),
     );
     return {
-      run: () => importImage(app, { uri, name: label }),
+      runTask: () => importImage(app, { uri, name: label }),
       data: appendItems(data, 'overlays', [
         { name: label, opacity: 0.7, imageWidthPx: widthPx, isAligned: false, pointLats: [] },
       ]),
@@ -108,9 +105,14 @@ export const MODEL_ACTIONS = {
 
   alignOverlay: defineItemAction('overlays', ({ app, data, seed, index, record }) => {
     const pointLats = [seed % 60, (seed % 60) + 0.01];
-    const points = pointLats.map((lat, each) => ({ imgX: 0, imgY: 400 * each, lat, lon: 1 }));
+    const points = pointLats.map((lat, pointIndex) => ({
+      imgX: 0,
+      imgY: 400 * pointIndex,
+      lat,
+      lon: 1,
+    }));
     return {
-      run: () =>
+      runTask: () =>
         app.recordStore.commit((state) =>
           createAlignmentChange(state, record, points, app.system.createUuid),
         ),
@@ -121,23 +123,26 @@ export const MODEL_ACTIONS = {
   editOverlay: defineItemAction('overlays', ({ app, data, seed, index, record }) => {
     const fields = { opacity: (seed % 100) / 100 };
     return {
-      run: () => app.recordStore.updateOverlay(record.id, fields),
+      runTask: () => app.recordStore.updateOverlay(record.id, fields),
       data: updateItem(data, 'overlays', index, fields),
     };
   }),
 
   deleteOverlay: defineItemAction('overlays', ({ app, data, index, record }) => ({
-    run: () => deleteOverlay(app.recordStore, record.id),
-    data: { ...data, overlays: data.overlays.filter((_, each) => each !== index) },
+    runTask: () => deleteOverlay(app.recordStore, record.id),
+    data: { ...data, overlays: data.overlays.filter((_, itemIndex) => itemIndex !== index) },
   })),
 
   changeSetting({ app, data, seed }) {
     const baseView = seed % 2 === 0 ? 'terrain' : 'hybrid';
-    return { run: () => app.recordStore.updateSettings({ baseView }), data: { ...data, baseView } };
+    return {
+      runTask: () => app.recordStore.updateSettings({ baseView }),
+      data: { ...data, baseView },
+    };
   },
 
   createBackup: ({ app, device, data, backups }) => ({
-    async run() {
+    async runTask() {
       const { uri } = await createBackupFile(app.drivers, app.recordStore.getState());
       backups.push({ data, bytes: await device.drivers.fileStore.readBytes(uri) });
     },
@@ -149,11 +154,11 @@ export const MODEL_ACTIONS = {
     const { data, bytes } = backups[seed % backups.length];
     const uri = await writeInputFile(device.drivers, bytes);
     return {
-      run: async () =>
+      runTask: async () =>
         restoreBackup(app.drivers, app.recordStore, await readBackup(app.drivers, uri)),
       data,
     };
   },
 
-  deleteAllData: ({ app }) => ({ run: app.recordStore.deleteAllData, data: EMPTY_DATA }),
+  deleteAllData: ({ app }) => ({ runTask: app.recordStore.deleteAllData, data: EMPTY_DATA }),
 };

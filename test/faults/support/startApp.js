@@ -1,4 +1,4 @@
-// Runs the app's services over storage that can fail, or stop for good, at a chosen operation.
+// Runs the app's services over storage that can fail, or stop permanently, at a chosen operation.
 import { createFakeImageProcessor } from '../../../dev/fakes/createFakeImageProcessor.js';
 import { openRecordStore } from '../../../storage/recordStore.js';
 
@@ -20,14 +20,14 @@ function createFaultInjector() {
   let isStopped = false;
   let onStop;
 
-  async function runOperation(name, perform) {
+  async function runOperation(name, callDriver) {
     if (isStopped) return waitForever();
     const kind = fault?.operationIndex === operationCount ? fault.kind : null;
     operationCount += 1;
     if (kind === 'fail') throw new Error(`Injected failure of ${name}.`);
-    if (kind !== 'stop') return perform();
+    if (kind !== 'stop') return callDriver();
     isStopped = true;
-    await Promise.allSettled([perform()]);
+    await Promise.allSettled([callDriver()]);
     onStop();
     return waitForever();
   }
