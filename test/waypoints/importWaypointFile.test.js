@@ -30,7 +30,7 @@ describe('a repeated code', () => {
     ]);
   });
 
-  test('leaves an edited field alone and updates the others', async () => {
+  test('updates only the fields that the user has not edited', async () => {
     const { importText, getWaypoints, recordStore, cache } = await openStoreWithCache();
     await editWaypoint(recordStore, cache, { note: 'A = 7' });
     await importText(UPDATED_CACHE);
@@ -42,6 +42,20 @@ describe('a repeated code', () => {
     await editWaypoint(recordStore, cache, { lat: 47.51 });
     await importText(UPDATED_CACHE);
     expect(getWaypoints()).toMatchObject([{ lat: 47.51, lon: 10.5 }]);
+  });
+
+  test('keeps the accuracy of a position that the user measured', async () => {
+    const { importText, getWaypoints, recordStore, cache } = await openStoreWithCache();
+    await editWaypoint(recordStore, cache, { lat: 47.51, lon: 10.51, accuracyM: 3 });
+    await importText(UPDATED_CACHE);
+    expect(getWaypoints()).toMatchObject([{ lat: 47.51, accuracyM: 3 }]);
+  });
+
+  test('drops the accuracy of a position that the file replaces', async () => {
+    const cache = createWaypoint({ externalCode: 'GC1ABCD', accuracyM: 3 });
+    const { importText, getWaypoints } = await openWaypointStore([cache]);
+    await importText(UPDATED_CACHE);
+    expect(getWaypoints()[0].accuracyM).toBeUndefined();
   });
 
   test('keeps the group that the waypoint was moved to', async () => {

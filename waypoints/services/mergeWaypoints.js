@@ -8,22 +8,29 @@ function createIdentityKey({ name, lat, lon }) {
   return `${Math.round(lat * STEPS_PER_DEGREE)} ${Math.round(lon * STEPS_PER_DEGREE)} ${name}`;
 }
 
+/** Returns the key under which two spellings of an `externalCode` match. */
+export function createCodeKey(externalCode) {
+  return externalCode.toUpperCase();
+}
+
 /** The file's values win, except over the user's edits and where the file says nothing. */
 function applyUpdate(saved, imported) {
+  const editedFields = saved.editedFields ?? [];
   const updated = {
     ...saved,
     ...imported,
     note: imported.note || saved.note,
     group: imported.group === DEFAULT_GROUP ? saved.group : imported.group,
-    accuracyM: imported.accuracyM,
+    // The accuracy describes the position, so both come from the same record.
+    accuracyM: editedFields.includes('lat') ? saved.accuracyM : imported.accuracyM,
   };
   if (imported.geocache) updated.geocache = { ...saved.geocache, ...imported.geocache };
-  for (const field of saved.editedFields ?? []) updated[field] = saved[field];
+  for (const field of editedFields) updated[field] = saved[field];
   return updated;
 }
 
 /**
- * Works out what an import adds and updates.
+ * Computes the records that an import adds and updates.
  *
  * @returns {Promise<{ records: object[], waypoints: object[], updatedCount: number, duplicateCount: number }>}
  *   `records` are to be stored. `waypoints` also has the saved ones that an entry duplicates.
@@ -33,7 +40,7 @@ export async function mergeWaypoints(savedWaypoints, importedWaypoints, options)
   const waypointsByCode = new Map();
   const waypointsByIdentity = new Map();
   function indexWaypoint(waypoint) {
-    if (waypoint.externalCode) waypointsByCode.set(waypoint.externalCode.toUpperCase(), waypoint);
+    if (waypoint.externalCode) waypointsByCode.set(createCodeKey(waypoint.externalCode), waypoint);
     waypointsByIdentity.set(createIdentityKey(waypoint), waypoint);
   }
   await forEachInBatches(savedWaypoints, awaitCheckpoint, indexWaypoint);
@@ -43,7 +50,7 @@ export async function mergeWaypoints(savedWaypoints, importedWaypoints, options)
   const counts = { updatedCount: 0, duplicateCount: 0 };
   await forEachInBatches(importedWaypoints, awaitCheckpoint, (imported) => {
     const saved = imported.externalCode
-      ? waypointsByCode.get(imported.externalCode.toUpperCase())
+      ? waypointsByCode.get(createCodeKey(imported.externalCode))
       : waypointsByIdentity.get(createIdentityKey(imported));
     if (saved && !imported.externalCode) {
       counts.duplicateCount += 1;

@@ -3,16 +3,17 @@
 import { forEachInBatches } from '../../formats/batches.js';
 import { createCheckpoint } from '../../formats/taskControl.js';
 import { findWaypoint } from '../../storage/recordQueries.js';
+import { createCodeKey } from './mergeWaypoints.js';
 
 const EDITABLE_FIELDS = ['name', 'lat', 'lon', 'note', 'group', 'symbol'];
 
-/** Applies `fields` and records which of them changed, so that a re-import leaves those alone. */
+/** Applies `fields` and records which of them changed, so that a re-import does not overwrite them. */
 function applyEdit(waypoint, fields) {
   const editedFields = new Set(waypoint.editedFields);
   for (const field of EDITABLE_FIELDS) {
     if (field in fields && fields[field] !== waypoint[field]) editedFields.add(field);
   }
-  // Half of the user's position and half of a file's would be a place that neither meant.
+  // A re-import must not combine the user's latitude with the file's longitude, or the reverse.
   if (editedFields.has('lat') || editedFields.has('lon')) editedFields.add('lat').add('lon');
   return { ...waypoint, ...fields, editedFields: [...editedFields] };
 }
@@ -61,7 +62,8 @@ export function moveWaypoints(recordStore, ids, group) {
 
 /**
  * @param {Set<string>} ids
- * @returns {Promise<{ waypoints: object[], navTargetId: string | null }>} For `undoDeletion`.
+ * @returns {Promise<{ waypoints: object[], navTargetId: string | null, deletedAtMs: number }>}
+ *   For `undoDeletion`.
  */
 export async function deleteWaypoints(recordStore, ids) {
   let deletion;
@@ -69,24 +71,35 @@ export async function deleteWaypoints(recordStore, ids) {
     deletion = {
       waypoints: await selectWaypoints(waypoints, ids),
       navTargetId: ids.has(settings.navTargetId) ? settings.navTargetId : null,
+      deletedAtMs: Date.now(),
     };
     return { remove: { waypointIds: [...ids] } };
   });
   return deletion;
 }
 
+function listReimportedIds(waypoints, deletion) {
+  const deletedCodeKeys = new Set(
+    deletion.waypoints
+      .filter(({ externalCode }) => externalCode)
+      .map(({ externalCode }) => createCodeKey(externalCode)),
+  );
+  return waypoints
+    .filter(({ externalCode }) => externalCode && deletedCodeKeys.has(createCodeKey(externalCode)))
+    .filter(({ createdAt }) => Date.parse(createdAt) >= deletion.deletedAtMs)
+    .map(({ id }) => id);
+}
+
+/**
+ * A deleted waypoint replaces a copy that has been imported since, because only the deleted record
+ * holds the user's edits.
+ */
 export function undoDeletion(recordStore, deletion) {
-  return recordStore.commit(({ waypoints, settings }) => {
-    // An import since the deletion can have brought a code back.
-    const codes = new Set();
-    for (const { externalCode } of waypoints) if (externalCode) codes.add(externalCode);
-    const restoredWaypoints = deletion.waypoints.filter((each) => !codes.has(each.externalCode));
-    const formerTarget = restoredWaypoints.find(({ id }) => id === deletion.navTargetId);
-    return {
-      put: { waypoints: restoredWaypoints },
-      settings: { navTargetId: settings.navTargetId ?? formerTarget?.id ?? null },
-    };
-  });
+  return recordStore.commit(({ waypoints, settings }) => ({
+    put: { waypoints: deletion.waypoints },
+    remove: { waypointIds: listReimportedIds(waypoints, deletion) },
+    settings: { navTargetId: settings.navTargetId ?? deletion.navTargetId },
+  }));
 }
 
 /** @param {Set<string>} groups */
