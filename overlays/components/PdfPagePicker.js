@@ -58,7 +58,7 @@ export default function PdfPagePicker({ name, pageCount, loadThumbnail, onClose 
             placeholder={`1 to ${pageCount}`}
             inputMode="numeric"
             value={filterText}
-            error={pageNumbers.length === 0 ? `Enter a number from 1 to ${pageCount}` : null}
+            error={pageNumbers.length === 0 ? `Enter a number from 1 to ${pageCount}.` : null}
             onChangeText={setFilterText}
             style={styles.filter}
           />

@@ -3,15 +3,15 @@ import { detectImageType, isOpaqueImage } from '../../formats/imageType.js';
 import { RECORD_LIMITS } from '../../formats/records.js';
 import { PageError } from '../pdf/rendererConnection.js';
 import { receiveImage } from '../pdf/receiveImage.js';
-import { createUnreadableImageError } from '../services/encodeImage.js';
 import { JPEG_ENCODING, PNG_ENCODING } from '../services/imageEncoding.js';
+import { createUnreadableImageError } from '../services/unreadableImageError.js';
 
 // The largest canvas that every supported iOS version can allocate.
 const MAX_CANVAS_AREA_PX = 4096 * 4096;
 const MIN_FULL_COVERAGE = 0.999;
 
 /**
- * Returns the size of the composed image: that of its sharpest tile, within the limits.
+ * Returns the size of the composed image: the resolution of its finest tile, within the limits.
  * @param {Array<{ widthPx: number, heightPx: number, region: object }>} tiles
  */
 export function computeComposedSize(tiles) {

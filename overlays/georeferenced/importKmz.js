@@ -1,5 +1,4 @@
 import { readKmz } from '../../formats/kml/readKmz.js';
-import { DEFAULT_OPACITY } from '../../formats/records.js';
 import { withFileReader } from '../../storage/fileHandles.js';
 import { addOverlays } from '../services/addOverlays.js';
 import { encodeImage } from '../services/encodeImage.js';
@@ -22,8 +21,7 @@ async function prepareOverlay(drivers, workspace, kmzOverlay, taskOptions) {
     ...(await workspace.storeImage(image, narrowProgress(taskOptions, 0.8, 1))),
     name,
     sourceKind: 'image',
-    // A fully transparent overlay would look like a failed import.
-    opacity: opacity || DEFAULT_OPACITY,
+    opacity,
     cropPolygon: cropPolygon?.map(({ x, y }) => ({
       imgX: x * image.widthPx,
       imgY: y * image.heightPx,
@@ -59,7 +57,7 @@ export function importKmz(context, { uri, name }, taskOptions = {}) {
     );
     return {
       overlays: await addOverlays(context, newOverlays, taskOptions.signal),
-      alignmentNotice: newOverlays.at(-1).alignmentNotice,
+      alignmentNotice: newOverlays.find(({ points }) => !points)?.alignmentNotice,
       warnings: [...warnings, ...new Set(newOverlays.flatMap(({ warning }) => warning ?? []))],
     };
   });

@@ -26,7 +26,7 @@ const IMPORTERS = {
 
 /**
  * Returns the function that imports `{ uri, name, kind }`, deletes that file, and then opens Align,
- * or the map when the file brought its own alignment.
+ * or the map when every added overlay is aligned.
  */
 export function useOverlayImport() {
   const navigation = useNavigation();
@@ -51,11 +51,12 @@ export function useOverlayImport() {
         message: warnings.join('\n\n'),
       });
     }
-    const { id: overlayId, name, state } = overlays.at(-1);
-    if (state === 'unaligned') {
-      navigation.navigate('Align', { overlayId, notice: alignmentNotice });
+    const unalignedOverlay = overlays.find(({ state }) => state === 'unaligned');
+    if (unalignedOverlay) {
+      navigation.navigate('Align', { overlayId: unalignedOverlay.id, notice: alignmentNotice });
       return;
     }
+    const { id: overlayId, name } = overlays.at(-1);
     openTab(navigation, 'Map', { focus: { overlayId } });
     const subject = overlays.length === 1 ? name : `${overlays.length} overlays`;
     showToast({ message: `Added ${subject}, already aligned` });

@@ -1,5 +1,5 @@
 import { withFileWriter } from '../../storage/fileHandles.js';
-import { requireSpaceForOverlay } from '../services/encodeImage.js';
+import { requireSpaceForOverlay } from '../services/importLimits.js';
 
 /**
  * Copies the image that the renderer page has just encoded into a temporary file.

@@ -1,10 +1,10 @@
 const THUMBNAIL_LONG_SIDE_PX = 480;
 
 /**
- * Renders page thumbnails one at a time and keeps them, as data URIs.
+ * Renders page thumbnails one at a time and caches them, as data URIs.
  * @param {import('./createPdfRenderer.js').RendererSession} session
  * @returns {(pageNumber: number, signal: AbortSignal) => Promise<string | null>} Resolves to null
- *   when `signal` aborts before the page's turn, so pages that were scrolled past cost nothing.
+ *   when `signal` aborts while the page is queued, so a page that was scrolled past is not rendered.
  */
 export function createThumbnailLoader(session) {
   const urisByPageNumber = new Map();

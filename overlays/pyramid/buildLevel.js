@@ -43,7 +43,8 @@ async function listRemainingTiles(fileStore, overlay, level, { directoryUri, enc
   const existingNames = new Set(entries.map((entry) => entry.name));
   const tiles = listTiles(overlay, level, encoding.extension);
   const firstMissingIndex = tiles.findIndex((tile) => !existingNames.has(tile.fileName));
-  return tiles.slice(firstMissingIndex === -1 ? -1 : Math.max(0, firstMissingIndex - 1));
+  const existingCount = firstMissingIndex === -1 ? tiles.length : firstMissingIndex;
+  return tiles.slice(Math.max(0, existingCount - 1));
 }
 
 /** Writes one level of an overlay's pyramid, and continues a level that was interrupted. */

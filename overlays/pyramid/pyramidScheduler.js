@@ -61,9 +61,12 @@ export function startPyramidScheduler({ drivers, recordStore, imageStore }) {
       const isInterrupted = error instanceof CancellationError || !isCurrent(overlay);
       if (!isInterrupted) image = reportFailure(overlay, finestReadyLevel, error);
     }
-    if (isCurrent(overlay)) imageStore.setOverlayImage(overlay.id, image);
-    // A tile can have been written after the record store removed the directory.
-    else await attemptCleanup(() => fileStore.remove(image.directoryUri));
+    if (isCurrent(overlay)) {
+      imageStore.setOverlayImage(overlay.id, image);
+    } else {
+      // A tile can have been written after the record store removed the directory.
+      await attemptCleanup(() => fileStore.remove(image.directoryUri));
+    }
   }
 
   function selectStep() {

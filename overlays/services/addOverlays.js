@@ -13,7 +13,7 @@ import { createUniqueName } from './overlayNames.js';
  *
  * @typedef {object} ImportResult
  * @property {import('../../formats/records.js').Overlay[]} overlays
- * @property {string} [alignmentNotice] Why a georeferenced file has to be aligned by hand.
+ * @property {string} [alignmentNotice] Why a georeferenced file needs manual alignment.
  * @property {string[]} [warnings] Parts of the file that were left out or reduced.
  */
 
@@ -31,11 +31,12 @@ export async function addOverlays({ drivers, recordStore }, newOverlays, signal)
       const otherOverlays = [...state.overlays, ...put.overlays];
       const overlay = {
         pdfPage: null,
-        opacity: DEFAULT_OPACITY,
         ...fields,
         id: createUuid(),
         name: createUniqueName(fields.name, otherOverlays),
+        // A hidden or fully transparent overlay would look like a failed import.
         visible: true,
+        opacity: fields.opacity || DEFAULT_OPACITY,
         sortOrder: getNextSortOrder(otherOverlays),
         createdAt: new Date().toISOString(),
       };

@@ -1,32 +1,17 @@
 import { detectImageType, isOpaqueImage } from '../../formats/imageType.js';
 import { RECORD_LIMITS } from '../../formats/records.js';
-import { RefusalError } from '../../formats/RefusalError.js';
 import { throwIfCancelled } from '../../formats/taskControl.js';
 import { withFileReader } from '../../storage/fileHandles.js';
-import { requireFreeSpace } from '../../storage/writeFailure.js';
 import { withDecodeLock, withImage } from './imageDecoding.js';
 import { JPEG_ENCODING, PNG_ENCODING } from './imageEncoding.js';
-import { MAX_IMAGE_BYTE_COUNT, requireFileWithinLimit } from './importLimits.js';
+import {
+  MAX_IMAGE_BYTE_COUNT,
+  requireFileWithinLimit,
+  requireSpaceForOverlay,
+} from './importLimits.js';
+import { createUnreadableImageError } from './unreadableImageError.js';
 
 const HEADER_BYTE_COUNT = 64 * 1024;
-// Upper estimates for a detailed map.
-const BYTES_PER_PIXEL = { jpeg: 0.5, png: 1.5 };
-// The image, plus a pyramid whose levels have 1 + 1/4 + 1/16 + … of its pixels.
-const PYRAMID_SIZE_FACTOR = 1 + 4 / 3;
-const SYSTEM_DEPENDENT_TYPES = ['heic', 'avif', 'tiff'];
-
-export function requireSpaceForOverlay(fileStore, { widthPx, heightPx }, { format }) {
-  const byteCount = widthPx * heightPx * BYTES_PER_PIXEL[format] * PYRAMID_SIZE_FACTOR;
-  return requireFreeSpace(fileStore, Math.ceil(byteCount));
-}
-
-/** `imageType` is null when unknown. */
-export function createUnreadableImageError(imageType, cause) {
-  const detail = SYSTEM_DEPENDENT_TYPES.includes(imageType)
-    ? `This phone cannot read this ${imageType.toUpperCase()} picture. Save it as JPEG or PNG and add that.`
-    : 'The picture is damaged or incomplete. Get a new copy and try again.';
-  return new RefusalError('unsupportedFile', 'Unsupported file', { detail, cause });
-}
 
 /**
  * Re-encodes the image at `sourceUri` into a temporary file, which applies its EXIF orientation,

@@ -3,11 +3,11 @@
 /** @type {WeakMap<object, { released: Promise<void>, onContention?: () => void }>} */
 const lastRequests = new WeakMap();
 
-/** Passes the image to `process` and then releases it. */
-export async function withImage(imagePromise, process) {
+/** Passes the image to `processImage` and then releases it. */
+export async function withImage(imagePromise, processImage) {
   const image = await imagePromise;
   try {
-    return await process(image);
+    return await processImage(image);
   } finally {
     image.release();
   }

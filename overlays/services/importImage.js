@@ -4,7 +4,7 @@ import { encodeImage } from './encodeImage.js';
 import { withImportWorkspace } from './importWorkspace.js';
 import { narrowProgress } from './narrowProgress.js';
 
-// Leaves room for two control points, which must be 20 px apart.
+// Two control points must be at least 20 px apart.
 const MIN_LONG_SIDE_PX = 32;
 
 function requireAlignableSize({ widthPx, heightPx }) {
@@ -15,7 +15,7 @@ function requireAlignableSize({ widthPx, heightPx }) {
 }
 
 /**
- * Adds the image at `uri` as an unaligned overlay. The source file stays where it is.
+ * Adds the image at `uri` as an unaligned overlay. The caller removes the source file.
  * @param {import('./addOverlays.js').ImportContext} context
  * @param {{ uri: string, name: string, sourceKind?: 'image' | 'camera' }} source
  * @returns {Promise<import('./addOverlays.js').ImportResult>}

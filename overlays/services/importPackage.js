@@ -4,8 +4,8 @@ import { extractArchiveImages } from '../../storage/archiveFiles.js';
 import { withFileReader } from '../../storage/fileHandles.js';
 import { listControlPoints } from '../../storage/recordQueries.js';
 import { addOverlays } from './addOverlays.js';
-import { createUnreadableImageError } from './encodeImage.js';
 import { withDecodeLock } from './imageDecoding.js';
+import { createUnreadableImageError } from './unreadableImageError.js';
 
 const PROBE_OPTIONS = { maxSidePx: 64 };
 
@@ -14,7 +14,8 @@ async function requireReadableImage({ fileStore, imageProcessor }, { filePath })
   const uri = fileStore.getDocumentUri(filePath);
   try {
     await withDecodeLock(imageProcessor, async () => {
-      (await imageProcessor.decodeImage(uri, PROBE_OPTIONS)).release();
+      const image = await imageProcessor.decodeImage(uri, PROBE_OPTIONS);
+      image.release();
     });
   } catch (error) {
     throw createUnreadableImageError(null, error);

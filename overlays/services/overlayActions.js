@@ -1,4 +1,4 @@
-// What the user can do with one row. Each action takes the tab's context and the overlay.
+// The actions of an overlay's row. Each action takes the tab's context and the overlay.
 
 import { openTab } from '../../ui/navigation.js';
 import { exportKmz, exportPackage } from './exportOverlay.js';
@@ -6,7 +6,7 @@ import { deleteOverlay, moveOverlay, sortOverlays } from './overlayChanges.js';
 import { validateOverlayName } from './overlayNames.js';
 import { isImageUsable } from './overlayStatus.js';
 
-const IMAGE_PROBLEMS = {
+const IMAGE_ERROR_MESSAGES = {
   missing:
     'Its image is no longer on this phone. Restore a backup, or delete it and add the map again.',
   failed:
@@ -124,7 +124,7 @@ async function chooseAction(context, overlay) {
   const overlays = sortOverlays(context.recordStore.getState().overlays);
   const runAction = await context.dialogs.chooseOption({
     title: overlay.name,
-    message: IMAGE_PROBLEMS[image?.status],
+    message: IMAGE_ERROR_MESSAGES[image?.status],
     options: listMenuOptions(overlay, image, overlays),
   });
   await runAction?.(context, overlay);
@@ -132,7 +132,7 @@ async function chooseAction(context, overlay) {
 
 function openOverlay(context, overlay) {
   const image = context.imageStore.getState()[overlay.id];
-  if (IMAGE_PROBLEMS[image?.status]) return chooseAction(context, overlay);
+  if (IMAGE_ERROR_MESSAGES[image?.status]) return chooseAction(context, overlay);
   return overlay.state === 'aligned' ? showOnMap(context, overlay) : openAlign(context, overlay);
 }
 

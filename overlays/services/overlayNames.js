@@ -23,7 +23,8 @@ export function createUniqueName(name, overlays) {
 
 /** Returns the message for a name that the user typed, or null when it is valid. */
 export function validateOverlayName(name) {
-  if (name === '') return 'Enter a name';
+  if (name === '') return 'Enter a name.';
   const { nameLength } = RECORD_LIMITS;
-  return [...name].length > nameLength ? `Use at most ${nameLength} characters` : null;
+  const { length } = [...name];
+  return length > nameLength ? `Use at most ${nameLength} characters. This has ${length}.` : null;
 }

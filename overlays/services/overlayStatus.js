@@ -1,7 +1,7 @@
 import { computeDistance } from '../../geodesy/greatCircle.js';
 import { computeCorners, computeDistanceToOverlay } from '../../geodesy/transform.js';
 
-/** Whether the overlay has, or is about to have, a picture to align and draw. */
+/** Whether the overlay has, or is about to have, an image to align and draw. */
 export function isImageUsable(image) {
   if (image?.status === 'failed') return image.finestReadyLevel !== null;
   return image?.status !== 'missing';

@@ -37,10 +37,15 @@ function measureCornerErrorM(overlay, { north, south, east, west }) {
 }
 
 describe('an overlay package', () => {
+  test('is named after the overlay', async () => {
+    const app = await openApp({ records: createParkRecords() });
+    const file = await shareOverlay(app, PARK_NAME, 'Groundsheet package');
+    expect(file.name).toBe('Alder Lake Park.zip');
+  });
+
   test('is a zip of a manifest and one image', async () => {
     const records = createParkRecords();
     const file = await shareOverlay(await openApp({ records }), PARK_NAME, 'Groundsheet package');
-    expect(file.name).toBe('Alder Lake Park.zip');
     expect(Object.keys(unzipSync(file.bytes))).toEqual([
       'manifest.json',
       `images/${records.overlays[0].id}.png`,
@@ -94,10 +99,14 @@ describe('a KMZ', () => {
       return { app, overlay: await importAlignedFile(app, { name: 'custom.kmz', bytes }) };
     }
 
-    test('becomes one image that is transparent where a tile is absent', async () => {
+    test('becomes one image at the resolution of its tiles', async () => {
+      const { overlay } = await importTiles();
+      expect(overlay).toMatchObject({ widthPx: 256, heightPx: 256 });
+    });
+
+    test('is transparent where a tile is absent', async () => {
       const { app, overlay } = await importTiles();
       const points = [0.25, 0.75].flatMap((y) => [0.25, 0.75].map((x) => [x, y]));
-      expect(overlay).toMatchObject({ widthPx: 256, heightPx: 256 });
       const colors = await readStoredColors(app, overlay, points);
       expect(colors).toEqual(['red', 'lime', 'blue', 'transparent']);
     });
@@ -109,7 +118,7 @@ describe('a KMZ', () => {
     });
   });
 
-  test('whose image is a web link says so', async () => {
+  test('whose image is a web link is refused with that cause', async () => {
     const app = await openApp();
     const bytes = createKmz(formatBoxOverlay({ href: 'https://maps.invalid/map.png' }), {});
     await addFile(app, { name: 'linked.kmz', bytes });
@@ -119,7 +128,7 @@ describe('a KMZ', () => {
 });
 
 describe('a GeoPDF', () => {
-  test('arrives aligned and is shown on the map', async () => {
+  test('is imported as an aligned overlay', async () => {
     const bytes = await createColorPdf({ entries: { VP: [createViewport()] } });
     const overlay = await importAlignedFile(await openApp(), { name: 'Quad.pdf', bytes });
     const bounds = { north: 47.01, south: 47, west: 10, east: 10.03 };

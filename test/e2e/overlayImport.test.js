@@ -3,8 +3,8 @@ import { openApp } from './support/openApp.js';
 import { addFile, drawImage, listOverlayFiles, readStoredColors } from './support/overlayFlows.js';
 import { waitUntil } from './support/waitUntil.js';
 
-const LEFT = [0.25, 0.5];
-const RIGHT = [0.75, 0.5];
+const LEFT_POINT = [0.25, 0.5];
+const RIGHT_POINT = [0.75, 0.5];
 const RED_LEFT_HALF = [[0, 0, 100, 100, 'red']];
 const SIZE = { widthPx: 200, heightPx: 100 };
 
@@ -37,13 +37,13 @@ async function expectUnalignedRow(app, namePattern) {
   );
 }
 
-test('acceptance check 2: image import', async () => {
+test('acceptance check 2: Image import', async () => {
   const app = await openApp();
   await addSample(app, 'paperMap', 'Pick image or PDF');
   await expectUnalignedRow(app, 'Alder Lake Park');
 });
 
-test('acceptance check 12: camera', async () => {
+test('acceptance check 12: Camera', async () => {
   const app = await openApp();
   await addSample(app, 'tiltedPhoto', 'Take photo');
   await expectUnalignedRow(app, 'Photo, ');
@@ -79,7 +79,7 @@ test('a picker failure gives a message and stays on the list', async () => {
 test.each([
   ['a text file', Buffer.from('Bring boots.')],
   ['a JPEG that ends after its signature', [0xff, 0xd8, 0xff, 0xe0]],
-])('%s is an unsupported file and leaves nothing behind', async (_, bytes) => {
+])('%s is refused as an unsupported file', async (_, bytes) => {
   const app = await openApp();
   const filesBefore = await listOverlayFiles(app);
   await addFile(app, { name: 'map.jpg', bytes });
@@ -88,14 +88,15 @@ test.each([
   expect(await listOverlayFiles(app)).toEqual(filesBefore);
 });
 
-test('cancelling an import leaves nothing behind', async () => {
+test('cancelling an import removes its files', async () => {
   const app = await openApp();
   const filesBefore = await listOverlayFiles(app);
   await app.page.evaluate(() => {
     const { imageProcessor } = window.previewDrivers;
     const { decodeImage } = imageProcessor;
-    const resumed = new Promise((resolve) => (window.resumeDecoding = resolve));
-    imageProcessor.decodeImage = (...parameters) => resumed.then(() => decodeImage(...parameters));
+    const resumePromise = new Promise((resolve) => (window.resumeDecoding = resolve));
+    imageProcessor.decodeImage = (...parameters) =>
+      resumePromise.then(() => decodeImage(...parameters));
   });
   await addSample(app, 'paperMap', 'Pick image or PDF');
   await app.pressButton('Cancel');
@@ -104,20 +105,23 @@ test('cancelling an import leaves nothing behind', async () => {
   await waitUntil(async () => expect(await listOverlayFiles(app)).toEqual(filesBefore));
 });
 
-test.each(['image/png', 'image/webp'])('transparency survives in %s', async (type) => {
+test.each(['image/png', 'image/webp'])('transparency is preserved in %s', async (type) => {
   const app = await openApp();
   const overlay = await importImage(app, await drawImage(app, { ...SIZE, type }, RED_LEFT_HALF));
-  expect(await readStoredColors(app, overlay, [LEFT, RIGHT])).toEqual(['red', 'transparent']);
+  expect(await readStoredColors(app, overlay, [LEFT_POINT, RIGHT_POINT])).toEqual([
+    'red',
+    'transparent',
+  ]);
 });
 
-test('EXIF orientation 6 turns the image a quarter turn clockwise', async () => {
+test('EXIF orientation 6 rotates the image by 90° clockwise', async () => {
   const app = await openApp();
   const bytes = await drawImage(app, { ...SIZE, type: 'image/jpeg' }, RED_LEFT_HALF);
   const overlay = await importImage(app, setExifOrientation(bytes, 6));
-  const topAndBottom = [
+  const topAndBottomPoints = [
     [0.5, 0.25],
     [0.5, 0.75],
   ];
   expect(overlay).toMatchObject({ widthPx: 100, heightPx: 200 });
-  expect(await readStoredColors(app, overlay, topAndBottom)).toEqual(['red', 'black']);
+  expect(await readStoredColors(app, overlay, topAndBottomPoints)).toEqual(['red', 'black']);
 });

@@ -32,12 +32,12 @@ async function expectDrawnOverlays(app, ...expectedEntries) {
   await waitUntil(async () => expect(await map.listOverlayIds()).toEqual(expectedIds));
 }
 
-test('a row says when the user is on its map', async () => {
+test('a row shows that the position is inside its overlay', async () => {
   const row = findRow(await openList(), 'Trails');
   await waitUntil(async () => expect(await row.innerText()).toContain('You are on this map'));
 });
 
-test('a new name survives a restart', async () => {
+test('a new name persists across a restart', async () => {
   const app = await openList();
   await chooseRowAction(app, 'Trails', 'Rename');
   await app.fillField('Name', ' <b>Paths</b> & tracks ');
@@ -53,7 +53,7 @@ test('an empty name is refused beside the field', async () => {
   await chooseRowAction(app, 'Trails', 'Rename');
   await app.fillField('Name', '  ');
   await app.pressButton('Save');
-  await app.waitForText('Enter a name');
+  await app.waitForText('Enter a name.');
   expect((await app.readRecords()).overlays[1].name).toBe('Trails');
 });
 
@@ -65,7 +65,7 @@ test('moving an overlay up draws it on top', async () => {
   await expectDrawnOverlays(app, upper, lower);
 });
 
-test('a hidden overlay leaves the map', async () => {
+test('a hidden overlay is not drawn', async () => {
   const app = await openList();
   await app.pressButton('Hide Trails');
   await app.waitForText('Hidden');
@@ -92,15 +92,26 @@ test("a row's slider stores the opacity", async () => {
   await waitUntil(async () => expect((await app.readRecords()).overlays[1].opacity).toBe(1));
 });
 
-test('deleting an overlay removes its control points and files', async () => {
-  const app = await openList();
-  await chooseRowAction(app, 'Trails', 'Delete');
-  await app.findByRole('dialog', 'Delete this overlay?').getByLabel('Delete').click();
-  await expectRowNames(app, ['Soil survey']);
-  expect((await app.readRecords()).controlPoints).toEqual(lower.controlPoints);
-  await waitUntil(async () =>
-    expect((await listOverlayFiles(app)).join()).not.toContain(upper.overlay.id),
-  );
+describe('deleting an overlay', () => {
+  async function deleteUpperOverlay() {
+    const app = await openList();
+    await chooseRowAction(app, 'Trails', 'Delete');
+    await app.findByRole('dialog', 'Delete this overlay?').getByLabel('Delete').click();
+    await expectRowNames(app, ['Soil survey']);
+    return app;
+  }
+
+  test('removes its control points', async () => {
+    const app = await deleteUpperOverlay();
+    expect((await app.readRecords()).controlPoints).toEqual(lower.controlPoints);
+  });
+
+  test('removes its files', async () => {
+    const app = await deleteUpperOverlay();
+    await waitUntil(async () =>
+      expect((await listOverlayFiles(app)).join()).not.toContain(upper.overlay.id),
+    );
+  });
 });
 
 test('cancelling the confirmation keeps the overlay', async () => {
@@ -110,7 +121,7 @@ test('cancelling the confirmation keeps the overlay', async () => {
   await expectRowNames(app, ['Trails', 'Soil survey']);
 });
 
-test('an overlay whose image is gone offers only the actions that still work', async () => {
+test('an overlay without its image file offers only the actions that still work', async () => {
   const app = await openList({ sampleNames: { [upper.overlay.id]: null } });
   await app.waitForText('Image missing');
   await app.pressButton('Actions for Trails');

@@ -26,12 +26,12 @@ async function openPdf(bytes) {
   const filesBefore = await listOverlayFiles(app);
   await addFile(app, { name: 'Survey.pdf', bytes });
 
-  async function expectNothingLeft() {
+  async function expectRollback() {
     await waitUntil(async () => expect(await listOverlayFiles(app)).toEqual(filesBefore));
     expect((await app.readRecords()).overlays).toEqual([]);
     expect(await countRenderers(app)).toBe(0);
   }
-  return { ...app, expectNothingLeft };
+  return { ...app, expectRollback };
 }
 
 async function waitForOverlay(app) {
@@ -39,7 +39,7 @@ async function waitForOverlay(app) {
   return (await app.readRecords()).overlays[0];
 }
 
-test('a single page is rendered at 4,000 px on white, without a question', async () => {
+test('a single page is rendered at 4,000 px on white, without the picker', async () => {
   const app = await openPdf(await createColorPdf());
   const overlay = await waitForOverlay(app);
   expect(overlay).toMatchObject({ sourceKind: 'pdf', pdfPage: 1, widthPx: 4000, heightPx: 2000 });
@@ -64,7 +64,7 @@ test('text in an unembedded font is rendered', async () => {
   expect(await readStoredColors(app, await waitForOverlay(app), [[0.5, 0.5]])).toEqual(['black']);
 });
 
-test('a page far into a long document is found by its number', async () => {
+test('a page of a long document can be chosen by its number', async () => {
   const app = await openPdf(await createColorPdf({ pageCount: 200 }));
   await app.fillField('Page number', '187');
   await app.pressButton('Page 187');
@@ -85,11 +85,11 @@ test('one long scroll reaches the last thumbnail', async () => {
   expect(await thumbnail.getAttribute('src')).toMatch(/^data:image\/jpeg/);
 });
 
-test('cancelling the picker leaves nothing behind', async () => {
+test('cancelling the picker rolls the import back', async () => {
   const app = await openPdf(await createColorPdf({ pageCount: 3 }));
   await app.findButton('Page 3').waitFor();
   await app.pressButton('Cancel');
-  await app.expectNothingLeft();
+  await app.expectRollback();
 });
 
 test.each([
@@ -97,10 +97,10 @@ test.each([
   ['a missing end', async () => (await createColorPdf()).subarray(0, 300), /damaged or incomplete/],
   ['no page', createPagelessPdf, /damaged or incomplete/],
   ['a blank page', createBlankPdf, /page is blank/],
-])('a PDF with %s names the cause and leaves nothing behind', async (_, createBytes, cause) => {
+])('a PDF with %s is refused with its cause', async (_, createBytes, expectedMessage) => {
   const app = await openPdf(await createBytes());
-  await app.page.getByText(cause).waitFor();
-  await app.expectNothingLeft();
+  await app.page.getByText(expectedMessage).waitFor();
+  await app.expectRollback();
 });
 
 test('a page that is only partly drawn is added with a warning', async () => {
@@ -110,11 +110,11 @@ test('a page that is only partly drawn is added with a warning', async () => {
   expect(await waitForOverlay(app)).toMatchObject({ sourceKind: 'pdf' });
 });
 
-test('a killed renderer names the cause and leaves nothing behind', async () => {
+test('a terminated renderer fails the import with its cause', async () => {
   const app = await openPdf(await createColorPdf({ pageCount: 2 }));
   await app.findButton('Page 2').locator('img').waitFor({ state: 'attached' });
   await app.control('terminateWebViews');
   await app.pressButton('Page 2');
   await app.waitForText('The phone stopped drawing this file');
-  await app.expectNothingLeft();
+  await app.expectRollback();
 });

@@ -7,7 +7,7 @@ function createTile(sidePx, columnCount, rowCount) {
   return { widthPx: sidePx, heightPx: sidePx, region };
 }
 
-test('the sharpest tile sets the size', () => {
+test('the tile with the highest resolution sets the size', () => {
   expect(computeComposedSize([createTile(256, 3, 2), createTile(1024, 3, 2)])).toEqual({
     widthPx: 3072,
     heightPx: 2048,

@@ -8,12 +8,12 @@ export async function createImportContext() {
   const { fileStore, system } = drivers;
   const context = { drivers, controls, recordStore: await openRecordStore(drivers) };
 
-  async function listFiles(directoryUri) {
+  async function listFileNames(directoryUri) {
     const entries = await fileStore.listDirectory(directoryUri);
-    const paths = entries.map(async ({ name, isDirectory }) =>
-      isDirectory ? listFiles(`${directoryUri}/${name}`) : name,
+    const namePromises = entries.map(async ({ name, isDirectory }) =>
+      isDirectory ? listFileNames(`${directoryUri}/${name}`) : name,
     );
-    return (await Promise.all(paths)).flat();
+    return (await Promise.all(namePromises)).flat();
   }
 
   context.writeSource = async (bytes, name = 'Park map') => {
@@ -27,8 +27,8 @@ export async function createImportContext() {
   };
   /** The names of all files except the picked sources. */
   context.listWrittenFiles = async () => [
-    ...(await listFiles(fileStore.getDocumentUri(''))),
-    ...(await listFiles(fileStore.getCacheUri('temporary'))),
+    ...(await listFileNames(fileStore.getDocumentUri(''))),
+    ...(await listFileNames(fileStore.getCacheUri('temporary'))),
   ];
   return context;
 }

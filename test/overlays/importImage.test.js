@@ -12,7 +12,7 @@ beforeEach(async () => {
   context = await createImportContext();
 });
 
-async function expectNothingLeft() {
+async function expectRollback() {
   expect(context.recordStore.getState().overlays).toEqual([]);
   expect(await context.listWrittenFiles()).toEqual([]);
   expect(context.controls.getCallLog().unreleasedImages).toEqual([]);
@@ -33,7 +33,7 @@ test('an image over 8,000 px is downscaled', async () => {
 test.each([
   ['png', /\.png$/],
   ['jpeg', /\.jpg$/],
-])('a %s source keeps a format that preserves its transparency', async (format, expectedPath) => {
+])('a %s source is stored in the same format', async (format, expectedPath) => {
   expect((await context.addImage({ ...SIZE, format })).filePath).toMatch(expectedPath);
 });
 
@@ -43,15 +43,15 @@ test('imageCrc32 is the checksum of the stored file', async () => {
   expect(imageCrc32).toBe(crc32(await fileStore.readBytes(fileStore.getDocumentUri(filePath))));
 });
 
-test('a new overlay goes on top', async () => {
+test('a new overlay gets the highest sortOrder', async () => {
   const firstOverlay = await context.addImage(SIZE);
   expect((await context.addImage(SIZE)).sortOrder).toBeGreaterThan(firstOverlay.sortOrder);
 });
 
-test('an undecodable image is an unsupported file and leaves nothing behind', async () => {
+test('an undecodable image is an unsupported file and is rolled back', async () => {
   const source = await context.writeSource(createFakeImageBytes(SIZE).subarray(0, 12));
   await expect(importImage(context, source)).rejects.toThrow('Unsupported file');
-  await expectNothingLeft();
+  await expectRollback();
 });
 
 test('an image type that the system cannot decode is named', async () => {
@@ -63,7 +63,7 @@ test('an image type that the system cannot decode is named', async () => {
 
 test('an image too small to hold two control points is refused', async () => {
   await expect(context.addImage({ widthPx: 16, heightPx: 16 })).rejects.toThrow('too small');
-  await expectNothingLeft();
+  await expectRollback();
 });
 
 test('a file over 200 MB is refused without being read', async () => {
@@ -78,14 +78,14 @@ test('an image whose pyramid would not fit on the disk is refused', async () => 
   await expect(context.addImage({ widthPx: 8000, heightPx: 6000 })).rejects.toThrow(
     'Not enough storage space',
   );
-  await expectNothingLeft();
+  await expectRollback();
 });
 
-test.each([0, 0.4, 0.99])('cancelling past progress %d leaves nothing behind', async (fraction) => {
+test.each([0, 0.4, 0.99])('cancelling past progress %d rolls back', async (fraction) => {
   const controller = new AbortController();
   const onProgress = (progress) => progress > fraction && controller.abort();
   await expect(context.addImage(SIZE, { signal: controller.signal, onProgress })).rejects.toThrow(
     CancellationError,
   );
-  await expectNothingLeft();
+  await expectRollback();
 });

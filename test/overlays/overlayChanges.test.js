@@ -11,6 +11,11 @@ test('the overlay with the highest sortOrder is listed first', () => {
   expect(sortOverlays(overlays).map(({ sortOrder }) => sortOrder)).toEqual([9, 5, 3]);
 });
 
+test('of two overlays with the same sortOrder, the later one is listed first', () => {
+  const overlays = ['Earlier', 'Later'].map((name) => createOverlay({ name, sortOrder: 4 }));
+  expect(sortOverlays(overlays).map(({ name }) => name)).toEqual(['Later', 'Earlier']);
+});
+
 test('a move swaps two neighbours and nothing else, whatever the stored sortOrder values', () =>
   fc.assert(
     fc.asyncProperty(

@@ -20,7 +20,7 @@ async function addKmz(boxes, files = { 'map.png': IMAGE_BYTES }) {
 }
 
 describe('a package', () => {
-  test('carries a half-finished alignment', async () => {
+  test('keeps an alignment draft', async () => {
     const alignmentDraft = { points: [{ imgX: 5, imgY: 6, lat: 47, lon: 10 }] };
     const file = await exportPackage(context, {
       ...(await context.addImage(SIZE)),
@@ -30,7 +30,7 @@ describe('a package', () => {
     expect(overlays).toMatchObject([{ state: 'unaligned', alignmentDraft }]);
   });
 
-  test('of a hidden overlay arrives visible', async () => {
+  test('of a hidden overlay is imported as visible', async () => {
     const file = await exportPackage(context, {
       ...(await context.addImage(SIZE)),
       visible: false,
@@ -38,7 +38,15 @@ describe('a package', () => {
     expect((await importPackage(context, file)).overlays[0].visible).toBe(true);
   });
 
-  test('whose image cannot be decoded is refused and leaves nothing behind', async () => {
+  test.each([
+    [0.35, 0.35],
+    [0, 0.7],
+  ])('with opacity %d is imported with opacity %d', async (opacity, expectedOpacity) => {
+    const file = await exportPackage(context, { ...(await context.addImage(SIZE)), opacity });
+    expect((await importPackage(context, file)).overlays[0].opacity).toBe(expectedOpacity);
+  });
+
+  test('whose image cannot be decoded is refused and rolled back', async () => {
     const file = await exportPackage(context, await context.addImage(SIZE));
     const filesBefore = await context.listWrittenFiles();
     context.drivers.imageProcessor.decodeImage = () => Promise.reject(new Error('Unknown codec.'));
@@ -54,7 +62,7 @@ describe('a KMZ', () => {
     expect(overlays.map(({ state }) => state)).toEqual(['aligned', 'aligned']);
   });
 
-  test('whose second image is damaged leaves nothing behind', async () => {
+  test('whose second image is damaged is rolled back', async () => {
     const files = { 'map.png': IMAGE_BYTES, 'far.png': 'not an image' };
     await expect(addKmz([{}, DISTANT_BOX], files)).rejects.toThrow('Unsupported file');
     expect(await context.listWrittenFiles()).toEqual([]);
@@ -65,6 +73,15 @@ describe('a KMZ', () => {
     expect(result).toMatchObject({
       overlays: [{ state: 'aligned' }],
       warnings: [expect.stringContaining('web link')],
+    });
+  });
+
+  test('gives the reason for an unaligned map that is not its last', async () => {
+    const tinyImageBytes = createFakeImageBytes({ widthPx: 4, heightPx: 4 });
+    const files = { 'map.png': tinyImageBytes, 'far.png': IMAGE_BYTES };
+    expect(await addKmz([{}, DISTANT_BOX], files)).toMatchObject({
+      overlays: [{ state: 'unaligned' }, { state: 'aligned' }],
+      alignmentNotice: expect.stringContaining('does not fit its image'),
     });
   });
 

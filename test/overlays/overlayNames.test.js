@@ -14,25 +14,34 @@ test.each([
   expect(createNameFromFile(fileName)).toBe(expectedName);
 });
 
-test('a repeated name gets the first free number', () => {
+test('a repeated name gets the first unused number', () => {
   expect(createUniqueName('Zoo', [{ name: 'Zoo' }, { name: 'Zoo (2)' }])).toBe('Zoo (3)');
 });
 
-test('any text gives a valid name that differs from the existing one', () => {
-  fc.assert(
-    fc.property(fc.string({ unit: 'binary', maxLength: 120, size: 'max' }), (text) => {
-      const firstName = createUniqueName(text, []);
-      const secondName = createUniqueName(text, [{ name: firstName }]);
-      expect([firstName, secondName].map(validateOverlayName)).toEqual([null, null]);
-      expect(secondName).not.toBe(firstName);
-    }),
-    { seed: 1, examples: [[''], [' '], ['x'.repeat(80)]] },
-  );
+describe('any text, used twice,', () => {
+  function assertForNamePairs(assertNames) {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary', maxLength: 120, size: 'max' }), (text) => {
+        const firstName = createUniqueName(text, []);
+        assertNames([firstName, createUniqueName(text, [{ name: firstName }])]);
+      }),
+      { seed: 1, examples: [[''], [' '], ['x'.repeat(80)]] },
+    );
+  }
+
+  test('gives names of 1 to 80 characters', () => {
+    const validName = expect.stringMatching(/^.{1,80}$/su);
+    assertForNamePairs((names) => expect(names).toEqual([validName, validName]));
+  });
+
+  test('gives two different names', () => {
+    assertForNamePairs(([firstName, secondName]) => expect(secondName).not.toBe(firstName));
+  });
 });
 
 test.each([
-  ['', 'Enter a name'],
-  ['x'.repeat(81), 'Use at most 80 characters'],
+  ['', 'Enter a name.'],
+  ['x'.repeat(81), 'Use at most 80 characters. This has 81.'],
   ['🗺'.repeat(80), null],
 ])('a typed name is validated by its count of characters (case %#)', (name, expectedMessage) => {
   expect(validateOverlayName(name)).toBe(expectedMessage);

@@ -2,6 +2,7 @@ import { readFakeImageSize } from '../../dev/fakes/fakeImageFormat.js';
 import { startPyramidScheduler } from '../../overlays/pyramid/pyramidScheduler.js';
 import { deleteOverlay } from '../../overlays/services/overlayChanges.js';
 import { createOverlayImageStore } from '../../storage/overlayImageState.js';
+import { silenceWarnings } from '../support/silenceWarnings.js';
 import { createImportContext } from './importContext.js';
 
 // Levels: 2101×1030 in 5×3 tiles, 1051×515 in 3×2 tiles, and the overview at 526×258.
@@ -38,9 +39,11 @@ function startScheduler() {
   stopScheduler = startPyramidScheduler({ ...context, imageStore });
   const waitForStatus = ({ id }, status) =>
     new Promise((resolve) => {
-      const check = (images) => images[id]?.status === status && resolve(images[id]);
-      imageStore.subscribe(check);
-      check(imageStore.getState());
+      function resolveOnStatus(images) {
+        if (images[id]?.status === status) resolve(images[id]);
+      }
+      imageStore.subscribe(resolveOnStatus);
+      resolveOnStatus(imageStore.getState());
     });
   return { imageStore, waitForStatus };
 }
@@ -110,7 +113,7 @@ test('a deleted pyramid is rebuilt after a restart', async () => {
   expect(countTiles(await context.listWrittenFiles())).toBe(TILE_COUNT);
 });
 
-test('an overlay whose file is gone is missing', async () => {
+test('an overlay without its image file has the status "missing"', async () => {
   const overlay = await context.addImage(SIZE);
   await fileStore.remove(fileStore.getDocumentUri(overlay.filePath));
   const image = await startScheduler().waitForStatus(overlay, 'missing');
@@ -131,7 +134,10 @@ test('an overlay restored under the same id gets the pyramid of its new file', a
   const { waitForStatus } = startScheduler();
   await waitForStatus(overlay, 'ready');
   const filePath = 'images/restored.png';
-  await fileStore.copyFile(...[overlay.filePath, filePath].map(fileStore.getDocumentUri));
+  await fileStore.copyFile(
+    fileStore.getDocumentUri(overlay.filePath),
+    fileStore.getDocumentUri(filePath),
+  );
   await context.recordStore.replaceAllRecords({ overlays: [{ ...overlay, filePath }] });
   expect((await waitForStatus(overlay, 'ready')).directoryUri).toMatch(/pyramids\/restored$/);
 });
@@ -146,10 +152,10 @@ test('an import interrupts the build, so that two large images are never in memo
     return decodeImage(...parameters);
   };
   const { waitForStatus } = startScheduler();
-  const { importing } = await runBeforeWrite('0_0_0.png', () => ({
-    importing: context.addImage(SIZE),
+  const { importPromise } = await runBeforeWrite('0_0_0.png', () => ({
+    importPromise: context.addImage(SIZE),
   }));
-  await waitForStatus(await importing, 'ready');
+  await waitForStatus(await importPromise, 'ready');
   await waitForStatus(overlay, 'ready');
   expect(unreleasedImages).toEqual([]);
 });
@@ -158,14 +164,12 @@ describe('when a tile cannot be written', () => {
   let overlay;
   let scheduler;
 
+  silenceWarnings();
   beforeEach(async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
     overlay = await context.addImage(SIZE);
     runBeforeWrite('0_1_0.png', () => context.controls.setFreeByteCount(0));
     scheduler = startScheduler();
   });
-
-  afterEach(() => jest.restoreAllMocks());
 
   test('the coarser levels stay usable', async () => {
     expect((await scheduler.waitForStatus(overlay, 'failed')).finestReadyLevel).toBe(1);

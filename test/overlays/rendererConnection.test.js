@@ -4,8 +4,8 @@ import { createByteSource } from '../../formats/byteSource.js';
 import { createRendererConnection } from '../../overlays/pdf/rendererConnection.js';
 import { createThumbnailLoader } from '../../overlays/pdf/thumbnailLoader.js';
 
-/** Connects to a page that replies with `answer(method, params)`, or not at all without one. */
-function connectPage(answer) {
+/** Connects to a page that replies with `createResponse(method, params)`, or not at all without one. */
+function connectPage(createResponse) {
   const connection = createRendererConnection();
   const { ref, onMessage } = connection.webViewProps;
   const requests = [];
@@ -13,19 +13,19 @@ function connectPage(answer) {
     postMessage(text) {
       const { id, method, params } = JSON.parse(text);
       requests.push({ method, params });
-      if (answer) onMessage(JSON.stringify({ id, ...answer(method, params) }));
+      if (createResponse) onMessage(JSON.stringify({ id, ...createResponse(method, params) }));
     },
   });
   return { connection, requests, reportReady: () => onMessage('{"isReady":true}') };
 }
 
-function connectReadyPage(answer) {
-  const page = connectPage(answer);
+function connectReadyPage(createResponse) {
+  const page = connectPage(createResponse);
   page.reportReady();
   return page;
 }
 
-test('a request waits until the page is ready, because nothing queues messages', async () => {
+test('a request waits until the page is ready', async () => {
   const { connection, requests, reportReady } = connectPage(() => ({ result: 3 }));
   const result = connection.callMethod('openDocument');
   expect(requests).toEqual([]);
@@ -45,14 +45,14 @@ test('input of any size arrives unchanged', () =>
     { seed: 1, numRuns: 8, examples: [[0], [384 * 1024], [384 * 1024 + 1]] },
   ));
 
-test('a killed page rejects the pending request', async () => {
+test('a terminated page rejects the pending request', async () => {
   const { connection } = connectReadyPage();
   const result = connection.callMethod('renderPage');
   connection.webViewProps.onTerminate();
   await expect(result).rejects.toMatchObject({ code: 'rendererStopped' });
 });
 
-test('a failed allocation in the page is not blamed on the file', async () => {
+test('a failed allocation in the page is reported as a lack of memory', async () => {
   const { connection } = connectReadyPage(() => ({ error: { name: 'RangeError', message: '' } }));
   await expect(connection.callMethod('renderPage')).rejects.toMatchObject({
     detail: expect.stringContaining('memory'),
@@ -63,7 +63,7 @@ describe('the thumbnail loader', () => {
   const { signal } = new AbortController();
   const listPageNumbers = (requests) => requests.map(({ params }) => params.pageNumber);
 
-  test('skips a page that was scrolled past before its turn', async () => {
+  test('skips a page whose signal aborts while it is queued', async () => {
     const { connection, requests } = connectReadyPage(() => ({ result: 'data:' }));
     const loadThumbnail = createThumbnailLoader(connection);
     const controller = new AbortController();

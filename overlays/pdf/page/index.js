@@ -1,4 +1,4 @@
-// Entry of the renderer page. It answers each `{ id, method, params }` message from the app with
+// Entry of the renderer page. It responds to each `{ id, method, params }` message from the app with
 // `{ id, result }` or `{ id, error }`.
 
 import { openDocument, renderPage, renderThumbnail } from './pdfDocument.js';
@@ -19,7 +19,7 @@ function postToApp(message) {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
-async function answerRequest({ id, method, params }) {
+async function handleRequest({ id, method, params }) {
   try {
     postToApp({ id, result: await METHODS[method](params) });
   } catch (error) {
@@ -32,7 +32,7 @@ let queueTail = Promise.resolve();
 
 function handleMessage(event) {
   const request = JSON.parse(event.data);
-  queueTail = queueTail.then(() => answerRequest(request));
+  queueTail = queueTail.then(() => handleRequest(request));
 }
 
 // pdf.js continues a render on each animation frame, and a hidden WebView receives none. Its timers

@@ -4,7 +4,7 @@
 const SKIPPED_CONTENT_PATTERN =
   /getOperatorList - ignoring (errors|XObject)|getContentStream - ignoring|Unable to decode image|Invalid stream/;
 
-/** Runs `render`, and resolves to whether pdf.js left anything out meanwhile. */
+/** Runs `render`, and resolves to whether pdf.js skipped any content during it. */
 export async function detectSkippedContent(render) {
   const { warn } = console;
   let hasSkippedContent = false;
