@@ -4,10 +4,9 @@ import { useDrivers } from '../drivers/DriversContext.js';
 import { BASE_VIEWS } from '../formats/records.js';
 import { useSetting } from '../storage/recordHooks.js';
 import AppText from '../ui/AppText.js';
-import Icon from '../ui/Icon.js';
 import ModalScreen from '../ui/ModalScreen.js';
-import PressableSurface from '../ui/PressableSurface.js';
-import { colors, sizes, spacing } from '../ui/theme.js';
+import { colors, spacing } from '../ui/theme.js';
+import CreditRow from './components/CreditRow.js';
 import SettingsSection from './components/SettingsSection.js';
 
 const PRIVACY_PARAGRAPHS = [
@@ -53,24 +52,9 @@ export default function AboutModal() {
           ))}
         </SettingsSection>
         <SettingsSection title="Credits">
-          {[...creditUrls].map(([text, url]) =>
-            url ? (
-              <PressableSurface
-                key={text}
-                role="link"
-                label={text}
-                onPress={() => system.openUrl(url)}
-                style={styles.credit}
-              >
-                <AppText style={styles.creditText}>{text}</AppText>
-                <Icon name="open-outline" size={18} color={colors.link} />
-              </PressableSurface>
-            ) : (
-              <View key={text} style={styles.credit}>
-                <AppText style={styles.creditText}>{text}</AppText>
-              </View>
-            ),
-          )}
+          {[...creditUrls].map(([text, url]) => (
+            <CreditRow key={text} text={text} url={url} onOpenUrl={system.openUrl} />
+          ))}
         </SettingsSection>
       </ScrollView>
     </ModalScreen>
@@ -81,15 +65,4 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'center', marginBottom: spacing.large },
   logo: { width: 112, height: 112 },
   paragraph: { paddingHorizontal: spacing.page, marginBottom: spacing.small },
-  credit: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.page,
-    paddingVertical: spacing.medium,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.medium,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  creditText: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { useReducer } from 'react';
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import ListRow from '../ui/ListRow.js';
@@ -10,13 +10,13 @@ import MeasurementSettings from './containers/MeasurementSettings.js';
 
 export default function SettingsModal({ navigation }) {
   // A new key makes BaseMapSettings measure the tile cache again.
-  const [deletionCount, countDeletion] = useReducer((count) => count + 1, 0);
+  const [deletionCount, setDeletionCount] = useState(0);
   return (
     <ModalScreen title="Settings">
       <ScrollView>
         <MeasurementSettings />
         <BaseMapSettings key={deletionCount} />
-        <DataSettings onDataDeleted={countDeletion} />
+        <DataSettings onDataDeleted={() => setDeletionCount(deletionCount + 1)} />
         <SettingsSection title="Groundsheet">
           <ListRow
             icon="help-circle-outline"

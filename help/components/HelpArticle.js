@@ -6,7 +6,7 @@ import { colors, fonts, spacing, typography } from '../../ui/theme.js';
 import HelpIllustration from './HelpIllustration.js';
 
 const RULES = {
-  // An image's address is the name of a drawing.
+  // An image's `src` is a key of DRAWINGS.
   image: ({ key, attributes, content }) => (
     <HelpIllustration key={key} name={attributes.src} description={content} />
   ),

@@ -1,7 +1,7 @@
 import { COORDINATE_FORMATS, formatCoordinates } from '../../geodesy/coordinateText.js';
 import { computeDeclination } from '../../geodesy/declination.js';
 import { formatDeclination } from '../../geodesy/units.js';
-import { usePosition } from '../../location/locationHooks.js';
+import { useLocationTracking, usePosition } from '../../location/locationHooks.js';
 import { useRecordStore, useSetting } from '../../storage/recordHooks.js';
 import ListRow from '../../ui/ListRow.js';
 import { useDialogs } from '../../ui/useDialogs.js';
@@ -37,6 +37,7 @@ export default function MeasurementSettings() {
   const northReference = useSetting('northReference');
   const coordinateFormat = useSetting('coordinateFormat');
   const position = usePosition();
+  useLocationTracking();
 
   async function handleChooseFormat() {
     const format = await chooseOption({

@@ -28,6 +28,14 @@ test('imperial units apply to the scale bar', async () => {
   await waitUntil(async () => expect(await scaleLabel.textContent()).toMatch(/ft|mi/));
 });
 
+test('the declination appears when the first fix arrives', async () => {
+  const app = await openSettings({ setUp: ({ control }) => control('setPosition', null) });
+  await app.page.getByText(/^The local declination shows here/).waitFor();
+  await app.control('setPosition', { lat: 47.6, lon: -122.3, accuracyM: 4 });
+  // The World Magnetic Model puts Seattle's declination near 15° east.
+  expect(await app.page.getByText(/^Declination here/).innerText()).toMatch(/° E/);
+});
+
 test('a tile URL without {y} is refused beside its field', async () => {
   const app = await openSettings();
   await enterTileUrl(app, 'https://example.com/{z}/{x}.png');
@@ -63,6 +71,7 @@ test('clearing the tile cache empties it', async () => {
   await app.pressButton('Clear tile cache');
   await app.pressButton('Clear cache');
   await app.waitForText('0 bytes');
+  expect(await getCacheByteCount()).toBe(0);
 });
 
 test('deleting all data removes every record', async () => {
