@@ -44,17 +44,35 @@ test('saves an edit and shows it in the list', async () => {
   expect(waypoint).toMatchObject({ id: CACHE.id, symbol: 'flag', note: 'Bring a pen' });
 });
 
-test('asks before it discards changes', async () => {
-  const app = await openEditor();
-  await app.fillField('Name', 'Summit box');
-  await app.pressButton('Close');
-  await app.pressButton('Keep editing');
-  expect(await readField(app, 'Name')).toBe('Summit box');
+describe('closing a changed form', () => {
+  async function closeChangedEditor() {
+    const app = await openEditor();
+    await app.fillField('Name', 'Summit box');
+    await app.pressButton('Close');
+    return app;
+  }
 
-  await app.pressButton('Close');
-  await app.pressButton('Discard');
-  await app.waitForText(CACHE.name);
-  expect((await app.readRecords()).waypoints).toEqual([CACHE]);
+  test('keeps the text after "Keep editing"', async () => {
+    const app = await closeChangedEditor();
+    await app.pressButton('Keep editing');
+    expect(await readField(app, 'Name')).toBe('Summit box');
+  });
+
+  test('asks again after "Keep editing"', async () => {
+    const app = await closeChangedEditor();
+    await app.pressButton('Keep editing');
+    await app.pressButton('Close');
+    expect(await app.findByRole('dialog', 'Discard changes?').innerText()).toContain(
+      'not been saved',
+    );
+  });
+
+  test('stores nothing after "Discard"', async () => {
+    const app = await closeChangedEditor();
+    await app.pressButton('Discard');
+    await app.waitForText(CACHE.name);
+    expect((await app.readRecords()).waypoints).toEqual([CACHE]);
+  });
 });
 
 test('asks before it discards a marked position', async () => {
@@ -105,22 +123,28 @@ test('"My position" stores the position with its accuracy', async () => {
   });
 });
 
-test.each([
+describe.each([
   ['degreesMinutes', 'Latitude', /^N 47° 37\.230$/],
   ['mgrs', 'MGRS reference', /^10T ET /],
-])('shows the %s format and saves without moving', async (coordinateFormat, label, expected) => {
-  const app = await openEditor({ settings: { coordinateFormat } });
-  expect(await readField(app, label)).toMatch(expected);
-  await app.findByRole('textbox', label).focus();
-  await app.fillField('Name', 'Summit box');
-  expect(await saveWaypoint(app)).toMatchObject({
-    name: 'Summit box',
-    lat: CACHE.lat,
-    lon: CACHE.lon,
+])('with the %s format', (coordinateFormat, label, expectedText) => {
+  test('shows the position in it', async () => {
+    const app = await openEditor({ settings: { coordinateFormat } });
+    expect(await readField(app, label)).toMatch(expectedText);
+  });
+
+  test('saves the unrounded position', async () => {
+    const app = await openEditor({ settings: { coordinateFormat } });
+    await app.findByRole('textbox', label).focus();
+    await app.fillField('Name', 'Summit box');
+    expect(await saveWaypoint(app)).toMatchObject({
+      name: 'Summit box',
+      lat: CACHE.lat,
+      lon: CACHE.lon,
+    });
   });
 });
 
-test('hides the hint until it is asked for', async () => {
+test('hides the hint until "Show hint" is pressed', async () => {
   const app = await openEditor();
   await app.findButton('Show hint').waitFor();
   expect(await app.page.getByText(CACHE.geocache.hint).count()).toBe(0);
@@ -128,7 +152,7 @@ test('hides the hint until it is asked for', async () => {
   await app.waitForText(CACHE.geocache.hint);
 });
 
-test('deletes with an undo', async () => {
+test('a deletion can be undone', async () => {
   const app = await openEditor();
   await app.pressButton('Delete');
   await app.waitForText('Add your first waypoint');

@@ -48,14 +48,14 @@ test('"Move to group" moves only the imported waypoints', async () => {
   expect(groups).toEqual(['General', ...Array(10).fill('Lake caches')]);
 });
 
-test('a file with only tracks says so', async () => {
+test('a file with only tracks is refused with that cause', async () => {
   const app = await openWaypointsTab();
   await importFile(app, { name: 'Run.gpx', bytes: encodeText(createGpx('<trk></trk>')) });
   await app.waitForText('This file has only tracks or routes');
   expect((await app.readRecords()).waypoints).toEqual([]);
 });
 
-test('shared waypoints arrive intact on another phone', async () => {
+test('shared waypoints import unchanged on another phone', async () => {
   const waypoints = [
     createWaypoint({
       name: 'Gate <&> 007',

@@ -5,12 +5,12 @@ import { createTouchscreen } from './support/touchscreen.js';
 import { waitUntil } from './support/waitUntil.js';
 import { findRows, openWaypointsTab, pressRow, readRowNames } from './support/waypointScreens.js';
 
-const goNorth = (distanceM) => computeDestination(PARK_CENTER, distanceM, 0);
+const computeNorthernPoint = (distanceM) => computeDestination(PARK_CENTER, distanceM, 0);
 
 const WAYPOINTS = [
-  createWaypoint({ name: 'Hole 10', group: 'Golf', ...goNorth(100) }),
-  createWaypoint({ name: 'Café', ...goNorth(1500) }),
-  createWaypoint({ name: 'Hole 2', group: 'Golf', ...goNorth(400) }),
+  createWaypoint({ name: 'Hole 10', group: 'Golf', ...computeNorthernPoint(100) }),
+  createWaypoint({ name: 'Café', ...computeNorthernPoint(1500) }),
+  createWaypoint({ name: 'Hole 2', group: 'Golf', ...computeNorthernPoint(400) }),
 ];
 
 async function openList(options) {
@@ -18,34 +18,52 @@ async function openList(options) {
   return openWaypointsTab({ position: PARK_CENTER, records, ...options });
 }
 
-function waitForRows(app, expectedNames) {
+function expectRowNames(app, expectedNames) {
   return waitUntil(async () => expect(await readRowNames(app)).toEqual(expectedNames));
 }
 
-test('sorts by nearest, and by name on request', async () => {
+test('sorts by distance by default', async () => {
+  await expectRowNames(await openList(), ['Hole 10', 'Hole 2', 'Café']);
+});
+
+test('a row shows its distance', async () => {
+  const row = findRows(await openList()).filter({ hasText: 'Café' });
+  await waitUntil(async () => expect(await row.innerText()).toContain('1.50 km'));
+});
+
+test('sorts by name on request', async () => {
   const app = await openList();
-  await waitForRows(app, ['Hole 10', 'Hole 2', 'Café']);
-  await app.waitForText('1.50 km');
   await app.pressButton('Sorted by nearest');
-  await waitForRows(app, ['Café', 'Hole 2', 'Hole 10']);
+  await expectRowNames(app, ['Café', 'Hole 2', 'Hole 10']);
 });
 
-test('sorts by name and says why when location is denied', async () => {
-  const app = await openList({
-    setUp: ({ control }) => control('setLocationAccess', { permission: 'denied' }),
+describe('when location is denied', () => {
+  const setUp = ({ control }) => control('setLocationAccess', { permission: 'denied' });
+
+  test('sorts by name', async () => {
+    await expectRowNames(await openList({ setUp }), ['Café', 'Hole 2', 'Hole 10']);
   });
-  await app.waitForText('Location access is off');
-  await waitForRows(app, ['Café', 'Hole 2', 'Hole 10']);
+
+  test('shows the cause', async () => {
+    const app = await openList({ setUp });
+    const statusBar = app.findByRole('button', /^Location access is off/);
+    expect(await statusBar.innerText()).toContain('Location access is off');
+  });
 });
 
-test('filters by text and by group', async () => {
+test('filters by text', async () => {
   const app = await openList();
   await app.fillField('Search waypoints', 'CAFE');
-  await waitForRows(app, ['Café']);
+  await expectRowNames(app, ['Café']);
+});
+
+test('the text and group filters combine', async () => {
+  const app = await openList();
+  await app.fillField('Search waypoints', 'CAFE');
   await app.pressButton('Golf');
   await app.waitForText('No waypoints found');
   await app.pressButton('Clear search');
-  await waitForRows(app, ['Hole 10', 'Hole 2']);
+  await expectRowNames(app, ['Hole 10', 'Hole 2']);
 });
 
 test('hides a group from the map', async () => {
@@ -56,42 +74,58 @@ test('hides a group from the map', async () => {
   expect((await app.readRecords()).settings.hiddenGroups).toEqual(['Golf']);
 });
 
-test('rows keep their order under a finger, and follow the position once it lifts', async () => {
+test('sorting by a new position is deferred until a touch ends', async () => {
   const app = await openList();
-  await waitForRows(app, ['Hole 10', 'Hole 2', 'Café']);
+  await expectRowNames(app, ['Hole 10', 'Hole 2', 'Café']);
   const { x, y, height } = await findRows(app).last().boundingBox();
   const touchscreen = await createTouchscreen(app.page.mainFrame());
   await touchscreen.press([{ x: x + 100, y: y + height + 40 }]);
 
-  await app.control('setPosition', goNorth(1450));
+  await app.control('setPosition', computeNorthernPoint(1450));
   await app.waitForText('50 m');
   // Longer than the list waits between two sorts.
   await app.page.waitForTimeout(7000);
   expect(await readRowNames(app)).toEqual(['Hole 10', 'Hole 2', 'Café']);
   await touchscreen.release();
-  await waitForRows(app, ['Café', 'Hole 2', 'Hole 10']);
+  await expectRowNames(app, ['Café', 'Hole 2', 'Hole 10']);
 });
 
-test('"Select all" takes the filtered rows, and their deletion can be undone', async () => {
-  const app = await openList();
-  await app.pressButton('Golf');
-  await waitForRows(app, ['Hole 10', 'Hole 2']);
-  await app.pressButton('Select');
-  await app.pressButton('Select all');
-  await app.pressButton('Delete');
-  await app.waitForText('Delete 2 waypoints?');
-  await app.pressButton('Delete');
-  await waitForRows(app, ['Café']);
+describe('deleting with "Select all"', () => {
+  async function deleteGolfGroup() {
+    const app = await openList();
+    await app.pressButton('Golf');
+    await expectRowNames(app, ['Hole 10', 'Hole 2']);
+    await app.pressButton('Select');
+    await app.pressButton('Select all');
+    await app.pressButton('Delete');
+    await app.waitForText('Delete 2 waypoints?');
+    await app.pressButton('Delete');
+    return app;
+  }
 
-  await app.pressButton('Undo');
-  await waitForRows(app, ['Hole 10', 'Hole 2', 'Café']);
-  expect((await app.readRecords()).waypoints).toEqual(expect.arrayContaining(WAYPOINTS));
+  test('removes only the filtered rows', async () => {
+    await expectRowNames(await deleteGolfGroup(), ['Café']);
+  });
+
+  test('can be undone', async () => {
+    const app = await deleteGolfGroup();
+    await app.pressButton('Undo');
+    await expectRowNames(app, ['Hole 10', 'Hole 2', 'Café']);
+    expect((await app.readRecords()).waypoints).toEqual(expect.arrayContaining(WAYPOINTS));
+  });
 });
 
-test('a long press starts a selection that can move to another group', async () => {
+test('a long press selects its row', async () => {
   const app = await openList();
   await app.page.getByText('Café', { exact: true }).click({ delay: 1500 });
   await app.waitForText('1 selected');
+  expect(await findRows(app).filter({ hasText: 'Café' }).isChecked()).toBe(true);
+});
+
+test('a selection moves to another group', async () => {
+  const app = await openList();
+  await app.pressButton('Select');
+  await pressRow(app, 'Café');
   await pressRow(app, 'Hole 2');
   await app.pressButton('Move to group');
   await app.findByRole('dialog').getByRole('button', { name: 'Golf' }).click();
@@ -101,8 +135,8 @@ test('a long press starts a selection that can move to another group', async () 
   );
 });
 
-test('renders only the rows near the screen of 5,000', async () => {
-  const waypoints = createWaypoints(5000, (index) => goNorth(5000 - index));
+test('a list of 5,000 renders only the rows near the viewport', async () => {
+  const waypoints = createWaypoints(5000, (index) => computeNorthernPoint(5000 - index));
   const app = await openList({ records: { waypoints } });
   await waitUntil(async () => expect((await readRowNames(app))[0]).toBe('Waypoint 5000'));
   expect(await findRows(app).count()).toBeLessThan(60);

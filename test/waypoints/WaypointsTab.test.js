@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { createWaypoint } from '../support/records.js';
@@ -9,10 +9,10 @@ import { createCacheWpt, createGpx, encodeText } from '../support/waypointFiles.
 const GATE = createWaypoint({ name: 'Gate', lat: 47.6205, lon: -122.3493 });
 const CACHE_FILE = { name: 'Caches.gpx', bytes: encodeText(createGpx(createCacheWpt())) };
 
-const pressLabel = async (label) => {
+async function pressLabel(label) {
   const element = await screen.findByLabelText(label);
   await act(async () => fireEvent.press(element));
-};
+}
 
 async function renderList(drivers) {
   const app = await renderApp({
@@ -32,7 +32,6 @@ async function renderEditor(drivers) {
   return app;
 }
 
-silenceWarnings();
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -55,17 +54,33 @@ test('a heading update renders no text', async () => {
   expect(screen.getByText('1.17 km').props).toBe(distanceProps);
 });
 
-test('a failed save says so, keeps the text and can be repeated', async () => {
-  const { drivers } = await renderEditor();
-  fireEvent.changeText(screen.getByLabelText('Name'), 'North gate');
-  jest.spyOn(drivers.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
-  await pressLabel('Save');
-  await screen.findByText('Not enough storage space');
-  await pressLabel('OK');
-  expect(screen.getByLabelText('Name').props.value).toBe('North gate');
+describe('a failed save', () => {
+  silenceWarnings();
 
-  await pressLabel('Save');
-  expect(await screen.findByText('North gate')).toBeTruthy();
+  async function renderFailedSave() {
+    const { drivers } = await renderEditor();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'North gate');
+    jest.spyOn(drivers.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
+    await pressLabel('Save');
+  }
+
+  test('names the cause', async () => {
+    await renderFailedSave();
+    expect(await screen.findByText('Not enough storage space')).toBeTruthy();
+  });
+
+  test('keeps the typed text', async () => {
+    await renderFailedSave();
+    await pressLabel('OK');
+    expect(screen.getByLabelText('Name').props.value).toBe('North gate');
+  });
+
+  test('can be retried', async () => {
+    await renderFailedSave();
+    await pressLabel('OK');
+    await pressLabel('Save');
+    expect(await screen.findByText('North gate')).toBeTruthy();
+  });
 });
 
 test('pressing Save and then "Save and navigate" at once adds one waypoint', async () => {
@@ -108,24 +123,35 @@ describe('when the open waypoint is deleted elsewhere', () => {
   });
 });
 
-test('cancelling an import stores nothing and removes the picked file', async () => {
-  const { drivers, controls } = await renderList();
-  const { fileStore } = drivers;
-  const { openReader } = fileStore;
-  let resumeImport;
-  const importGate = new Promise((resolve) => {
-    resumeImport = resolve;
-  });
-  // The first reader identifies the file, and the second imports it.
-  const openSpy = jest
-    .spyOn(fileStore, 'openReader')
-    .mockImplementationOnce(openReader)
-    .mockImplementationOnce((uri) => importGate.then(() => openReader(uri)));
-  controls.queuePickedFile(CACHE_FILE);
-  await pressLabel('Import file');
-  await pressLabel('Cancel');
-  await act(async () => resumeImport());
+describe('cancelling an import', () => {
+  /** Resolves to the file store and the URI of the picked file. */
+  async function renderCancelledImport() {
+    const { drivers, controls } = await renderList();
+    const { fileStore } = drivers;
+    const { openReader } = fileStore;
+    let resumeImport;
+    const resumePromise = new Promise((resolve) => {
+      resumeImport = resolve;
+    });
+    // The first reader identifies the file, and the second imports it.
+    const openSpy = jest
+      .spyOn(fileStore, 'openReader')
+      .mockImplementationOnce(openReader)
+      .mockImplementationOnce((uri) => resumePromise.then(() => openReader(uri)));
+    controls.queuePickedFile(CACHE_FILE);
+    await pressLabel('Import file');
+    await pressLabel('Cancel');
+    await act(async () => resumeImport());
+    return { fileStore, pickedUri: openSpy.mock.calls[1][0] };
+  }
 
-  expect(await screen.findByPlaceholderText('Search 1 waypoint')).toBeTruthy();
-  expect(await fileStore.getFileInfo(openSpy.mock.calls[1][0])).toBeNull();
+  test('stores nothing', async () => {
+    await renderCancelledImport();
+    expect(await screen.findByPlaceholderText('Search 1 waypoint')).toBeTruthy();
+  });
+
+  test('removes the picked file', async () => {
+    const { fileStore, pickedUri } = await renderCancelledImport();
+    await waitFor(async () => expect(await fileStore.getFileInfo(pickedUri)).toBeNull());
+  });
 });

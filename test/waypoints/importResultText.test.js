@@ -10,7 +10,7 @@ function listLines(fields) {
   return [title, ...details.map(({ text }) => text)];
 }
 
-test('says how many entries were updates or duplicates', () => {
+test('reports the counts of updates and duplicates', () => {
   expect(listLines({ updatedCount: 4, duplicateCount: 1 })).toEqual([
     '1,200 imported, 0 skipped',
     '4 of those were updates',

@@ -6,7 +6,12 @@ const DEGREE_TEXT = '111195.08';
 function readForm(distanceText, bearingText, context) {
   return readProjectionForm(
     { name: 'Corner', distanceText, bearingText },
-    { origin: { lat: 0, lon: 0 }, units: 'metric', convertToTrueBearing: Number, ...context },
+    {
+      origin: { lat: 0, lon: 0 },
+      units: 'metric',
+      convertToTrueBearing: (azimuthDeg) => azimuthDeg,
+      ...context,
+    },
   );
 }
 
@@ -21,7 +26,7 @@ test.each([
   });
 });
 
-test('turns a magnetic bearing by the declination', () => {
+test('adds the declination to a magnetic bearing', () => {
   const convertToTrueBearing = (azimuthDeg) => azimuthDeg + 15;
   const { coordinate } = readForm(DEGREE_TEXT, '75', { convertToTrueBearing }).projection;
   expect(coordinate).toEqual({ lat: expect.closeTo(0, 6), lon: expect.closeTo(1, 6) });

@@ -12,22 +12,24 @@ async function isIdleAfter(durationMs, handlerNames) {
   return onIdle.mock.calls.length > 0;
 }
 
-test.each([
-  ['an untouched list', [], 0, true],
-  ['a resting finger', ['onTouchStart'], 60_000, false],
-  [
-    'a drag that cancelled the touch',
-    ['onTouchStart', 'onTouchCancel', 'onScrollBeginDrag'],
-    60_000,
-    false,
-  ],
-  ['a finger that has just lifted', ['onTouchStart', 'onTouchEnd'], 500, false],
-  [
-    'a drag that ended a while ago',
-    ['onTouchStart', 'onScrollBeginDrag', 'onScrollEndDrag'],
-    3000,
-    true,
-  ],
-])('%s', async (_, handlerNames, durationMs, expected) => {
-  expect(await isIdleAfter(durationMs, handlerNames)).toBe(expected);
+test('an untouched list is idle at once', async () => {
+  expect(await isIdleAfter(0, [])).toBe(true);
+});
+
+test('a list is not idle during a touch', async () => {
+  expect(await isIdleAfter(60_000, ['onTouchStart'])).toBe(false);
+});
+
+test('a list is not idle during a drag that cancelled the touch', async () => {
+  const handlerNames = ['onTouchStart', 'onTouchCancel', 'onScrollBeginDrag'];
+  expect(await isIdleAfter(60_000, handlerNames)).toBe(false);
+});
+
+test('a list is not idle 500 ms after a touch', async () => {
+  expect(await isIdleAfter(500, ['onTouchStart', 'onTouchEnd'])).toBe(false);
+});
+
+test('a list is idle 3 s after a drag', async () => {
+  const handlerNames = ['onTouchStart', 'onScrollBeginDrag', 'onScrollEndDrag'];
+  expect(await isIdleAfter(3000, handlerNames)).toBe(true);
 });

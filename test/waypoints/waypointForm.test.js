@@ -37,7 +37,7 @@ test('a typed position has no GPS accuracy', () => {
   expect(readChangedForm({ texts: { latText: '47' } }).fields.accuracyM).toBeUndefined();
 });
 
-test('a grid field also takes degrees', () => {
+test('a grid field also accepts degrees', () => {
   const { fields } = readChangedForm({ texts: { gridText: '-33.5, 151.25' } }, 'mgrs');
   expect(fields).toMatchObject({ lat: -33.5, lon: 151.25 });
 });

@@ -29,7 +29,7 @@ test('names sort by number value, ignoring case and accents', async () => {
   expect(listNames(await sortWaypoints(waypoints, null))).toEqual(names);
 });
 
-test('distances sort the short way across the antimeridian', async () => {
+test('distances are measured across the antimeridian', async () => {
   const waypoints = [
     createWaypoint({ name: 'Far', lat: 0, lon: 179 }),
     createWaypoint({ name: 'Near', lat: 0, lon: -179.9 }),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import Button from '../../ui/Button.js';
 
-/** Ends a form, whose header has no room for a help button beside Save. */
+/** The last row of a form, whose header is too narrow for both Save and a help button. */
 export default function FormHelpLink({ page }) {
   const navigation = useNavigation();
   return (

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../ui/theme.js';
 
-// Room for the error below a field.
-const FIELD_MARGIN = 44;
+// Keeps the error below a field in view too.
+const ERROR_TEXT_HEIGHT = 44;
 
 /** A form's body. When the keyboard shrinks it, the focused field scrolls into view. */
 export default function FormScrollView({ findFocusedInput, children }) {
@@ -14,7 +14,7 @@ export default function FormScrollView({ findFocusedInput, children }) {
 
   function handleLayout({ nativeEvent: { layout } }) {
     findFocusedInput()?.measureLayout(contentRef.current, (left, top, width, height) => {
-      const minOffset = Math.min(top + height + FIELD_MARGIN - layout.height, top);
+      const minOffset = Math.min(top + height + ERROR_TEXT_HEIGHT - layout.height, top);
       if (offsetRef.current < minOffset) scrollRef.current?.scrollTo({ y: minOffset });
     });
   }

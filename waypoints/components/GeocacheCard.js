@@ -10,7 +10,7 @@ import StatusBadge from '../../ui/StatusBadge.js';
 import Button from '../../ui/Button.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
 
-/** What the imported file said about a cache. The hint stays hidden until it is asked for. */
+/** The imported details of a geocache. The hint is hidden until the user shows it. */
 export default function GeocacheCard({ waypoint }) {
   const [isHintShown, setIsHintShown] = useState(false);
   if (!waypoint.geocache && !waypoint.externalCode) return null;

@@ -4,7 +4,7 @@ import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import { colors, spacing } from '../../ui/theme.js';
 
-/** Says whether the filtered group's pins are on the map, and switches that. */
+/** Shows and toggles the visibility of the filtered group's pins on the map. */
 export default function GroupVisibilityBar({ isHidden, onChange }) {
   return (
     <View style={styles.bar}>

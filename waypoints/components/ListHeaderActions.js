@@ -5,7 +5,7 @@ import HelpButton from '../../ui/HelpButton.js';
 import IconButton from '../../ui/IconButton.js';
 import { useTextWidth } from '../hooks/useTextWidth.js';
 
-// Below these widths the title would be cut short. The Add sheet also offers the import.
+// Below these widths the title would be truncated. The Add sheet also offers the import.
 const MIN_ADD_LABEL_WIDTH = 345;
 const MIN_IMPORT_BUTTON_WIDTH = 260;
 

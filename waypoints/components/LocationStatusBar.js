@@ -8,7 +8,7 @@ import Icon from '../../ui/Icon.js';
 import PressableSurface from '../../ui/PressableSurface.js';
 import { colors, sizes, spacing } from '../../ui/theme.js';
 
-/** Says why distances are missing or unreliable. It sits below the list, so no row moves. */
+/** Shows why distances are missing or unreliable. It is below the list, so no row moves. */
 export default function LocationStatusBar() {
   const text = LOCATION_STATUS_TEXT[useLocationStatus()];
   const resolveLocationProblem = useLocationRemedy();

@@ -8,6 +8,7 @@ import { useTextWidth } from '../hooks/useTextWidth.js';
 import { createPositionValues } from '../services/waypointForm.js';
 import NotationField from './NotationField.js';
 
+// The short longitude keeps the placeholder within a half-width field.
 const EXAMPLE_POSITION = { lat: 47.6205, lon: -2.3493 };
 const FIELD_LABELS = { latText: 'Latitude', lonText: 'Longitude' };
 const GRID_LABELS = { utm: 'UTM coordinates', mgrs: 'MGRS reference' };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ListRow from '../../ui/ListRow.js';
 import { colors, spacing } from '../../ui/theme.js';
 
-/** What else can be done with a saved waypoint. */
+/** The secondary actions on a saved waypoint. */
 export default function WaypointActionRows({ onShowOnMap, onProject, onSendAsText, onShareAsGpx }) {
   return (
     <View style={styles.rows}>

@@ -26,9 +26,11 @@ export default function WaypointFields({ form, isNew }) {
     const result = text.trim()
       ? parseCoordinates(text)
       : { error: 'Copy the coordinates first, then paste them here.' };
-    if (result.error)
+    if (result.error) {
       await showMessage({ title: 'No coordinates to paste', message: result.error });
-    else form.setPosition(result);
+    } else {
+      form.setPosition(result);
+    }
   }
 
   async function handlePickGroup() {

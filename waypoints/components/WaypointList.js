@@ -8,7 +8,7 @@ import WaypointRow from './WaypointRow.js';
 
 const ROW_TEXT_HEIGHT = typography.rowTitle.lineHeight + typography.label.lineHeight;
 const ROW_PADDING_HEIGHT = 26;
-// AppText's limit.
+// AppText's maxFontSizeMultiplier.
 const MAX_FONT_SCALE = 1.6;
 
 function getRowKey(waypoint) {
@@ -43,7 +43,7 @@ export default function WaypointList({
       aria-label="Waypoint list"
       data={rows}
       keyExtractor={getRowKey}
-      getItemLayout={(data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       renderItem={({ item }) => (
         <WaypointRow
           waypoint={item}

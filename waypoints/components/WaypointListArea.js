@@ -6,7 +6,7 @@ import EmptyState from '../../ui/EmptyState.js';
 import { colors } from '../../ui/theme.js';
 import WaypointList from './WaypointList.js';
 
-/** The list, or what stands in for it while `rows` is null or empty. */
+/** The list, or its loading or empty state while `rows` is null or empty. */
 export default function WaypointListArea({ rows, isFiltered, onClearFilters, ...listProps }) {
   useLocationTracking({ hasHeading: true });
   if (rows?.length > 0) return <WaypointList rows={rows} {...listProps} />;

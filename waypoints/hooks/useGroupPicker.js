@@ -2,7 +2,7 @@ import { DEFAULT_GROUP } from '../../formats/records.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { listGroups } from '../../storage/recordQueries.js';
 import { useDialogs } from '../../ui/useDialogs.js';
-import { validateGroupName } from '../services/waypointForm.js';
+import { validateGroupName } from '../services/textValidation.js';
 
 const NEW_GROUP = Symbol('new group');
 
@@ -34,6 +34,7 @@ export function useGroupPicker() {
       confirmLabel: 'Create group',
       validate: validateGroupName,
     });
-    return name && (groups.find((group) => group.toLowerCase() === name.toLowerCase()) ?? name);
+    if (name === null) return null;
+    return groups.find((group) => group.toLowerCase() === name.toLowerCase()) ?? name;
   };
 }

@@ -8,7 +8,7 @@ import { readProjectionForm } from '../services/projectionForm.js';
 import { hasSameValues, proposeName } from '../services/waypointForm.js';
 import { useFieldErrors } from './useFieldErrors.js';
 
-/** The state of "Project a waypoint". A null `originWaypoint` stands for the live position. */
+/** The state of "Project a waypoint". A null `originWaypoint` means the live position. */
 export function useProjectionForm(originWaypointId) {
   const { getState } = useRecordStore();
   const units = useSetting('units');
@@ -48,7 +48,9 @@ export function useProjectionForm(originWaypointId) {
       value: values[name],
       error: fieldErrors.errors[name],
       onChangeText: (text) => setValues((current) => ({ ...current, [name]: text })),
-      onBlur: () => values[name] !== '' && fieldErrors.revealError(name),
+      onBlur() {
+        if (values[name] !== '') fieldErrors.revealError(name);
+      },
     }),
 
     /** Returns the name and the coordinate, or shows the errors and returns null. */

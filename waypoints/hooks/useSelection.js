@@ -12,7 +12,8 @@ export function useSelection() {
     (id) =>
       setSelectedIds((ids) => {
         const nextIds = new Set(ids);
-        if (!nextIds.delete(id)) nextIds.add(id);
+        if (nextIds.has(id)) nextIds.delete(id);
+        else nextIds.add(id);
         return nextIds;
       }),
     [],
@@ -25,6 +26,7 @@ export function useSelection() {
   }
 
   useBackHandler(selectedIds !== null, endSelection);
+  // The returned function is the cleanup, which runs when the screen loses focus.
   useFocusEffect(useCallback(() => endSelection, [endSelection]));
 
   return {

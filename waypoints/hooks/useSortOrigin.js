@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { computeDistance } from '../../geodesy/greatCircle.js';
 import { useLocationService } from '../../location/locationHooks.js';
 
-// More than a stationary fix wanders, so the order holds while the user stands still.
+// Exceeds the drift of a stationary fix, so the order is stable while the user stands still.
 const MIN_MOVE_M = 10;
 // In a car, every fix would otherwise cancel a long sort before it finishes.
 const MIN_INTERVAL_MS = 5000;

@@ -15,7 +15,7 @@ import {
 } from '../services/waypointChanges.js';
 import { useGroupPicker } from './useGroupPicker.js';
 
-// Fewer are written before a dialog could be read.
+// A shorter export ends before its progress dialog could be read.
 const MIN_COUNT_WITH_PROGRESS = 200;
 
 function describeWaypoints(waypoints) {

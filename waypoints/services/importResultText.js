@@ -8,16 +8,16 @@ const SKIP_REASON_TEXTS = {
   unknownPosition: 'position not known yet (0, 0)',
 };
 
-function describeShare(count, icon, singularText, pluralText) {
+function describeSubset(count, icon, singularText, pluralText) {
   const text = `${count.toLocaleString('en')} of those ${count === 1 ? singularText : pluralText}`;
   return { icon, text };
 }
 
 function describeMatches({ updatedCount, duplicateCount }) {
   return [
-    updatedCount > 0 && describeShare(updatedCount, 'refresh', 'was an update', 'were updates'),
+    updatedCount > 0 && describeSubset(updatedCount, 'refresh', 'was an update', 'were updates'),
     duplicateCount > 0 &&
-      describeShare(duplicateCount, 'copy-outline', 'was already saved', 'were already saved'),
+      describeSubset(duplicateCount, 'copy-outline', 'was already saved', 'were already saved'),
   ].filter(Boolean);
 }
 

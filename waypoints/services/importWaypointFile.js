@@ -14,7 +14,7 @@ import { mergeWaypoints } from './mergeWaypoints.js';
  */
 
 // The rest is the commit, which reports no progress.
-const READING_SHARE = 0.85;
+const READ_PROGRESS_FRACTION = 0.85;
 
 /**
  * Imports the GPX, LOC or zip file at `uri` in one commit. The caller removes the file.
@@ -31,7 +31,7 @@ export async function importWaypointFile(
   const file = await withFileReader(fileStore, uri, (reader) =>
     readWaypointFile(reader, {
       signal,
-      onProgress: (fraction) => onProgress?.(fraction * READING_SHARE),
+      onProgress: (fraction) => onProgress?.(fraction * READ_PROGRESS_FRACTION),
     }),
   );
 

@@ -2,7 +2,7 @@
 
 import { computeDestination } from '../../geodesy/greatCircle.js';
 import { parseBearing, parseLength } from '../../geodesy/units.js';
-import { validateName } from './waypointForm.js';
+import { validateName } from './textValidation.js';
 
 /**
  * @param {{ name: string, distanceText: string, bearingText: string }} values

@@ -2,23 +2,27 @@ import { forEachInBatches } from '../../formats/batches.js';
 
 const STEPS_PER_CHECKPOINT = 4096;
 
-/** Fills `target` from `start` to `end` with the merged runs, each `runLength` long, of `source`. */
+/**
+ * Returns the function that fills `target` from `start` to `end` with the merged runs, each
+ * `runLength` long, of `source`. Each call has to continue where the previous one ended.
+ */
 function createMergePass(source, target, keys, runLength) {
-  let left = 0;
+  let leftIndex = 0;
   let leftEnd = 0;
-  let right = 0;
+  let rightIndex = 0;
   let rightEnd = 0;
   return function mergeRange(start, end) {
     for (let index = start; index < end; index += 1) {
       if (index === rightEnd) {
-        left = index;
+        leftIndex = index;
         leftEnd = Math.min(index + runLength, source.length);
-        right = leftEnd;
-        rightEnd = Math.min(right + runLength, source.length);
+        rightIndex = leftEnd;
+        rightEnd = Math.min(rightIndex + runLength, source.length);
       }
       const isLeftNext =
-        right === rightEnd || (left < leftEnd && keys[source[left]] <= keys[source[right]]);
-      target[index] = isLeftNext ? source[left++] : source[right++];
+        rightIndex === rightEnd ||
+        (leftIndex < leftEnd && keys[source[leftIndex]] <= keys[source[rightIndex]]);
+      target[index] = isLeftNext ? source[leftIndex++] : source[rightIndex++];
     }
   };
 }
@@ -31,19 +35,19 @@ function createMergePass(source, target, keys, runLength) {
 export async function sortByKey(items, getKey, awaitCheckpoint) {
   const keys = [];
   let order = new Uint32Array(items.length);
-  let spareOrder = new Uint32Array(items.length);
+  let mergedOrder = new Uint32Array(items.length);
   await forEachInBatches(items, awaitCheckpoint, (item, index) => {
     keys.push(getKey(item));
     order[index] = index;
   });
 
   for (let runLength = 1; runLength < items.length; runLength *= 2) {
-    const mergeRange = createMergePass(order, spareOrder, keys, runLength);
+    const mergeRange = createMergePass(order, mergedOrder, keys, runLength);
     for (let start = 0; start < items.length; start += STEPS_PER_CHECKPOINT) {
       mergeRange(start, Math.min(start + STEPS_PER_CHECKPOINT, items.length));
       await awaitCheckpoint();
     }
-    [order, spareOrder] = [spareOrder, order];
+    [order, mergedOrder] = [mergedOrder, order];
   }
 
   const sortedItems = [];

@@ -1,25 +1,25 @@
 // Long enough to read a row and reach for it after a scroll.
-const SETTLE_MS = 2000;
+const IDLE_DELAY_MS = 2000;
 
-/** Tracks whether the user is handling a list. `handlers` are props for its ScrollView. */
+/** Tracks whether a list is being touched or scrolled. `handlers` are props for its ScrollView. */
 export function createTouchGate() {
   let isTouching = false;
   let isDragging = false;
-  let settleTimer = null;
-  let waiters = [];
+  let idleTimerId = null;
+  let pendingResolvers = [];
 
   function releaseIfIdle() {
-    if (isTouching || isDragging || settleTimer !== null) return;
-    for (const resolve of waiters) resolve();
-    waiters = [];
+    if (isTouching || isDragging || idleTimerId !== null) return;
+    for (const resolve of pendingResolvers) resolve();
+    pendingResolvers = [];
   }
 
   function restartTimer() {
-    clearTimeout(settleTimer);
-    settleTimer = setTimeout(() => {
-      settleTimer = null;
+    clearTimeout(idleTimerId);
+    idleTimerId = setTimeout(() => {
+      idleTimerId = null;
       releaseIfIdle();
-    }, SETTLE_MS);
+    }, IDLE_DELAY_MS);
   }
 
   function handleTouchEnd() {
@@ -29,15 +29,17 @@ export function createTouchGate() {
 
   return {
     waitUntilIdle() {
-      const idlePromise = new Promise((resolve) => waiters.push(resolve));
+      const idlePromise = new Promise((resolve) => pendingResolvers.push(resolve));
       releaseIfIdle();
       return idlePromise;
     },
 
-    /** Forgets a touch whose end the list will not see, as when another screen covers it. */
+    /** Ends a touch whose end event will not arrive, as when another screen covers the list. */
     reset() {
-      clearTimeout(settleTimer);
-      [isTouching, isDragging, settleTimer] = [false, false, null];
+      clearTimeout(idleTimerId);
+      idleTimerId = null;
+      isTouching = false;
+      isDragging = false;
       releaseIfIdle();
     },
 

@@ -1,11 +1,12 @@
 // The rules of the Waypoint Edit form.
 
-import { DEFAULT_GROUP, RECORD_LIMITS } from '../../formats/records.js';
+import { DEFAULT_GROUP } from '../../formats/records.js';
 import {
   formatCoordinateFields,
   parseCoordinateFields,
   parseCoordinates,
 } from '../../geodesy/coordinateText.js';
+import { validateName, validateNote } from './textValidation.js';
 
 /**
  * @typedef {object} FormValues
@@ -24,7 +25,7 @@ const DEFAULT_NAME_PATTERN = /^Waypoint (\d{1,9})$/;
 export function proposeName(waypoints) {
   let highestNumber = 0;
   for (const { name } of waypoints) {
-    const match = name.startsWith('Waypoint ') && DEFAULT_NAME_PATTERN.exec(name);
+    const match = DEFAULT_NAME_PATTERN.exec(name);
     if (match) highestNumber = Math.max(highestNumber, Number(match[1]));
   }
   return `Waypoint ${highestNumber + 1}`;
@@ -79,26 +80,6 @@ function resolvePosition({ texts, exactPosition }, coordinateFormat) {
     lat: typed.lat === shown.lat ? exactPosition.lat : typed.lat,
     lon: typed.lon === shown.lon ? exactPosition.lon : typed.lon,
   };
-}
-
-function validateLength(text, maxLength) {
-  const length = [...text.trim()].length;
-  if (length <= maxLength) return null;
-  return `Use at most ${maxLength.toLocaleString('en')} characters. This has ${length.toLocaleString('en')}.`;
-}
-
-// Each validate function returns an error message, or null.
-
-export function validateName(text) {
-  return text.trim() === '' ? 'Enter a name.' : validateLength(text, RECORD_LIMITS.nameLength);
-}
-
-export function validateGroupName(text) {
-  return text.trim() === '' ? 'Enter a name.' : validateLength(text, RECORD_LIMITS.groupLength);
-}
-
-function validateNote(text) {
-  return validateLength(text, RECORD_LIMITS.noteLength);
 }
 
 /**

@@ -4,7 +4,7 @@ import { createCheckpoint } from '../../formats/taskControl.js';
 import { createDistanceRanker } from '../../geodesy/nearest.js';
 import { sortByKey } from './sortByKey.js';
 
-/** Records are immutable, so a value derived from one stays valid for as long as it lives. */
+/** Records are immutable, so a value derived from one stays valid for the record's lifetime. */
 function memoizeByRecord(computeValue) {
   const cache = new WeakMap();
   return function getValue(waypoint) {

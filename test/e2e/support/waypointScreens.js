@@ -1,6 +1,6 @@
 import { openApp } from './openApp.js';
 
-/** Opens the Waypoints tab of a phone that stands at `position`. */
+/** Opens the Waypoints tab with the simulated GPS at `position`. */
 export async function openWaypointsTab({ position, setUp, openScreen = openApp, ...options } = {}) {
   const app = await openScreen({
     ...options,
