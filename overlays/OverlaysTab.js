@@ -28,8 +28,9 @@ function OverlayList({ overlays }) {
       data={sortedOverlays}
       renderItem={({ item }) => <OverlayRow overlay={item} actions={actions} />}
       initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      windowSize={7}
+      // A row with its slider is expensive to mount, and a larger batch exceeds one frame.
+      maxToRenderPerBatch={2}
+      windowSize={5}
       style={styles.list}
     />
   );
