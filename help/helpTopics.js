@@ -15,8 +15,8 @@ export const HELP_TOPICS = [
   {
     page: 'alignment',
     icon: 'layers-outline',
-    title: 'Aligning an overlay',
-    subtitle: 'Two points, or four for a photo',
+    title: 'Aligning',
+    subtitle: 'Placing your picture on the map',
   },
   {
     page: 'waypoints',
@@ -39,7 +39,7 @@ export const HELP_TOPICS = [
   {
     page: 'backup',
     icon: 'archive-outline',
-    title: 'Backup and sharing',
-    subtitle: 'Keeping your data safe',
+    title: 'Backups',
+    subtitle: 'Saving, restoring and sharing your data',
   },
 ];

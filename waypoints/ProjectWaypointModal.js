@@ -22,6 +22,8 @@ const DISTANCE_HINTS = {
   metric: 'In metres, or with a unit: 1.5 km, 400 ft, 3 ch',
   imperial: 'In feet, or with a unit: 0.5 mi, 120 m, 3 ch',
 };
+// No-break spaces keep the example on one line.
+const BEARING_HINT = "In degrees, or as surveyed: N\u00a045°30'\u00a0E";
 
 /** Route parameters, both optional: `{ originWaypointId, group }`. */
 export default function ProjectWaypointModal({ navigation, route: { params = {} } }) {
@@ -72,7 +74,7 @@ export default function ProjectWaypointModal({ navigation, route: { params = {} 
         />
         <NotationField
           label={`Bearing, ${northLabel}`}
-          hint="In degrees, or as surveyed: N 45°30' E"
+          hint={BEARING_HINT}
           {...form.bindField('bearingText')}
         />
         <ProjectionPreview origin={form.origin} projection={form.projection} />

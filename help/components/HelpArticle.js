@@ -34,10 +34,11 @@ const markdownStyles = {
   bullet_list_icon: { marginLeft: 4, color: colors.link, fontFamily: fonts.bold },
   ordered_list_icon: {
     marginLeft: 0,
-    width: 18,
+    minWidth: 18,
     marginRight: 6,
     color: colors.link,
     fontFamily: fonts.bold,
+    fontVariant: ['tabular-nums'],
   },
 };
 

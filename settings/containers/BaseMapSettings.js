@@ -75,7 +75,7 @@ export default function BaseMapSettings() {
       <ListRow
         icon="cloud-download-outline"
         title="Clear tile cache"
-        subtitle="Areas you have viewed, kept for use offline"
+        subtitle="Areas kept for use offline"
         value={cacheByteCount === null ? '…' : formatByteCount(cacheByteCount)}
         onPress={handleClearCache}
       />

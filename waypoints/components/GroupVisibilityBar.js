@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: colors.card,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 6 },
 });

@@ -5,20 +5,25 @@ import { useRecordStore, useSetting } from '../../storage/recordHooks.js';
 import HelpButton from '../../ui/HelpButton.js';
 import SearchField from '../../ui/SearchField.js';
 import { colors, spacing } from '../../ui/theme.js';
+import { useTextWidth } from '../hooks/useTextWidth.js';
 import { setGroupsHidden } from '../services/waypointChanges.js';
 import FilterChips from './FilterChips.js';
 import GroupVisibilityBar from './GroupVisibilityBar.js';
+
+// Below this width, the search field would truncate a placeholder that has the count.
+const MIN_COUNT_PLACEHOLDER_WIDTH = 300;
 
 /** Everything between the title and the rows. `view` is the result of `useListView`. */
 export default function ListControls({ view, waypointCount }) {
   const recordStore = useRecordStore();
   const hiddenGroups = useSetting('hiddenGroups');
+  const hasCount = useTextWidth() >= MIN_COUNT_PLACEHOLDER_WIDTH;
   return (
     <View style={styles.controls}>
       <View style={styles.searchRow}>
         <SearchField
           label="Search waypoints"
-          placeholder={`Search ${formatCount(waypointCount, 'waypoint')}`}
+          placeholder={hasCount ? `Search ${formatCount(waypointCount, 'waypoint')}` : 'Search'}
           value={view.query}
           onChangeText={view.setQuery}
           style={styles.search}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../ui/Button.js';
 import HelpButton from '../../ui/HelpButton.js';
 import IconButton from '../../ui/IconButton.js';
+import { colors } from '../../ui/theme.js';
 import { useTextWidth } from '../hooks/useTextWidth.js';
 
 // Below these widths the title would be truncated. The Add sheet also offers the import.
@@ -13,12 +14,12 @@ export default function ListHeaderActions({ isEmpty, onImport, onSelect, onAdd }
   const textWidth = useTextWidth();
   return (
     <>
-      {isEmpty && <HelpButton page="waypoints" />}
+      {isEmpty && <HelpButton page="waypoints" color={colors.textMuted} />}
       {!isEmpty && textWidth >= MIN_IMPORT_BUTTON_WIDTH && (
         <IconButton icon="download-outline" label="Import file" onPress={onImport} />
       )}
       {!isEmpty && <IconButton icon="checkmark-circle-outline" label="Select" onPress={onSelect} />}
-      {isEmpty || textWidth >= MIN_ADD_LABEL_WIDTH ? (
+      {textWidth >= MIN_ADD_LABEL_WIDTH ? (
         <Button
           variant="outline"
           isCompact

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.page,
+    paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,

@@ -7,11 +7,16 @@ import { useFormatters } from '../../storage/useFormatters.js';
 import AppText from '../../ui/AppText.js';
 import Icon from '../../ui/Icon.js';
 import { colors, spacing } from '../../ui/theme.js';
+import { useTextWidth } from '../hooks/useTextWidth.js';
+
+// Below this width, the arrow goes under the distance and leaves its space to the name.
+const MIN_INLINE_ARROW_WIDTH = 300;
 
 /** The live distance to `waypoint` and an arrow that points at it. A GPS fix renders only this. */
 export default function RowDistance({ waypoint, sharedHeadingDeg, isMuted }) {
   const position = usePosition();
   const { formatLength } = useFormatters();
+  const isArrowInline = useTextWidth() >= MIN_INLINE_ARROW_WIDTH;
   const azimuthDeg = position ? computeBearing(position, waypoint) : 0;
   const rotationStyle = useAnimatedStyle(
     () => ({ transform: [{ rotate: `${azimuthDeg - sharedHeadingDeg.get()}deg` }] }),
@@ -20,7 +25,7 @@ export default function RowDistance({ waypoint, sharedHeadingDeg, isMuted }) {
   if (!position) return null;
 
   return (
-    <View style={styles.distance}>
+    <View style={isArrowInline ? styles.inline : styles.stacked}>
       <AppText variant="button" isTabular color={isMuted ? colors.textMuted : colors.text}>
         {formatLength(computeDistance(position, waypoint))}
       </AppText>
@@ -32,5 +37,6 @@ export default function RowDistance({ waypoint, sharedHeadingDeg, isMuted }) {
 }
 
 const styles = StyleSheet.create({
-  distance: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  stacked: { alignItems: 'flex-end', gap: 2 },
 });
