@@ -31,9 +31,10 @@ export { MAX_CONTROL_POINT_COUNT } from './fitting/validation.js';
  * @property {Transform} transform
  * @property {import('./fitting/models.js').Model['name']} modelName
  * @property {number[] | null} errorsM Ground distance from each point to where the transform puts
- *   it; null when no point is spare, because the fit is then exact whatever the points are.
+ *   it; null when no point is redundant, because the fit is then exact whatever the points are.
  * @property {import('./fitting/selection.js').Selection['problem']} [problem]
  * @property {number} [mismatchIndex]
+ * @property {boolean} [isExtrapolated] See Selection.
  */
 
 const INVERT_Y_MATRIX = [1, 0, 0, 0, -1, 0, 0, 0, 1];
@@ -70,7 +71,10 @@ export function projectImagePoint(transform, imagePoint) {
   return unprojectFromMercator(projectImagePointToMercator(transform, imagePoint));
 }
 
-/** The inverse of projectImagePoint. The result can lie outside the image. @returns {ImagePoint} */
+/**
+ * The inverse of projectImagePoint.
+ * @returns {ImagePoint} It can lie outside the image.
+ */
 export function unprojectCoordinate(transform, coordinate) {
   const origin = { x: transform.originMercX, y: transform.originMercY };
   const { x, y } = applyHomography(
@@ -116,7 +120,10 @@ function fitTwoPoints([first, second]) {
 
 function fitManyPoints(observations, imageSize) {
   const corners = listImageCorners(imageSize).map(invertImageY);
-  const { model, matrix, problem, mismatchIndex } = selectFit(observations, corners);
+  const { model, matrix, problem, mismatchIndex, isExtrapolated } = selectFit(
+    observations,
+    corners,
+  );
   const { scale, rotationRad } = decomposeJacobian(matrix, computeCentroid(corners));
   const origin = applyHomography(matrix, corners[0]);
   const transform = {
@@ -126,7 +133,7 @@ function fitManyPoints(observations, imageSize) {
     originMercY: origin.y,
     imageToMercatorMatrix: multiplyHomographies(matrix, INVERT_Y_MATRIX),
   };
-  return { transform, model, problem, mismatchIndex };
+  return { transform, model, problem, mismatchIndex, isExtrapolated };
 }
 
 /**
@@ -142,7 +149,7 @@ export function analyzeAlignment(controlPoints, imageSize) {
   if (pointViolation) return pointViolation;
 
   const observations = createObservations(controlPoints);
-  const { transform, model, problem, mismatchIndex } =
+  const { transform, model, problem, mismatchIndex, isExtrapolated } =
     observations.length === 2 ? fitTwoPoints(observations) : fitManyPoints(observations, imageSize);
   const scaleViolation = checkScale(transform.scale);
   if (scaleViolation) return scaleViolation;
@@ -151,7 +158,7 @@ export function analyzeAlignment(controlPoints, imageSize) {
     controlPoints.length > model.minPointCount
       ? controlPoints.map((point) => computeDistance(point, projectImagePoint(transform, point)))
       : null;
-  return { transform, modelName: model.name, errorsM, problem, mismatchIndex };
+  return { transform, modelName: model.name, errorsM, problem, mismatchIndex, isExtrapolated };
 }
 
 /** @returns {{ transform: Transform } | { error: string }} See analyzeAlignment. */

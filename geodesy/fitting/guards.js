@@ -1,8 +1,40 @@
 // Decides whether the points can support a model and whether its fit is physically plausible.
 import { SingularValueDecomposition } from 'ml-matrix';
-import { applyHomography, computeHomogeneousWeight } from '../homography.js';
+import { applyHomography, computeHomogeneousWeight, multiplyHomographies } from '../homography.js';
 import { createNormalization, createNormalMatrix } from './models.js';
-import { computeCentroid } from './planeGeometry.js';
+import { computeCentroid, measureWidestSeparation } from './planeGeometry.js';
+
+/**
+ * @typedef {object} Limits
+ * @property {{ affine: number, projective: number }} maxDilution
+ * @property {number} maxFourPointDilution Above it, a projective fit to four points must be a
+ *   camera's tilt.
+ * @property {number} maxStretch
+ * @property {number} maxDepthRatio
+ */
+
+// `maxDilution` refuses points that span less than about a tenth (affine) or a fifth (projective)
+// of the image, and four points exceed `maxFourPointDilution` when they span less than about half.
+// A camera tilted by 60° stretches its picture 2:1. Tilted by 45°, with a 65° field of view, it is
+// 4.5 times as far from one edge of the picture as from the other.
+export const PICKED_LIMITS = {
+  maxDilution: { affine: 10, projective: 25 },
+  maxFourPointDilution: 4,
+  maxStretch: 2,
+  maxDepthRatio: 5,
+};
+// A file's pixels need not be square: plate carrée at 85° of latitude is stretched 11:1.
+export const EXACT_LIMITS = {
+  maxDilution: { affine: 1000, projective: 1000 },
+  maxFourPointDilution: Infinity,
+  maxStretch: 100,
+  maxDepthRatio: 100,
+};
+
+/** In image diagonals: a 30 mm lens in full-frame terms. */
+const FOCAL_LENGTH_FRACTION = 0.7;
+/** In image diagonals. Allows for noise, another lens and a slightly cropped photo. */
+const MAX_AXIS_OFFSET_FRACTION = 0.12;
 
 /**
  * Returns the root mean square, over `probes`, of the factor by which a fit of `model` to `sources`
@@ -50,10 +82,15 @@ export function decomposeJacobian(matrix, point) {
   };
 }
 
+/** Returns the ratio of the larger to the smaller singular value of a decomposed Jacobian. */
+function computeStretch({ scale, reflectionScale }) {
+  return (scale + reflectionScale) / Math.abs(scale - reflectionScale);
+}
+
 /**
  * @param {import('../homography.js').Homography} matrix
  * @param {import('../homography.js').PlanePoint[]} corners The image's corners, y pointing up.
- * @param {{ maxStretch: number, maxDepthRatio: number }} limits
+ * @param {Limits} limits
  * @returns {'mirrored' | 'distorted' | null}
  */
 export function findDistortion(matrix, corners, { maxStretch, maxDepthRatio }) {
@@ -62,8 +99,41 @@ export function findDistortion(matrix, corners, { maxStretch, maxDepthRatio }) {
   const isDepthBounded = Math.max(...weights) < maxDepthRatio * Math.min(...weights);
   if (!isDepthBounded) return 'distorted';
 
-  const { scale, reflectionScale } = decomposeJacobian(matrix, computeCentroid(corners));
-  const stretch = (scale + reflectionScale) / Math.abs(scale - reflectionScale);
-  if (!(stretch <= maxStretch)) return 'distorted';
-  return reflectionScale > scale ? 'mirrored' : null;
+  const jacobian = decomposeJacobian(matrix, computeCentroid(corners));
+  const isStretchBounded = computeStretch(jacobian) <= maxStretch;
+  if (!isStretchBounded) return 'distorted';
+  return jacobian.reflectionScale > jacobian.scale ? 'mirrored' : null;
+}
+
+/** Returns the homography that scales by `factor` along the direction `angleRad`. */
+function createDirectionalScaling(angleRad, factor) {
+  const [x, y] = [Math.cos(angleRad), Math.sin(angleRad)];
+  const change = factor - 1;
+  return [1 + change * x * x, change * x * y, 0, change * x * y, 1 + change * y * y, 0, 0, 0, 1];
+}
+
+/**
+ * Whether a tilted camera, aimed at the image's centre, produces the projective `matrix`. Such a
+ * camera's perspective determines its stretch, whereas a fit to noise makes the two unrelated.
+ *
+ * On the optical axis, the gradient of w has the length tan(tilt) / focal length, and the picture
+ * is foreshortened by cos(tilt) along it. Off the axis, the stretch grows by that length per pixel.
+ */
+export function isCameraTilt(matrix, corners) {
+  const center = computeCentroid(corners);
+  const diagonalPx = measureWidestSeparation(corners);
+  const gradientLength =
+    Math.hypot(matrix[6], matrix[7]) / computeHomogeneousWeight(matrix, center);
+  const tiltRad = Math.atan(gradientLength * FOCAL_LENGTH_FRACTION * diagonalPx);
+
+  const foreshortening = createDirectionalScaling(
+    Math.atan2(matrix[7], matrix[6]),
+    Math.cos(tiltRad),
+  );
+  const centeredMatrix = multiplyHomographies(matrix, [1, 0, center.x, 0, 1, center.y, 0, 0, 1]);
+  const residualStretch = computeStretch(
+    decomposeJacobian(multiplyHomographies(centeredMatrix, foreshortening), { x: 0, y: 0 }),
+  );
+  const axisOffsetPx = (residualStretch - 1) / gradientLength;
+  return axisOffsetPx < MAX_AXIS_OFFSET_FRACTION * diagonalPx;
 }

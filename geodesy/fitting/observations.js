@@ -2,6 +2,15 @@ import { convertToRadians, unwrapLongitude } from '../angles.js';
 import { projectToMercator } from '../mercator.js';
 import { measurePlaneDistance } from './planeGeometry.js';
 
+/**
+ * @typedef {object} Observation
+ * @property {import('../homography.js').PlanePoint} source Image pixels with y pointing up.
+ * @property {import('../homography.js').PlanePoint} target Mercator metres.
+ * @property {number} targetSigma Standard deviation of `target` per axis, in Mercator metres.
+ * @property {boolean} isSigmaAssumed The point states no accuracy.
+ * @property {boolean} isExact Read from a georeferenced file.
+ */
+
 /** Assumed for a point without `accuracyM`: a base map or a phone's GPS is good to a few metres. */
 const ASSUMED_ACCURACY_M = 4;
 
@@ -29,7 +38,7 @@ function unwrapLongitudes(controlPoints) {
   return longitudes;
 }
 
-/** @returns {import('./selection.js').Observation[]} */
+/** @returns {Observation[]} */
 export function createObservations(controlPoints) {
   const longitudes = unwrapLongitudes(controlPoints);
   return controlPoints.map((point, index) => ({

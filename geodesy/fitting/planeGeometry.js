@@ -13,21 +13,21 @@ export function computeCentroid(points) {
 
 /** Returns the largest value that `measure(a, b)` takes over all pairs of `points`. */
 export function measureWidestSeparation(points, measure = measurePlaneDistance) {
-  let widest = 0;
-  for (let first = 0; first < points.length; first += 1) {
-    for (let second = 0; second < first; second += 1) {
-      widest = Math.max(widest, measure(points[first], points[second]));
+  let maxSeparation = 0;
+  for (let firstIndex = 0; firstIndex < points.length; firstIndex += 1) {
+    for (let secondIndex = 0; secondIndex < firstIndex; secondIndex += 1) {
+      maxSeparation = Math.max(maxSeparation, measure(points[firstIndex], points[secondIndex]));
     }
   }
-  return widest;
+  return maxSeparation;
 }
 
-function listEdges(vertices) {
+export function listEdges(vertices) {
   return vertices.map((vertex, index) => [vertex, vertices[(index + 1) % vertices.length]]);
 }
 
-/** Positive when the path a, b, c turns from the x axis toward the y axis. */
-function computeTurn(a, b, c) {
+/** The cross product of b − a and c − a: positive when the path turns from the x axis toward y. */
+export function computeCrossProduct(a, b, c) {
   return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
 }
 
@@ -37,12 +37,14 @@ function haveSameSign(values) {
 
 export function isConvexQuadrilateral(vertices) {
   return haveSameSign(
-    listEdges(vertices).map(([a, b], index) => computeTurn(a, b, vertices[(index + 2) % 4])),
+    listEdges(vertices).map(([a, b], index) =>
+      computeCrossProduct(a, b, vertices[(index + 2) % 4]),
+    ),
   );
 }
 
 export function isInsideConvexPolygon(point, vertices) {
-  return haveSameSign(listEdges(vertices).map(([a, b]) => computeTurn(a, b, point)));
+  return haveSameSign(listEdges(vertices).map(([a, b]) => computeCrossProduct(a, b, point)));
 }
 
 function findNearestSegmentPoint(point, [a, b]) {

@@ -14,7 +14,7 @@ function createViolation(detail) {
   return { error: 'Points too close or mismatched', detail };
 }
 
-function isCompletePoint({ imgX, imgY, lat, lon }) {
+export function isCompletePoint({ imgX, imgY, lat, lon }) {
   return [imgX, imgY, lat, lon].every(Number.isFinite) && Math.abs(lat) <= 90;
 }
 
@@ -23,7 +23,10 @@ export function measureImageSeparation(points) {
   return measureWidestSeparation(points.map(({ imgX, imgY }) => ({ x: imgX, y: imgY })));
 }
 
-/** The one rule that needs no map points. @returns {RuleViolation | null} */
+/**
+ * The one rule that needs no map points.
+ * @returns {RuleViolation | null}
+ */
 export function checkImageSeparation(points) {
   return measureImageSeparation(points) < MIN_IMAGE_SEPARATION_PX
     ? createViolation('Pick two spots that are farther apart on the image.')
@@ -47,7 +50,10 @@ export function checkControlPoints(points) {
     : null;
 }
 
-/** @param {number} scale Mercator metres per pixel. @returns {RuleViolation | null} */
+/**
+ * @param {number} scale Mercator metres per pixel.
+ * @returns {RuleViolation | null}
+ */
 export function checkScale(scale) {
   if (scale >= MIN_SCALE && scale <= MAX_SCALE) return null;
   const size = scale > MAX_SCALE ? 'large' : 'small';

@@ -26,7 +26,7 @@ function stretchImageX(points, factor) {
   return points.map((point) => ({ ...point, imgX: 2000 + (point.imgX - 2000) * factor }));
 }
 
-function measureWorstError(transform, points) {
+function measureMaxError(transform, points) {
   return Math.max(
     ...points.map((point) => computeDistance(projectImagePoint(transform, point), point)),
   );
@@ -45,21 +45,30 @@ describe('the simplest model that explains the points', () => {
     const points = stretchImageX(pickPoints(flatSheet, FIVE_POSITIONS), 0.9);
     const { modelName, transform } = analyzeAlignment(points.slice(0, pointCount), size);
     expect(modelName).toBe('affine');
-    expect(measureWorstError(transform, points)).toBeLessThan(0.001);
+    expect(measureMaxError(transform, points)).toBeLessThan(0.001);
   });
 
   test.each([4, 7])('is projective for a tilted photo with %i points', (pointCount) => {
     const points = pickPoints(tiltedSheet, SEVEN_POSITIONS.slice(0, pointCount));
     const { modelName, transform } = analyzeAlignment(points, size);
     expect(modelName).toBe('projective');
-    expect(measureWorstError(transform, tiltedSheet.checkPoints)).toBeLessThan(0.001);
+    expect(measureMaxError(transform, tiltedSheet.checkPoints)).toBeLessThan(0.001);
+  });
+
+  test('is projective for four corner points of a photo that was cropped off centre', () => {
+    const cropPoint = (point) => ({ ...point, imgX: point.imgX - 1500 });
+    const positions = NEAR_CORNERS.map(([x, y]) => [0.17 + x * 0.7, y]);
+    const points = pickPoints(tiltedSheet, positions).map(cropPoint);
+    expect(analyzeAlignment(points, { widthPx: 2500, heightPx: 3000 }).modelName).toBe(
+      'projective',
+    );
   });
 
   test('is not skewed by a GPS point that is off by less than its accuracy', () => {
     const points = pickPoints(flatSheet, NEAR_CORNERS, { blunderIndex: 3, blunderM: 30 });
     points[3].accuracyM = 40;
     const { transform } = analyzeAlignment(points, size);
-    expect(measureWorstError(transform, flatSheet.checkPoints)).toBeLessThan(1);
+    expect(measureMaxError(transform, flatSheet.checkPoints)).toBeLessThan(1);
   });
 });
 
@@ -69,26 +78,33 @@ describe('errors per point', () => {
   });
 
   test('are in ground metres at high latitude', () => {
-    const sheet = createSheet({ centre: { lat: 70, lon: 25 } });
+    const sheet = createSheet({ center: { lat: 70, lon: 25 } });
     const points = pickPoints(sheet, FIVE_POSITIONS, { blunderIndex: 4, blunderM: 41 });
     expect(analyzeAlignment(points, size).errorsM[4]).toBeCloseTo(41, 0);
   });
 });
 
 describe('a mismatched point', () => {
-  test.each([
+  describe.each([
     ['a flat scan', 4, 150, flatSheet],
     ['a flat scan', 5, 41, flatSheet],
     ['a flat scan', 5, 500_000, flatSheet],
     ['a tilted photo', 7, 150, tiltedSheet],
-  ])('is named and left out: %s, %i points, %i m off', (_, pointCount, blunderM, sheet) => {
+  ])('on %s with %i points, %i m off', (_, pointCount, blunderM, sheet) => {
     const positions = SEVEN_POSITIONS.slice(0, pointCount);
-    const analysis = analyzeAlignment(
-      pickPoints(sheet, positions, { blunderIndex: 1, blunderM }),
-      size,
-    );
-    expect(analysis).toMatchObject({ problem: 'mismatch', mismatchIndex: 1 });
-    expect(measureWorstError(analysis.transform, sheet.checkPoints)).toBeLessThan(0.001);
+    const points = pickPoints(sheet, positions, { blunderIndex: 1, blunderM });
+
+    test('is named', () => {
+      expect(analyzeAlignment(points, size)).toMatchObject({
+        problem: 'mismatch',
+        mismatchIndex: 1,
+      });
+    });
+
+    test('is left out of the fit', () => {
+      const { transform } = analyzeAlignment(points, size);
+      expect(measureMaxError(transform, sheet.checkPoints)).toBeLessThan(0.001);
+    });
   });
 
   test('is not named among five points of a tilted photo, of which any four fit', () => {
@@ -163,7 +179,7 @@ describe('exact points from a georeferenced file', () => {
     const points = pixels.map((pixel) => createPlateCarreePoint(pixel, extent));
     const { transform, problem } = analyzeAlignment(points, squareSize);
     // A pixel is 2.2 m high.
-    expect(measureWorstError(transform, points)).toBeLessThan(0.5);
+    expect(measureMaxError(transform, points)).toBeLessThan(0.5);
     expect(problem).toBeUndefined();
   });
 
@@ -171,7 +187,7 @@ describe('exact points from a georeferenced file', () => {
     const points = pickPoints(flatSheet, NEAR_CORNERS, { blunderIndex: 0, blunderM: 2 }).map(
       (point) => ({ ...point, accuracyM: 0 }),
     );
-    expect(measureWorstError(analyzeAlignment(points, size).transform, points)).toBeLessThan(0.001);
+    expect(measureMaxError(analyzeAlignment(points, size).transform, points)).toBeLessThan(0.001);
   });
 
   test('can span more than 180° of longitude', () => {

@@ -15,6 +15,14 @@ export const NEAR_CORNERS = [
   [-0.4, -0.4],
 ];
 
+/** The corners of the sheet's lower left quarter. */
+export const ONE_QUARTER = [
+  [-0.45, 0],
+  [0, -0.45],
+  [0, 0],
+  [-0.45, -0.45],
+];
+
 /** Returns uniform deviates, and normal ones by the Box-Muller transform. */
 export function createRandom(seed) {
   const nextUniform = createSeededRandom(seed);
@@ -23,8 +31,8 @@ export function createRandom(seed) {
   return { nextUniform, nextNormal };
 }
 
-export function computeMedian(values) {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+export function computeQuantile(values, fraction) {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length * fraction)];
 }
 
 function offsetCoordinate({ lat, lon }, eastM, northM) {
@@ -37,7 +45,7 @@ function offsetCoordinate({ lat, lon }, eastM, northM) {
   };
 }
 
-function rotate([x, y], angleRad) {
+function rotatePoint([x, y], angleRad) {
   const [cosine, sine] = [Math.cos(angleRad), Math.sin(angleRad)];
   return [x * cosine - y * sine, x * sine + y * cosine];
 }
@@ -49,21 +57,21 @@ export function createSheet({
   northRad = 0.3,
   mapScale = 10_000,
   focalLengthPx = 3800,
-  centre = { lat: 47.5, lon: 10.6 },
+  center = { lat: 47.5, lon: 10.6 },
 } = {}) {
   const tiltRad = tiltDeg * RADIANS_PER_DEGREE;
 
   /** Returns the true pixel and coordinate of a sheet position. */
   function locatePoint([widthFraction, heightFraction]) {
     const paperPoint = [widthFraction * A4_SHEET_M.width, heightFraction * A4_SHEET_M.height];
-    const [along, across] = rotate(paperPoint, -tiltAxisRad);
+    const [along, across] = rotatePoint(paperPoint, -tiltAxisRad);
     const depthM = CAMERA_DISTANCE_M + across * Math.sin(tiltRad);
-    const [x, y] = rotate([along, across * Math.cos(tiltRad)], tiltAxisRad);
-    const [east, north] = rotate(paperPoint, northRad);
+    const [x, y] = rotatePoint([along, across * Math.cos(tiltRad)], tiltAxisRad);
+    const [east, north] = rotatePoint(paperPoint, northRad);
     return {
       imgX: PHOTO_SIZE.widthPx / 2 + (focalLengthPx * x) / depthM,
       imgY: PHOTO_SIZE.heightPx / 2 - (focalLengthPx * y) / depthM,
-      ...offsetCoordinate(centre, east * mapScale, north * mapScale),
+      ...offsetCoordinate(center, east * mapScale, north * mapScale),
     };
   }
 
