@@ -1,12 +1,23 @@
 // What the preview tells the user about an alignment.
-import { checkImageSeparation, measureImageSeparation } from '../../geodesy/fitting/validation.js';
+import {
+  checkImageSeparation,
+  isCompletePoint,
+  measureImageSeparation,
+} from '../../geodesy/fitting/validation.js';
 import { analyzeAlignment } from '../../geodesy/transform.js';
-import { getPointLabel, hasSide, isCompletePoint } from './controlPoints.js';
+import { getPointLabel, hasSide } from './controlPoints.js';
 
 /** Below this share of the image's diagonal, picking error is magnified at least fourfold. */
 const MIN_SPREAD_FRACTION = 0.2;
 const SUGGESTED_PHOTO_POINT_COUNT = 4;
 const MIN_REPORTED_ERROR_M = 1;
+
+const CORNER_ADVICE = [
+  'Pick a landmark near a corner',
+  'Now near the opposite corner',
+  'Pick a landmark near a third corner',
+  'Pick a landmark near the last corner',
+];
 
 const PROBLEM_TEXTS = {
   disagree: {
@@ -15,7 +26,8 @@ const PROBLEM_TEXTS = {
   },
   layout: {
     title: 'Spread the points out',
-    message: 'They disagree, and are too close together or too much in line to correct for it.',
+    message:
+      'They disagree, and cover too little of the image to show why. Add one far from the others.',
   },
   mirrored: {
     title: 'The points disagree',
@@ -56,13 +68,19 @@ function describeProblem({ problem, mismatchIndex, errorsM }, formatLength) {
   };
 }
 
-function describeHint(points, overlay) {
+/** An image from the gallery or a file can be a photo or a scan, and nothing in it says which. */
+function canBeTilted({ sourceKind }) {
+  return sourceKind !== 'pdf';
+}
+
+function describeHint({ isExtrapolated }, points, overlay) {
   const diagonalPx = Math.hypot(overlay.widthPx, overlay.heightPx);
-  if (measureImageSeparation(points) < MIN_SPREAD_FRACTION * diagonalPx) {
+  if (isExtrapolated || measureImageSeparation(points) < MIN_SPREAD_FRACTION * diagonalPx) {
     return {
       tone: 'warning',
       title: 'Spread the points out',
-      message: 'They are close together, so the edges may be off. Move one or add one far away.',
+      message:
+        'They cover little of the image, so its edges may be off. Add one far from the others.',
     };
   }
   if (overlay.sourceKind === 'camera' && points.length < SUGGESTED_PHOTO_POINT_COUNT) {
@@ -75,18 +93,19 @@ function describeHint(points, overlay) {
   return null;
 }
 
-function describeAgreement({ errorsM }, pointCount, formatLength) {
+function describeAgreement({ errorsM }, { points, overlay, formatLength }) {
   if (errorsM) {
     const withinM = Math.max(MIN_REPORTED_ERROR_M, ...errorsM);
     return {
       title: 'The points agree',
-      message: `All ${pointCount} are within ${formatLength(withinM)} of their spots on the map`,
+      message: `All ${points.length} are within ${formatLength(withinM)} of their spots on the map`,
     };
   }
-  return {
-    title: 'Ready to save',
-    message: 'Check that paths and edges line up. Add a point to see how accurate it is.',
-  };
+  const advice =
+    canBeTilted(overlay) && points.length < SUGGESTED_PHOTO_POINT_COUNT
+      ? 'A photo fits best with four points, one near each corner.'
+      : 'Add a point to see how accurate it is.';
+  return { title: 'Ready to save', message: `Check that paths and edges line up. ${advice}` };
 }
 
 /**
@@ -97,22 +116,15 @@ export function describeAlignment(analysis, { points, overlay, formatLength }) {
   if (analysis.error) return createErrorNotice(analysis);
   if (analysis.problem) return { tone: 'warning', ...describeProblem(analysis, formatLength) };
   return (
-    describeHint(points, overlay) ?? {
+    describeHint(analysis, points, overlay) ?? {
       tone: 'success',
-      ...describeAgreement(analysis, points.length, formatLength),
+      ...describeAgreement(analysis, { points, overlay, formatLength }),
     }
   );
 }
 
 function describeImageAdvice(pointIndex, overlay) {
-  if (overlay.sourceKind === 'camera' && pointIndex < SUGGESTED_PHOTO_POINT_COUNT) {
-    return [
-      'Pick a landmark near a corner',
-      'Now near the opposite corner',
-      'Pick a landmark near a third corner',
-      'Pick a landmark near the last corner',
-    ][pointIndex];
-  }
+  if (canBeTilted(overlay) && pointIndex < CORNER_ADVICE.length) return CORNER_ADVICE[pointIndex];
   if (pointIndex === 0) return 'Put the cross on a landmark';
   return pointIndex === 1 ? 'Pick a spot far from A' : 'Pick a spot far from the others';
 }

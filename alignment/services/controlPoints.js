@@ -21,10 +21,6 @@ export function hasSide(point, side) {
   return values.every(Number.isFinite);
 }
 
-export function isCompletePoint(point) {
-  return hasSide(point, 'image') && hasSide(point, 'map');
-}
-
 export function clampToImage({ imgX, imgY }, { widthPx, heightPx }) {
   return {
     imgX: Math.min(widthPx, Math.max(0, imgX)),

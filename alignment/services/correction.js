@@ -35,9 +35,16 @@ export function planCorrection({ overlay, savedPoints, newPoint, isTranslated })
   };
 }
 
+function describeCorrectionResult({ analysis, isTranslated }, formatLength) {
+  if (isTranslated) return 'All of it has moved by that much.';
+  if (!analysis.errorsM) return 'The spot you picked is now at your position.';
+  const errorText = formatPointError(analysis.errorsM.at(-1), formatLength);
+  return `It is now ${errorText} off, balanced with the other points.`;
+}
+
 /** Returns the props of the notice that explains a planned correction. */
 export function describeCorrection(correction, { overlay, formatLength }) {
-  const { points, analysis, isTranslated, offsetM, isOutlier } = correction;
+  const { points, analysis, offsetM, isOutlier } = correction;
   const offsetText = formatPointError(offsetM, formatLength);
   if (isOutlier) {
     return {
@@ -49,11 +56,9 @@ export function describeCorrection(correction, { overlay, formatLength }) {
   if (analysis.error || analysis.problem) {
     return describeAlignment(analysis, { points, overlay, formatLength });
   }
-  const remainingM = analysis.errorsM?.[points.length - 1];
-  let message = 'The spot you picked is now at your position.';
-  if (isTranslated) message = 'All of it has moved by that much.';
-  else if (remainingM !== undefined) {
-    message = `It is now ${formatPointError(remainingM, formatLength)} off, balanced with the other points.`;
-  }
-  return { tone: 'success', title: `The overlay was ${offsetText} off here`, message };
+  return {
+    tone: 'success',
+    title: `The overlay was ${offsetText} off here`,
+    message: describeCorrectionResult(correction, formatLength),
+  };
 }

@@ -1,8 +1,9 @@
 // Where each pane looks when a wizard step opens. The results are MapView camera requests.
+import { isCompletePoint } from '../../geodesy/fitting/validation.js';
 import { projectToMercator } from '../../geodesy/mercator.js';
 import { fitTransform, listImageCorners, projectImagePoint } from '../../geodesy/transform.js';
 import { getSearchResultZoom, STREET_ZOOM, WORLD_VIEW } from '../../map/services/cameraStore.js';
-import { hasSide, isCompletePoint } from './controlPoints.js';
+import { hasSide } from './controlPoints.js';
 
 const WORLD_WIDTH = 2 * projectToMercator({ lat: 0, lon: 180 }).x;
 const NEIGHBOURHOOD_FRACTION = 0.1;
@@ -61,7 +62,10 @@ export function createSearchCamera(searchResult) {
   return createCenteredCamera(searchResult, getSearchResultZoom(searchResult));
 }
 
-/** The first view when nothing predicts the point. Someone who set A on foot is now near B. */
+/**
+ * The first view when nothing predicts the point. After a point was set by GPS, the user has walked
+ * on to the next one, so the current position takes precedence.
+ */
 export function createStartCamera({ points, position, lastMapView }) {
   const mapPoint = points.find((point) => hasSide(point, 'map'));
   const anchor = mapPoint?.accuracyM ? (position ?? mapPoint) : (mapPoint ?? position);

@@ -1,12 +1,14 @@
 // The Align wizard as pure state transitions.
+import { isCompletePoint } from '../../geodesy/fitting/validation.js';
 import { computeDistance } from '../../geodesy/greatCircle.js';
-import { hasSide, isCompletePoint, measurePixelDistance } from './controlPoints.js';
+import { hasSide, measurePixelDistance } from './controlPoints.js';
 
 /**
  * @typedef {{ pointIndex: number, side: 'image' | 'map' }} Step
  *
  * @typedef {object} Wizard
- * @property {import('./controlPoints.js').DraftPoint[]} points
+ * @property {import('./controlPoints.js').DraftPoint[]} points Keeps its identity while no point
+ *   changes, so that such a transition writes no draft.
  * @property {Step[]} steps The picks that lead to the preview.
  * @property {number} stepIndex Equal to `steps.length` in the preview.
  * @property {boolean} isEditing The steps add or move one point, starting from the preview.
@@ -25,17 +27,20 @@ function listPointSteps(pointIndex) {
 
 const TWO_POINT_STEPS = [...listPointSteps(0), ...listPointSteps(1)];
 
-function findFirstOpenStepIndex(points, steps) {
+function findFirstIncompleteStepIndex(points, steps) {
   const index = steps.findIndex(({ pointIndex, side }) => !hasSide(points[pointIndex], side));
   return index === -1 ? steps.length : index;
 }
 
-/** Opens at the first pick that `points` lack, or at the preview. @returns {Wizard} */
+/**
+ * Opens at the first pick that `points` lack, or at the preview.
+ * @returns {Wizard}
+ */
 export function createWizard(points) {
-  const openIndex = points.findIndex((point) => !isCompletePoint(point));
-  const isEditing = openIndex >= 2;
-  const steps = isEditing ? listPointSteps(openIndex) : TWO_POINT_STEPS;
-  return { points, steps, stepIndex: findFirstOpenStepIndex(points, steps), isEditing };
+  const incompleteIndex = points.findIndex((point) => !isCompletePoint(point));
+  const isEditing = incompleteIndex >= 2;
+  const steps = isEditing ? listPointSteps(incompleteIndex) : TWO_POINT_STEPS;
+  return { points, steps, stepIndex: findFirstIncompleteStepIndex(points, steps), isEditing };
 }
 
 /** @returns {Step | undefined} Undefined in the preview. */
@@ -47,7 +52,7 @@ function setImageSide(point, { imgX, imgY }) {
   const isUnmoved =
     hasSide(point, 'image') && measurePixelDistance(point, { imgX, imgY }) < UNMOVED_TOLERANCE_PX;
   if (isUnmoved) return point;
-  // An accuracy of 0 vouches for the pixel as well; a GPS accuracy describes the coordinate only.
+  // An accuracy of 0 applies to the pixel as well; a GPS accuracy describes the coordinate only.
   const { accuracyM, ...sides } = point;
   return { ...sides, imgX, imgY, ...(accuracyM > 0 && { accuracyM }) };
 }
@@ -59,6 +64,12 @@ function setMapSide(point, { lat, lon, accuracyM }) {
   return { imgX: point.imgX, imgY: point.imgY, lat, lon, ...(accuracyM > 0 && { accuracyM }) };
 }
 
+/** Replaces the point at `pointIndex`, or appends one. */
+function putPoint(points, pointIndex, point) {
+  if (points[pointIndex] === point) return points;
+  return [...points.slice(0, pointIndex), point, ...points.slice(pointIndex + 1)];
+}
+
 function goToPreview(points) {
   return createWizard(points.every(isCompletePoint) ? points : points.filter(isCompletePoint));
 }
@@ -67,9 +78,9 @@ function goToPreview(points) {
 export function completeStep(wizard, pick) {
   const { pointIndex, side } = getCurrentStep(wizard);
   const previousPoint = wizard.points[pointIndex] ?? {};
-  const point = (side === 'image' ? setImageSide : setMapSide)(previousPoint, pick);
-  const points = point === previousPoint ? wizard.points : [...wizard.points];
-  if (point !== previousPoint) points[pointIndex] = point;
+  const point =
+    side === 'image' ? setImageSide(previousPoint, pick) : setMapSide(previousPoint, pick);
+  const points = putPoint(wizard.points, pointIndex, point);
 
   const stepIndex = wizard.stepIndex + 1;
   return stepIndex < wizard.steps.length ? { ...wizard, points, stepIndex } : createWizard(points);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
 
 import { openRecordStore } from '../../storage/recordStore.js';
+import { describeOnAndroid, pressBack } from '../support/androidBack.js';
 import { createAlignedOverlay, createOverlay } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { silenceWarnings } from '../support/silenceWarnings.js';
@@ -32,9 +32,6 @@ async function readDraft(drivers) {
   return (await openRecordStore(drivers)).getState().overlays[0].alignmentDraft;
 }
 
-silenceWarnings();
-afterEach(() => jest.restoreAllMocks());
-
 test('a missing image is explained in place of the picking pane', async () => {
   const { overlay, controlPoints } = createAlignedOverlay();
   await renderApp({
@@ -61,13 +58,26 @@ test('a pick gives haptic feedback', async () => {
   expect(controls.getCallLog().haptics).toEqual(['selection']);
 });
 
-test('a draft that cannot be written is reported, and the pick is kept on screen', async () => {
-  const { drivers } = await openAlign();
-  await screen.findByLabelText('Overlay image');
-  jest.spyOn(drivers.keyValueStore, 'setItem').mockRejectedValue(new Error('disk I/O error'));
-  await setFirstPixel();
-  await pressButton('OK');
-  expect(await screen.findByText('Find point A on the map')).toBeOnTheScreen();
+describe('a draft that cannot be written', () => {
+  silenceWarnings();
+
+  async function setPixelWithFailingStore() {
+    const { drivers } = await openAlign();
+    await screen.findByLabelText('Overlay image');
+    jest.spyOn(drivers.keyValueStore, 'setItem').mockRejectedValue(new Error('disk I/O error'));
+    await setFirstPixel();
+  }
+
+  test('is reported', async () => {
+    await setPixelWithFailingStore();
+    expect(await screen.findByRole('button', { name: 'OK' })).toBeOnTheScreen();
+  });
+
+  test('keeps the pick on screen', async () => {
+    await setPixelWithFailingStore();
+    await pressButton('OK');
+    expect(await screen.findByText('Find point A on the map')).toBeOnTheScreen();
+  });
 });
 
 test('typed text that is not a coordinate is refused beside the field', async () => {
@@ -79,18 +89,13 @@ test('typed text that is not a coordinate is refused beside the field', async ()
   expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('95, 10');
 });
 
-test("Android's Back returns to the previous step", async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const listeners = [];
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-    listeners.unshift(listener);
-    return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+describeOnAndroid("Android's Back", () => {
+  test('returns to the previous step', async () => {
+    await openAlign({ alignmentDraft: { points: [FIRST_PIXEL] } });
+    await screen.findByText('Find point A on the map');
+    await pressBack();
+    expect(screen.getByText('Pick point A on the image')).toBeOnTheScreen();
   });
-  await openAlign({ alignmentDraft: { points: [FIRST_PIXEL] } });
-  await screen.findByText('Find point A on the map');
-
-  await act(async () => listeners.some((listener) => listener()));
-  expect(screen.getByText('Pick point A on the image')).toBeOnTheScreen();
 });
 
 test('"Start over" clears the points after a confirmation', async () => {
@@ -103,10 +108,21 @@ test('"Start over" clears the points after a confirmation', async () => {
   expect(await readDraft(drivers)).toBeUndefined();
 });
 
-test('closing a half-finished first alignment keeps its draft and says so', async () => {
-  const { drivers } = await openAlign();
-  await setFirstPixel();
-  await pressButton('Close');
-  expect(await screen.findByText('Your points are kept as a draft')).toBeOnTheScreen();
-  expect(await readDraft(drivers)).toEqual({ points: [FIRST_PIXEL] });
+describe('closing an incomplete first alignment', () => {
+  async function closeAfterFirstPixel() {
+    const app = await openAlign();
+    await setFirstPixel();
+    await pressButton('Close');
+    return app;
+  }
+
+  test('keeps its draft', async () => {
+    const { drivers } = await closeAfterFirstPixel();
+    expect(await readDraft(drivers)).toEqual({ points: [FIRST_PIXEL] });
+  });
+
+  test('says that the draft is kept', async () => {
+    await closeAfterFirstPixel();
+    expect(await screen.findByText('Your points are kept as a draft')).toBeOnTheScreen();
+  });
 });

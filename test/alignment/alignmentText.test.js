@@ -1,9 +1,14 @@
-import { describeAlignment, formatPointError } from '../../alignment/services/alignmentText.js';
+import {
+  describeAlignment,
+  describeStep,
+  formatPointError,
+} from '../../alignment/services/alignmentText.js';
 import { analyzeAlignment } from '../../geodesy/transform.js';
 import {
   createSheet,
   displacePoint,
   NEAR_CORNERS,
+  ONE_QUARTER,
 } from '../geodesy/support/alignmentSimulation.js';
 
 const sheet = createSheet();
@@ -32,6 +37,38 @@ test.each([
   [4, 'The points agree'],
 ])('a camera overlay with %i points reads "%s"', (pointCount, title) => {
   expect(describePoints(cornerPoints.slice(0, pointCount), 'camera').title).toBe(title);
+});
+
+test.each([
+  ['image', /photo fits best with four points/],
+  ['pdf', /Add a point to see how accurate/],
+])('two points on an overlay of kind %s get the advice %s', (sourceKind, expectedAdvice) => {
+  expect(describePoints(cornerPoints.slice(0, 2), sourceKind).message).toMatch(expectedAdvice);
+});
+
+test.each([
+  ['camera', 'Pick a landmark near a third corner'],
+  ['image', 'Pick a landmark near a third corner'],
+  ['pdf', 'Pick a spot far from the others'],
+])(
+  'the third point on an overlay of kind %s gets the advice "%s"',
+  (sourceKind, expectedAdvice) => {
+    expect(describeStep({ pointIndex: 2, side: 'image' }, { sourceKind }).advice).toBe(
+      expectedAdvice,
+    );
+  },
+);
+
+test('four points within one quarter of the image get the hint to add a distant one', () => {
+  expect(describePoints(ONE_QUARTER.map(sheet.locatePoint))).toMatchObject({
+    tone: 'warning',
+    message: expect.stringContaining('Add one far from the others'),
+  });
+});
+
+test('a distant fifth point removes that hint', () => {
+  const points = [...ONE_QUARTER, [0.4, 0.4]].map(sheet.locatePoint);
+  expect(describePoints(points).title).toBe('The points agree');
 });
 
 test('a mismatched point is named with its distance', () => {
