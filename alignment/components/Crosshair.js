@@ -12,10 +12,10 @@ const STROKES = [
   { stroke: colors.primary, strokeWidth: 2 },
 ];
 
-/** Marks the centre of its parent, less `bottomInset`, and lets touches through. */
-export default function Crosshair({ label, bottomInset = 0 }) {
+/** Marks the centre of its parent and lets touches through. */
+export default function Crosshair({ label }) {
   return (
-    <View aria-hidden style={[styles.layer, { bottom: bottomInset }]}>
+    <View aria-hidden style={styles.layer}>
       <View testID="crosshair">
         <Svg width={SIZE} height={SIZE}>
           {STROKES.map((strokeProps) => (
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
     top: 0,
+    bottom: 0,
     left: 0,
     right: 0,
     alignItems: 'center',

@@ -15,12 +15,11 @@ import { createImageCamera } from '../services/pickCameras.js';
 export default function ImagePickPane({ overlay, points, step, ...paneProps }) {
   const { pointIndex } = step;
   const isActive = step.side === 'image';
-  const [cameraRequest, requestCamera] = usePaneCamera(step, (isFirstStep) =>
-    // The user has just centred the point, at a zoom of their choice.
-    !isFirstStep && !isActive && !hasSide(points[pointIndex], 'map')
-      ? null
-      : createImageCamera(points[pointIndex], overlay),
-  );
+  const [cameraRequest, requestCamera] = usePaneCamera(step, (isFirstStep) => {
+    // The user has then centred the point already, at a zoom of their choice.
+    const isJustPicked = !isFirstStep && !isActive && !hasSide(points[pointIndex], 'map');
+    return isJustPicked ? null : createImageCamera(points[pointIndex], overlay);
+  });
   const markers = useMemo(
     () => createPointMarkers(points, 'image', { hiddenIndex: isActive ? pointIndex : undefined }),
     [points, pointIndex, isActive],

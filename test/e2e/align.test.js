@@ -106,21 +106,31 @@ test('the preview draws the overlay at 50%', async () => {
   expect(await (await findMap(app.page, 'Alignment preview')).getOverlayOpacity()).toBe(0.5);
 });
 
-test('going back through every step shows the saved picks and leaves them unchanged', async () => {
-  // On a short screen the panes also change size between steps.
-  const app = await openApp({
-    records: createParkRecords(),
-    viewport: { width: 320, height: 568 },
-  });
-  await openOverlayAction(app, 'Re-align');
-  for (let count = 0; count < 4; count += 1) await app.pressButton('Back');
-  await app.waitForText('Pick point A on the image');
-  const { center } = await (await findMap(app.page, IMAGE_PANE)).getCamera();
-  expect(center).toEqual({ imgX: expect.closeTo(400, 1), imgY: expect.closeTo(640, 1) });
+describe('going back through every step', () => {
+  async function returnToFirstStep() {
+    // On a short screen the panes also change size between steps.
+    const app = await openApp({
+      records: createParkRecords(),
+      viewport: { width: 320, height: 568 },
+    });
+    await openOverlayAction(app, 'Re-align');
+    for (let stepCount = 0; stepCount < 4; stepCount += 1) await app.pressButton('Back');
+    await app.waitForText('Pick point A on the image');
+    return { app, pane: await findMap(app.page, IMAGE_PANE) };
+  }
 
-  for (const label of ['A', 'A', 'B', 'B']) await app.pressButton(`Set point ${label}`);
-  await app.findButton('Save').waitFor();
-  expect((await app.readRecords()).overlays[0].alignmentDraft).toBeUndefined();
+  test('shows the saved pick', async () => {
+    const { pane } = await returnToFirstStep();
+    const { center } = await pane.getCamera();
+    expect(center).toEqual({ imgX: expect.closeTo(400, 1), imgY: expect.closeTo(640, 1) });
+  });
+
+  test('and confirming each one changes no point', async () => {
+    const { app } = await returnToFirstStep();
+    for (const label of ['A', 'A', 'B', 'B']) await app.pressButton(`Set point ${label}`);
+    await app.findButton('Save').waitFor();
+    expect((await app.readRecords()).overlays[0].alignmentDraft).toBeUndefined();
+  });
 });
 
 test('re-aligning replaces the moved point and keeps the other', async () => {
@@ -128,9 +138,9 @@ test('re-aligning replaces the moved point and keeps the other', async () => {
   await moveSavedPointOnMap(app);
   await saveAlignment(app);
 
-  const [a, b] = (await app.readRecords()).controlPoints;
-  expect(computeDistance(a, oldOak)).toBe(0);
-  expect(computeDistance(b, picnicMeadow)).toBeCloseTo(60, -0.5);
+  const [pointA, pointB] = (await app.readRecords()).controlPoints;
+  expect(computeDistance(pointA, oldOak)).toBe(0);
+  expect(computeDistance(pointB, picnicMeadow)).toBeCloseTo(60, -0.5);
 });
 
 test.each([
@@ -150,14 +160,36 @@ test.each([
   expect(Boolean(overlays[0].alignmentDraft)).toBe(hasDraft);
 });
 
+async function searchCoordinate(app, { lat, lon }) {
+  await app.pressButton('Search');
+  await app.fillField('Place, waypoint or coordinates', `${lat}, ${lon}`);
+  await app.page.keyboard.press('Enter');
+}
+
+async function measureMapCenterDistance(app, coordinate) {
+  const { center } = await (await findMap(app.page, MAP_PANE)).getCamera();
+  return computeDistance(center, coordinate);
+}
+
 test('search moves the map pane to typed coordinates', async () => {
   const app = await openAlign();
-  await app.pressButton('Search');
-  await app.fillField('Place, waypoint or coordinates', `${lookoutTower.lat}, ${lookoutTower.lon}`);
-  await app.page.keyboard.press('Enter');
+  await searchCoordinate(app, lookoutTower);
+
+  await waitUntil(async () =>
+    expect(await measureMapCenterDistance(app, lookoutTower)).toBeLessThan(0.1),
+  );
+});
+
+test('a map step starts with the crosshair on the coordinate that was centred before', async () => {
+  const app = await openAlign();
+  await searchCoordinate(app, lookoutTower);
+  await app.pressButton('Set point A');
+  await app.waitForText('Find point A on the map');
+  await app.pressButton('Set point A');
+  await app.waitForText('Pick point B on the image');
 
   await waitUntil(async () => {
-    const { center } = await (await findMap(app.page, MAP_PANE)).getCamera();
-    expect(computeDistance(center, lookoutTower)).toBeLessThan(0.1);
+    const [point] = (await app.readRecords()).overlays[0].alignmentDraft.points;
+    expect(computeDistance(point, lookoutTower)).toBeLessThan(0.1);
   });
 });

@@ -1,4 +1,4 @@
-// Works the alignment screens with taps and pinches, as a user does.
+// Operates the alignment screens with taps and pinches, as a user does.
 import { PAPER_MAP } from '../../../dev/sample/samplePark.js';
 import { createOverlay } from '../../support/records.js';
 import { findMap } from './mapProbe.js';
@@ -8,7 +8,8 @@ export const MAP_PANE = 'Map to match';
 
 const PICK_ZOOMS = { [IMAGE_PANE]: 0, [MAP_PANE]: 17 };
 const MAX_GESTURE_COUNT = 16;
-const BUTTON_COLUMN_WIDTH_PX = 64;
+/** The buttons and chips over a pane lie within this distance of its edges. */
+const CONTROL_MARGIN_PX = 64;
 
 export function createUnalignedParkRecords(fields = {}) {
   const { widthPx, heightPx } = PAPER_MAP;
@@ -27,7 +28,7 @@ export async function openCorrection(app) {
   await app.waitForText('Show where you really are');
 }
 
-/** Zooms out until `point` is in reach, then taps it and zooms in by turns. */
+/** Zooms out until `point` can be tapped, then alternates between tapping it and zooming in. */
 export async function moveUnderCrosshair(app, paneLabel, point, zoom = PICK_ZOOMS[paneLabel]) {
   const pane = await findMap(app.page, paneLabel);
   const { imgX, imgY, lat, lon } = point;
@@ -38,10 +39,11 @@ export async function moveUnderCrosshair(app, paneLabel, point, zoom = PICK_ZOOM
     const crosshair = await pane.locatePoint(camera.center);
     const { x, y } = await pane.locatePoint(target);
     const [dx, dy] = [x - crosshair.x, y - crosshair.y];
-    const isInReach =
-      Math.abs(dx) < camera.width / 2 - BUTTON_COLUMN_WIDTH_PX && Math.abs(dy) < crosshair.y - 4;
+    const isTappable =
+      Math.abs(dx) < camera.width / 2 - CONTROL_MARGIN_PX &&
+      Math.abs(dy) < crosshair.y - CONTROL_MARGIN_PX;
 
-    if (!isInReach) {
+    if (!isTappable) {
       await pane.pinch(crosshair, { scale: 0.3 });
     } else if (Math.hypot(dx, dy) > 0.75) {
       await pane.tap({ x, y });
