@@ -12,7 +12,8 @@ import { searchWaypoints } from './waypointSearch.js';
 
 const RESULT_LIMIT = 30;
 
-function describeResultCount(resultCount) {
+function describeResults(resultCount, hasFailed) {
+  if (hasFailed) return 'Search unavailable';
   if (resultCount === 0) return 'No waypoint has that name or code.';
   return resultCount === RESULT_LIMIT ? 'Search by name or code to find the others.' : null;
 }
@@ -21,7 +22,7 @@ function describeResultCount(resultCount) {
 export default function WaypointPicker({ title, origin, onClose }) {
   const waypoints = useRecords((state) => state.waypoints);
   const [text, setText] = useState('');
-  const { results, isPending } = useSearchResults(
+  const { results, hasFailed, isPending } = useSearchResults(
     useCallback(
       (signal) => searchWaypoints(waypoints, text, { origin, limit: RESULT_LIMIT, signal }),
       [waypoints, text, origin],
@@ -56,7 +57,7 @@ export default function WaypointPicker({ title, origin, onClose }) {
             <ActivityIndicator aria-label="Searching" color={colors.link} />
           ) : (
             <AppText variant="label" color={colors.textMuted} isCentered>
-              {describeResultCount(results.length)}
+              {describeResults(results.length, hasFailed)}
             </AppText>
           )}
         </View>

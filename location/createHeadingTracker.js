@@ -22,35 +22,35 @@ const INITIAL_STATE = {
 const FIRST_READING_TIMEOUT_MS = 2500;
 const MIN_CALIBRATED_ACCURACY = 2;
 const CALIBRATION_DELAY_MS = 3000;
-/** Bridges a step or two at which the speed drops to zero. */
+/** Keeps the course through a fix or two whose speed is zero. */
 const COURSE_LIFETIME_MS = 4000;
 export const SMOOTHING_INTERVAL_MS = 50;
 /** The share of the remaining angle covered at each step: a time constant of 140 ms. */
 const SMOOTHING_FACTOR = 0.3;
-const SETTLED_ANGLE_DEG = 0.3;
+const CONVERGENCE_TOLERANCE_DEG = 0.3;
 
-/** Phones report a heading only when it changes, so the filter runs on a timer until it settles. */
+/** Phones report a heading only when it changes, so the filter runs on a timer until it converges. */
 function createHeadingFilter(store) {
   let targetDeg = null;
   let intervalId = null;
 
-  function settle() {
+  function finishSmoothing() {
     clearInterval(intervalId);
     intervalId = null;
     store.setState({ headingDeg: targetDeg });
   }
 
-  function advance() {
+  function advanceSmoothing() {
     const { headingDeg } = store.getState();
     const remainingDeg = computeAngleDifference(headingDeg, targetDeg);
-    if (Math.abs(remainingDeg) < SETTLED_ANGLE_DEG) settle();
+    if (Math.abs(remainingDeg) < CONVERGENCE_TOLERANCE_DEG) finishSmoothing();
     else store.setState({ headingDeg: wrapDegrees(headingDeg + remainingDeg * SMOOTHING_FACTOR) });
   }
 
   return function setTarget(headingDeg) {
     targetDeg = headingDeg;
-    if (targetDeg === null || store.getState().headingDeg === null) settle();
-    else intervalId ??= setInterval(advance, SMOOTHING_INTERVAL_MS);
+    if (targetDeg === null || store.getState().headingDeg === null) finishSmoothing();
+    else intervalId ??= setInterval(advanceSmoothing, SMOOTHING_INTERVAL_MS);
   };
 }
 

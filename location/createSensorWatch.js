@@ -14,7 +14,10 @@ export function createSensorWatch({ startWatch, onValue, onError }) {
   }
 
   function handleError(error) {
-    if (!isEnabled) return;
+    if (!isEnabled) {
+      console.warn('A sensor watch failed after it was switched off.', error);
+      return;
+    }
     setEnabled(false);
     onError(error);
   }
@@ -23,8 +26,9 @@ export function createSensorWatch({ startWatch, onValue, onError }) {
     if (isEnabled && !stopWatch) {
       stopWatch = await startWatch(handleValue, handleError);
     } else if (!isEnabled && stopWatch) {
-      stopWatch();
+      const stopRunningWatch = stopWatch;
       stopWatch = null;
+      stopRunningWatch();
     }
   }
 

@@ -20,7 +20,7 @@ export function useCollectedFixes() {
     [store],
   );
 
-  // The fix from before the caller mounted can be several steps away, so it only stands in until
+  // The fix from before the caller mounted can be several steps away, so it is used only until
   // a new one arrives.
   const initialFixes = status === 'ready' ? [position] : [];
   return { fixes: fixes.length > 0 ? fixes : initialFixes, clearFixes: () => setFixes([]) };

@@ -8,7 +8,7 @@ async function startCapture(setUpControls) {
   fireEvent.press(await screen.findByText('Mark an averaged position'));
 }
 
-test('an undetermined permission is requested, and the first fix is usable', async () => {
+test('the first fix after granting the permission is usable', async () => {
   await startCapture((controls) => controls.setLocationAccess({ permission: 'undetermined' }));
   await screen.findByLabelText('Accuracy: ±5 m');
   expect(screen.getByLabelText('Use this position')).toBeEnabled();
