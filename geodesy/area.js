@@ -1,5 +1,6 @@
 import geographicLib from 'geographiclib-geodesic';
 import { convertToRadians } from './angles.js';
+import { computeCrossProduct, listEdges, measurePlaneDistance } from './fitting/planeGeometry.js';
 import {
   computeBearing,
   computeDistance,
@@ -25,8 +26,7 @@ function projectGnomonic(center, point) {
 
 /** Returns 1 or -1 for the side of the edge that `point` is on, or 0 when it is on its line. */
 function findSide([start, end], point) {
-  const cross = (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
-  const offsetM = cross / Math.hypot(end.x - start.x, end.y - start.y);
+  const offsetM = computeCrossProduct(start, end, point) / measurePlaneDistance(start, end);
   return Math.abs(offsetM) < TOLERANCE_M ? 0 : Math.sign(offsetM);
 }
 
@@ -37,7 +37,7 @@ function doRangesOverlap(firstEdge, secondEdge, axis) {
   return !isBefore(firstEdge, secondEdge) && !isBefore(secondEdge, firstEdge);
 }
 
-function doEdgesMeet(first, second) {
+function doEdgesIntersect(first, second) {
   return (
     doRangesOverlap(first, second, 'x') &&
     doRangesOverlap(first, second, 'y') &&
@@ -48,11 +48,10 @@ function doEdgesMeet(first, second) {
 
 /** Touching counts as crossing: a figure of eight can pass through one of its own vertices. */
 function hasCrossingEdges(vertices) {
-  const points = vertices.map((vertex) => projectGnomonic(vertices[0], vertex));
-  const edges = points.map((point, index) => [point, points[(index + 1) % points.length]]);
+  const edges = listEdges(vertices.map((vertex) => projectGnomonic(vertices[0], vertex)));
   return edges.some((edge, index) => {
     const laterNonAdjacentEdges = edges.slice(index + 2, index === 0 ? -1 : undefined);
-    return laterNonAdjacentEdges.some((otherEdge) => doEdgesMeet(edge, otherEdge));
+    return laterNonAdjacentEdges.some((otherEdge) => doEdgesIntersect(edge, otherEdge));
   });
 }
 

@@ -13,8 +13,9 @@ const MIN_ACCURACY_M = 0.1;
 /** Returns the variance of the mean over `durationMs`, relative to the variance of one fix. */
 function computeVarianceRatio(durationMs) {
   if (durationMs === 0) return 1;
-  const span = durationMs / CORRELATION_TIME_MS;
-  const driftRatio = (2 * (span + Math.expm1(-span))) / span ** 2;
+  const relativeDuration = durationMs / CORRELATION_TIME_MS;
+  const driftRatio =
+    (2 * (relativeDuration + Math.expm1(-relativeDuration))) / relativeDuration ** 2;
   return BIAS_VARIANCE_SHARE + (1 - BIAS_VARIANCE_SHARE) * driftRatio;
 }
 

@@ -110,10 +110,12 @@ function findMarkerError({ label, hemisphere, sign }, axis) {
 /** @returns {{ valueDeg: number } | { error: string }} */
 function evaluateAngle(angle, axis) {
   const { name, maxDeg } = AXES[axis];
-  const { magnitudeDeg, error = findMarkerError(angle, axis) } = computeMagnitude(angle);
+  const { magnitudeDeg, error: magnitudeError } = computeMagnitude(angle);
+  const error = magnitudeError ?? findMarkerError(angle, axis);
   if (error) return { error };
-  if (magnitudeDeg > maxDeg)
+  if (magnitudeDeg > maxDeg) {
     return { error: `The ${name} must be from −${maxDeg}° to ${maxDeg}°.` };
+  }
   const isNegative = angle.sign === '-' || ['S', 'W'].includes(angle.hemisphere);
   // Subtracting from zero avoids negative zero.
   return { valueDeg: isNegative ? 0 - magnitudeDeg : magnitudeDeg };

@@ -10,6 +10,7 @@ const mgrs = mgrsModule.default ?? mgrsModule;
 const BAND_LETTERS = 'CDEFGHJKLMNPQRSTUVWX';
 const MIN_LAT = -80;
 const MAX_LAT = 84;
+const HEMISPHERE_WORDS = ['NORTH', 'SOUTH'];
 const BAND_HEIGHT_DEG = 8;
 /** A map sheet or a grid square can extend a little beyond its band. */
 const BAND_TOLERANCE_DEG = 0.5;
@@ -22,6 +23,10 @@ const SQUARE_ROW_LETTERS = 'ABCDEFGHJKLMNPQRSTUV';
 // The northing tells them apart except from 50° S to 58° S, where the band is assumed. In these
 // zones band S is open ocean and those latitudes are inhabited, so nothing is assumed.
 const AMBIGUOUS_BAND_S_ZONES = [19, 21];
+// Every zone has the same shape, and in this one no longitude reaches the antimeridian.
+const REFERENCE_ZONE = 31;
+const REFERENCE_MERIDIAN_DEG = 3;
+const ZONE_WIDTH_DEG = 6;
 
 const GRID_REPLACEMENTS = [
   [/\b(UTM|MGRS|USNG|ZONE)(?![A-Z])|[:=;/()[\]]/g, ' '],
@@ -52,7 +57,7 @@ function isInBand(lat, band) {
 function findZoneError(zone, band) {
   if (zone < 1 || zone > 60) return `The grid zone must be from 1 to 60, not ${zone}.`;
   if (!band) return `Zone ${zone} needs its letter, or the word north or south.`;
-  const isKnownBand = band.length > 1 || BAND_LETTERS.includes(band);
+  const isKnownBand = HEMISPHERE_WORDS.includes(band) || BAND_LETTERS.includes(band);
   return isKnownBand
     ? null
     : `“${band}” is not a zone letter. They run from C to X, without I and O.`;
@@ -60,19 +65,29 @@ function findZoneError(zone, band) {
 
 /** Returns null for a position outside the grid's latitudes or far outside the zone. */
 function unprojectUtm({ zone, easting, northing }, isNorthern) {
-  // Every zone has the same shape, and in zone 31 no longitude reaches the antimeridian.
-  const estimate = utm.toLatLon(easting, northing, 31, undefined, isNorthern, false);
+  const estimate = utm.toLatLon(easting, northing, REFERENCE_ZONE, undefined, isNorthern, false);
   const lat = Math.max(MIN_LAT, Math.min(MAX_LAT, estimate.latitude));
-  const isInsideZone = Math.abs(estimate.longitude - 3) < MAX_MERIDIAN_OFFSET_DEG;
+  const isInsideZone =
+    Math.abs(estimate.longitude - REFERENCE_MERIDIAN_DEG) < MAX_MERIDIAN_OFFSET_DEG;
   if (!isInsideZone || Math.abs(lat - estimate.latitude) > 0.001) return null;
 
   // The library's inverse is off by up to a metre near a zone's edge while its forward projection
   // is accurate, so the error of one round trip is subtracted.
-  const grid = utm.fromLatLon(lat, estimate.longitude, 31);
-  const roundTrip = utm.toLatLon(grid.easting, grid.northing, 31, undefined, lat >= 0, false);
+  const grid = utm.fromLatLon(lat, estimate.longitude, REFERENCE_ZONE);
+  const roundTrip = utm.toLatLon(
+    grid.easting,
+    grid.northing,
+    REFERENCE_ZONE,
+    undefined,
+    lat >= 0,
+    false,
+  );
+  const latErrorDeg = roundTrip.latitude - lat;
+  const lonErrorDeg = roundTrip.longitude - estimate.longitude;
+  const zoneOffsetDeg = (zone - REFERENCE_ZONE) * ZONE_WIDTH_DEG;
   return {
-    lat: estimate.latitude + lat - roundTrip.latitude,
-    lon: wrapLongitude(2 * estimate.longitude - roundTrip.longitude + (zone - 31) * 6),
+    lat: estimate.latitude - latErrorDeg,
+    lon: wrapLongitude(estimate.longitude - lonErrorDeg + zoneOffsetDeg),
   };
 }
 
@@ -89,7 +104,8 @@ function resolveLetterS(reference) {
 function resolveUtm(reference, band) {
   if (band === 'S') return resolveLetterS(reference);
   // Band N and "north" are the same hemisphere, so N needs no band check.
-  if (band === 'N' || band.length > 1) return unprojectUtm(reference, band[0] === 'N');
+  if (band === 'N' || HEMISPHERE_WORDS.includes(band))
+    return unprojectUtm(reference, band[0] === 'N');
   const coordinate = unprojectUtm(reference, band > 'N');
   return coordinate && isInBand(coordinate.lat, band) ? coordinate : null;
 }

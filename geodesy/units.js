@@ -42,8 +42,8 @@ function groupDigits(numberText) {
 
 function describeQuantity(quantity, steps) {
   const roundInStep = ({ size, decimalCount }) => (quantity / size).toFixed(decimalCount);
-  const step = steps.find((each) => !each.limit || Number(roundInStep(each)) < each.limit);
-  return { value: groupDigits(roundInStep(step)), unit: step.unit };
+  const fittingStep = steps.find((step) => !step.limit || Number(roundInStep(step)) < step.limit);
+  return { value: groupDigits(roundInStep(fittingStep)), unit: fittingStep.unit };
 }
 
 /** @returns {{ value: string, unit: string }} */

@@ -1,6 +1,6 @@
+import { formatBearing } from '../../geodesy/units.js';
 import { useHeadingState } from '../../location/locationHooks.js';
 import Reading from '../../location/Reading.js';
-import { formatBearing } from '../../geodesy/units.js';
 
 /** Re-renders only when the whole degree that it shows changes. */
 export default function HeadingReading({ northOffsetDeg }) {

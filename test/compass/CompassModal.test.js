@@ -16,7 +16,10 @@ async function renderCompass() {
   return app;
 }
 
-const runControl = (callback) => act(async () => void callback());
+const runInAct = (callback) =>
+  act(async () => {
+    callback();
+  });
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 beforeEach(() => jest.useFakeTimers());
@@ -24,31 +27,31 @@ afterEach(() => jest.useRealTimers());
 
 test('a heading update does not re-render the distance or the dial', async () => {
   const { controls } = await renderCompass();
-  await runControl(() => controls.setPosition(null));
+  await runInAct(() => controls.setPosition(null));
   // An element's props are a new object each time its parent renders.
   const readProps = () =>
     ['Distance: 1.17 km', 'Compass dial'].map((label) => screen.getByLabelText(label).props);
   const earlierProps = readProps();
 
-  await runControl(() => controls.setHeading({ headingDeg: 90 }));
+  await runInAct(() => controls.setHeading({ headingDeg: 90 }));
   await advanceTime(2000);
 
-  screen.getByLabelText('Heading: 90° E');
+  expect(screen.getByLabelText('Heading: 90° E')).toBeOnTheScreen();
   readProps().forEach((props, index) => expect(props).toBe(earlierProps[index]));
 });
 
 test('returning after leaving plays the arrival haptic again', async () => {
   const { controls } = await renderCompass();
   for (const position of [TARGET, FAR_POSITION, TARGET]) {
-    await runControl(() => controls.setPosition(position));
+    await runInAct(() => controls.setPosition(position));
   }
   expect(controls.getCallLog().haptics).toEqual(['success', 'success']);
 });
 
 test('a stale fix at the target names its cause instead of "Arrived"', async () => {
   const { controls } = await renderCompass();
-  await runControl(() => controls.setPosition({ ...TARGET, ageMs: 60_000 }));
-  expect(screen.getByText('GPS signal lost')).toBeTruthy();
+  await runInAct(() => controls.setPosition({ ...TARGET, ageMs: 60_000 }));
+  expect(screen.getByText('GPS signal lost')).toBeOnTheScreen();
   expect(screen.queryByText('Arrived')).toBeNull();
 });
 
@@ -63,7 +66,7 @@ test.each([
 
   fireEvent.press(screen.getByLabelText('Open settings'));
   await screen.findByLabelText('Not now');
-  await runControl(() => fireEvent.press(screen.getByLabelText('Open settings')));
+  await runInAct(() => fireEvent.press(screen.getByLabelText('Open settings')));
 
   expect(controls.getCallLog().openedSettings).toEqual([expectedSettings]);
 });

@@ -47,19 +47,29 @@ test('from the third point on, the map opens at the predicted spot', async () =>
   expect(computeDistance(center, lookoutTower)).toBeLessThan(2);
 });
 
-test('a mismatched point is named, and the others agree once it is removed', async () => {
-  const mismatched = { ...boathouse, ...computeDestination(boathouse, 41, 90) };
-  const points = [oldOak, picnicMeadow, lookoutTower, carPark, mismatched];
-  const app = await openApp({
-    records: createUnalignedParkRecords({ alignmentDraft: { points } }),
-  });
-  await openOverlayAction(app, 'Align');
-  await app.waitForText('Check point E');
-  await app.waitForText('41 m off');
+describe('a mismatched point', () => {
+  async function previewMismatch() {
+    const mismatchedPoint = { ...boathouse, ...computeDestination(boathouse, 41, 90) };
+    const points = [oldOak, picnicMeadow, lookoutTower, carPark, mismatchedPoint];
+    const app = await openApp({
+      records: createUnalignedParkRecords({ alignmentDraft: { points } }),
+    });
+    await openOverlayAction(app, 'Align');
+    return app;
+  }
 
-  await app.pressButton('Point E');
-  await app.pressButton('Remove point');
-  await app.waitForText('The points agree');
-  await saveAlignment(app);
-  expect((await app.readRecords()).controlPoints).toHaveLength(4);
+  test('is named with its error', async () => {
+    const app = await previewMismatch();
+    await app.waitForText('Check point E');
+    expect(await app.findButton('Point E').innerText()).toContain('41 m off');
+  });
+
+  test('can be removed, which leaves the points that agree', async () => {
+    const app = await previewMismatch();
+    await app.pressButton('Point E');
+    await app.pressButton('Remove point');
+    await app.waitForText('The points agree');
+    await saveAlignment(app);
+    expect((await app.readRecords()).controlPoints).toHaveLength(4);
+  });
 });

@@ -24,7 +24,8 @@ async function saveWaypoint(app) {
   });
 }
 
-test('averaging stores the mean of the fixes, with an accuracy no better than they support', async () => {
+/** Saves the average of four fixes of ±5 m, each 3 m from the start. */
+async function averageFourFixes() {
   const app = await openAveragingDialog(openApp, WITHOUT_FIX);
   await app.findByRole('dialog', 'Average my position').getByText('Searching for GPS').waitFor();
 
@@ -34,18 +35,23 @@ test('averaging stores the mean of the fixes, with an accuracy no better than th
   );
   await app.findByRole('group', 'Samples: 4').waitFor();
   await app.findByRole('group', 'Spread: 3 m').waitFor();
-  const waypoint = await saveWaypoint(app);
+  return saveWaypoint(app);
+}
 
-  expect(computeDistance(waypoint, START_COORDINATE)).toBeLessThan(0.05);
-  expect(waypoint.accuracyM).toBeCloseTo(5, 1);
+test('averaging stores the mean of the fixes', async () => {
+  expect(computeDistance(await averageFourFixes(), START_COORDINATE)).toBeLessThan(0.05);
+});
+
+test('the stored accuracy is no better than the fixes support', async () => {
+  expect((await averageFourFixes()).accuracyM).toBeCloseTo(5, 1);
 });
 
 test('after moving, "Restart" drops the earlier fixes', async () => {
   const app = await openAveragingDialog(openApp, WITHOUT_FIX);
-  const newSpot = offsetFromStart(60, 90);
-  await reportFixes(app, [START_COORDINATE, START_COORDINATE, newSpot]);
+  const newCoordinate = offsetFromStart(60, 90);
+  await reportFixes(app, [START_COORDINATE, START_COORDINATE, newCoordinate]);
 
   await app.pressButton('Restart');
 
-  expect(computeDistance(await saveWaypoint(app), newSpot)).toBeLessThan(0.05);
+  expect(computeDistance(await saveWaypoint(app), newCoordinate)).toBeLessThan(0.05);
 });

@@ -45,7 +45,7 @@ test('acceptance check 8: Compass', async () => {
   await waitForArrow(app, -160);
 });
 
-test('the dial takes the short way across north', async () => {
+test('the dial takes the shorter arc across north', async () => {
   const app = await openCompass(openApp, { controls: { setHeading: { headingDeg: 350 } } });
   await waitForArrow(app, 39);
   await app.page.getByTestId('target-mark').evaluate((mark) => {
@@ -64,16 +64,28 @@ test('the dial takes the short way across north', async () => {
   expect(Math.max(...markTops)).toBeLessThan(markTops[0] + 10);
 });
 
-test('arrival shows "Arrived" beside the arrow and the distance, with one haptic', async () => {
-  const app = await openCompass(openApp);
-
-  for (const distanceM of [9, 12, 6]) {
+async function walkToDistances(app, distancesM) {
+  for (const distanceM of distancesM) {
     await app.control('setPosition', offsetFromStart(distanceM, 180, app.waypoint));
     await waitForReading(app, `Distance: ${distanceM} m`);
   }
+}
+
+test('arrival shows "Arrived" beside the arrow and the distance', async () => {
+  const app = await openCompass(openApp);
+
+  await walkToDistances(app, [6]);
 
   await app.waitForText('Arrived');
   await waitForArrow(app, 6);
+});
+
+test('crossing the arrival radius twice plays one haptic', async () => {
+  const app = await openCompass(openApp);
+
+  await walkToDistances(app, [9, 12, 6]);
+
+  await app.waitForText('Arrived');
   expect((await app.control('getCallLog')).haptics).toEqual(['success']);
 });
 
@@ -158,7 +170,7 @@ test('the screen stays awake until the compass closes', async () => {
   await waitUntil(async () => expect(await readWakeLocks()).toEqual([]));
 });
 
-test('an unsaved spot gets a compass without replacing the navigation target', async () => {
+test('an unsaved point gets a compass without replacing the navigation target', async () => {
   const app = await openCompass(openApp);
   await app.pressButton('Show on map');
   await waitForClosedCompass(app);

@@ -17,17 +17,20 @@ async function openCrop(records) {
   return { app, pane: await findMap(app.page, IMAGE_PANE) };
 }
 
+async function dragFirstCorner(pane, imagePoint) {
+  await pane.drag(await pane.locateMarker('0'), imagePoint);
+}
+
 async function saveCrop(app) {
   await app.pressButton('Save');
   await app.waitForText('Aligned');
   return app.readRecords();
 }
 
-test('dragging a corner crops the overlay and leaves its alignment alone', async () => {
-  const records = createParkRecords();
-  const { app, pane } = await openCrop(records);
-  await pane.drag(await pane.locateMarker('0'), { imgX: 300, imgY: 500 });
-  const { overlays, controlPoints } = await saveCrop(app);
+test('dragging a corner crops the overlay', async () => {
+  const { app, pane } = await openCrop(createParkRecords());
+  await dragFirstCorner(pane, { imgX: 300, imgY: 500 });
+  const { overlays } = await saveCrop(app);
 
   expect(overlays[0].cropPolygon).toEqual([
     { imgX: expect.closeTo(300, -1.3), imgY: expect.closeTo(500, -1.3) },
@@ -35,13 +38,21 @@ test('dragging a corner crops the overlay and leaves its alignment alone', async
     { imgX: 1800, imgY: 2400 },
     { imgX: 0, imgY: 2400 },
   ]);
+});
+
+test('cropping does not change the alignment', async () => {
+  const records = createParkRecords();
+  const { app, pane } = await openCrop(records);
+  await dragFirstCorner(pane, { imgX: 300, imgY: 500 });
+  const { overlays, controlPoints } = await saveCrop(app);
+
   expect(overlays[0].transform).toEqual(records.overlays[0].transform);
   expect(controlPoints).toEqual(records.controlPoints);
 });
 
 test('a corner that is dragged off the image returns to its edge', async () => {
   const { pane } = await openCrop(createParkRecords({ cropPolygon: CROP_POLYGON }));
-  await pane.drag(await pane.locateMarker('0'), { imgX: 200, imgY: -300 });
+  await dragFirstCorner(pane, { imgX: 200, imgY: -300 });
 
   const edge = await pane.locatePoint({ imgX: 200, imgY: 0 });
   await waitUntil(async () => expect((await pane.locateMarker('0')).y).toBeCloseTo(edge.y, -0.5));
@@ -55,7 +66,7 @@ test('"Show all" removes the crop', async () => {
 
 test('an outline that bends inward cannot be saved', async () => {
   const { app, pane } = await openCrop(createParkRecords());
-  await pane.drag(await pane.locateMarker('0'), { imgX: 1400, imgY: 1800 });
+  await dragFirstCorner(pane, { imgX: 1400, imgY: 1800 });
 
   await app.waitForText('The outline must not cross or bend inward');
   expect(await app.findButton('Save').isDisabled()).toBe(true);
@@ -63,7 +74,7 @@ test('an outline that bends inward cannot be saved', async () => {
 
 test('closing with a moved corner asks first', async () => {
   const { app, pane } = await openCrop(createParkRecords());
-  await pane.drag(await pane.locateMarker('0'), { imgX: 300, imgY: 500 });
+  await dragFirstCorner(pane, { imgX: 300, imgY: 500 });
   await app.pressButton('Close');
   await app.pressButton('Discard');
 

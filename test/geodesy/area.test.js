@@ -43,7 +43,10 @@ describe.each([
 
 test('repeated points change nothing', () => {
   const points = createPoints(FIELD);
-  expect(measureOutline([points[0], ...points, points[0]])).toEqual(measureOutline(points));
+  expect(measureOutline([points[0], ...points, points[0]])).toEqual({
+    areaM2: expect.closeTo(16721.8, 0),
+    perimeterM: expect.closeTo(522.304, 2),
+  });
 });
 
 test('points along a straight side are not a crossing', () => {
@@ -65,15 +68,15 @@ test.each([
 test('a star-shaped outline has the sum of its triangles as its area, anywhere', () => {
   const radiiArbitrary = fc.array(createNumberArbitrary(10, 5000), { minLength: 3, maxLength: 12 });
   assertProperty(createCoordinateArbitrary(), radiiArbitrary, (center, radiiM) => {
-    const count = radiiM.length;
+    const vertexCount = radiiM.length;
     const points = radiiM.map((radiusM, index) =>
-      computeDestination(center, radiusM, (360 * index) / count),
+      computeDestination(center, radiusM, (360 * index) / vertexCount),
     );
     const productSum = radiiM.reduce(
       (sum, radiusM, index) => sum + radiusM * radiiM.at(index - 1),
       0,
     );
-    const planarAreaM2 = (productSum * Math.sin((2 * Math.PI) / count)) / 2;
+    const planarAreaM2 = (productSum * Math.sin((2 * Math.PI) / vertexCount)) / 2;
     // The outline is laid out on the sphere, which is within 0.9% of the ellipsoid in area.
     expect(Math.abs(measureOutline(points).areaM2 / planarAreaM2 - 1)).toBeLessThan(0.01);
   });

@@ -1,6 +1,6 @@
-import { createSeededRandom } from '../../dev/seededRandom.js';
 import { averageFixes } from '../../geodesy/averaging.js';
 import { computeDistance } from '../../geodesy/greatCircle.js';
+import { createRandom } from './support/alignmentSimulation.js';
 
 const METRES_PER_DEGREE = 111195.08;
 const ORIGIN = { lat: 0, lon: 0 };
@@ -16,19 +16,16 @@ function createFixes(samples) {
 }
 
 /** A receiver whose error drifts with a one-minute time constant; 68% of fixes are within 5 m. */
-function simulateFixes(generateRandom, count) {
+function simulateFixes(random, fixCount) {
   const sigmaM = 5 / 1.51;
   const correlation = Math.exp(-1 / 60);
-  const generateError = () =>
-    sigmaM *
-    Math.sqrt(-2 * Math.log(1 - generateRandom())) *
-    Math.cos(2 * Math.PI * generateRandom());
-  const advance = (errorM) =>
+  const generateError = () => sigmaM * random.nextNormal();
+  const advanceError = (errorM) =>
     correlation * errorM + Math.sqrt(1 - correlation ** 2) * generateError();
   const samples = [{ northM: generateError(), eastM: generateError() }];
-  while (samples.length < count) {
+  while (samples.length < fixCount) {
     const { northM, eastM } = samples.at(-1);
-    samples.push({ northM: advance(northM), eastM: advance(eastM) });
+    samples.push({ northM: advanceError(northM), eastM: advanceError(eastM) });
   }
   return createFixes(samples);
 }
@@ -73,14 +70,14 @@ test('a fix that claims no error still gives a finite result', () => {
 
 test.each([30, 120, 300])(
   'the accuracy of %d correlated fixes covers the true position as often as that of one fix',
-  (count) => {
-    const generateRandom = createSeededRandom(count);
+  (fixCount) => {
+    const random = createRandom(fixCount);
     const averages = Array.from({ length: 300 }, () =>
-      averageFixes(simulateFixes(generateRandom, count)),
+      averageFixes(simulateFixes(random, fixCount)),
     );
-    const covering = averages.filter(
+    const coveringAverages = averages.filter(
       (average) => computeDistance(average, ORIGIN) <= average.accuracyM,
     );
-    expect(covering.length / averages.length).toBeGreaterThanOrEqual(0.65);
+    expect(coveringAverages.length / averages.length).toBeGreaterThanOrEqual(0.65);
   },
 );

@@ -41,9 +41,9 @@ test.each([
 });
 
 test('a short MGRS reference is the centre of its square', () => {
-  expect(
-    computeDistance(parseCoordinates('10T ET 48 74'), parseCoordinates('10T 548500 5274500')),
-  ).toBeLessThan(0.1);
+  // Easting 548500, northing 5274500 in zone 10 north, converted by PROJ 9.5.
+  const center = { lat: 47.6220873, lon: -122.3545255 };
+  expect(computeDistance(parseCoordinates('10T ET 48 74'), center)).toBeLessThan(0.1);
 });
 
 test.each([
