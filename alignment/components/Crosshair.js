@@ -12,10 +12,10 @@ const STROKES = [
   { stroke: colors.primary, strokeWidth: 2 },
 ];
 
-/** Marks the centre of its parent and lets touches through. */
-export default function Crosshair({ label }) {
+/** Marks the centre of its parent, less `bottomInset`, and lets touches through. */
+export default function Crosshair({ label, bottomInset = 0 }) {
   return (
-    <View aria-hidden style={styles.layer}>
+    <View aria-hidden style={[styles.layer, { bottom: bottomInset }]}>
       <View testID="crosshair">
         <Svg width={SIZE} height={SIZE}>
           {STROKES.map((strokeProps) => (
@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
     top: 0,
-    bottom: 0,
     left: 0,
     right: 0,
     alignItems: 'center',

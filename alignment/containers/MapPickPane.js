@@ -8,8 +8,7 @@ import CoordinateSourceChips, { CHIP_ROW_HEIGHT } from '../components/Coordinate
 import Crosshair from '../components/Crosshair.js';
 import { createPointMarkers, getPointLabel } from '../services/controlPoints.js';
 
-// Equal at the top and the bottom, so that the camera's centre stays put when the chips appear.
-const PADDING = { top: CHIP_ROW_HEIGHT, bottom: CHIP_ROW_HEIGHT };
+const PADDING = { top: 0, bottom: CHIP_ROW_HEIGHT };
 
 /** The lower pane of the wizard. It has the crosshair during a step on the map. */
 export default function MapPickPane({ points, step, onCenter, onSearch, onPick, ...paneProps }) {
@@ -36,7 +35,7 @@ export default function MapPickPane({ points, step, onCenter, onSearch, onPick, 
       buttons={<MapButton icon="search" label="Search" onPress={onSearch} />}
       {...paneProps}
     >
-      {isActive && <Crosshair label={pointLabel} />}
+      {isActive && <Crosshair label={pointLabel} bottomInset={CHIP_ROW_HEIGHT} />}
       {isActive && <CoordinateSourceChips pointLabel={pointLabel} onPick={onPick} />}
     </BaseMapPane>
   );

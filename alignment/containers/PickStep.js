@@ -39,6 +39,7 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
   const lastMapView = useSetting('lastMapView');
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const [searchOrigin, setSearchOrigin] = useState(null);
+  const [mapCenter, setMapCenter] = useState(null);
   const imageViewRef = useRef(null);
   const mapViewRef = useRef(null);
 
@@ -47,12 +48,15 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
   const isImageStep = step.side === 'image';
   const violation = useMemo(() => describeViolation(points, overlay), [points, overlay]);
   const getPaneStyle = (side) => isShortWindow && step.side === side && styles.enlargedPane;
-  const [mapCamera, requestMapCamera] = usePaneCamera(
-    step,
-    (isFirstStep) =>
-      createMapCamera(points, step.pointIndex, overlay) ??
-      (isFirstStep ? createStartCamera({ points, position: getPosition(), lastMapView }) : null),
-  );
+  const [mapCamera, requestMapCamera] = usePaneCamera(step, createStepMapCamera);
+
+  function createStepMapCamera(isFirstStep) {
+    const pointCamera = createMapCamera(points, step.pointIndex, overlay);
+    if (pointCamera) return pointCamera;
+    if (isFirstStep) return createStartCamera({ points, position: getPosition(), lastMapView });
+    // The chips raise the crosshair above the pane's centre, and the view has to follow it.
+    return !isImageStep && mapCenter ? { center: mapCenter } : null;
+  }
 
   async function handlePick(pick) {
     await Promise.all([onChange(completeStep(wizard, pick)), haptics.playSelection()]);
@@ -120,6 +124,7 @@ export default function PickStep({ overlay, image, wizard, screenProps, onChange
           cameraRequest={mapCamera}
           style={getPaneStyle('map')}
           onCenter={({ lat, lon }) => requestMapCamera({ center: { lat, lon }, isAnimated: true })}
+          onCameraChange={({ center }) => setMapCenter(center)}
           onSearch={handleSearch}
           onPick={handleCoordinate}
         />

@@ -8,8 +8,7 @@ export const MAP_PANE = 'Map to match';
 
 const PICK_ZOOMS = { [IMAGE_PANE]: 0, [MAP_PANE]: 17 };
 const MAX_GESTURE_COUNT = 16;
-/** The buttons and chips over a pane lie within this distance of its edges. */
-const CONTROL_MARGIN_PX = 64;
+const BUTTON_COLUMN_WIDTH_PX = 64;
 
 export function createUnalignedParkRecords(fields = {}) {
   const { widthPx, heightPx } = PAPER_MAP;
@@ -40,8 +39,7 @@ export async function moveUnderCrosshair(app, paneLabel, point, zoom = PICK_ZOOM
     const { x, y } = await pane.locatePoint(target);
     const [dx, dy] = [x - crosshair.x, y - crosshair.y];
     const isTappable =
-      Math.abs(dx) < camera.width / 2 - CONTROL_MARGIN_PX &&
-      Math.abs(dy) < crosshair.y - CONTROL_MARGIN_PX;
+      Math.abs(dx) < camera.width / 2 - BUTTON_COLUMN_WIDTH_PX && Math.abs(dy) < crosshair.y - 4;
 
     if (!isTappable) {
       await pane.pinch(crosshair, { scale: 0.3 });
