@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@exodus',
   'encoding-sniffer',
+  'image-dimensions',
   'supercluster',
   'kdbush',
 ];

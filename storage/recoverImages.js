@@ -1,22 +1,15 @@
+import { imageDimensionsFromData } from 'image-dimensions';
+
 import { overlaySchema, parseRecord, RECORD_LIMITS } from '../formats/records.js';
 import { listOrphanedPaths } from './orphans.js';
 import { IMAGE_DIRECTORY } from './overlayPaths.js';
 import { getNextSortOrder } from './recordQueries.js';
 
-async function recoverImage({ fileStore, imageProcessor, system }, filePath, fields) {
-  const image = await imageProcessor.decodeImage(fileStore.getDocumentUri(filePath), {
-    maxSidePx: RECORD_LIMITS.imageSidePx,
-  });
-  const { widthPx, heightPx } = image;
-  image.release();
+function createRecoveredOverlay(fields) {
   const timestamp = new Date().toISOString();
   return parseRecord(overlaySchema, {
     ...fields,
-    id: system.createUuid(),
     sourceKind: 'image',
-    filePath,
-    widthPx,
-    heightPx,
     state: 'unaligned',
     visible: true,
     createdAt: timestamp,
@@ -24,21 +17,30 @@ async function recoverImage({ fileStore, imageProcessor, system }, filePath, fie
   });
 }
 
-/** Returns an unaligned overlay for each readable image that none of `knownOverlays` refers to. */
-export async function recoverImages(drivers, knownOverlays) {
+/**
+ * Returns an unaligned overlay for each image that none of `knownOverlays` refers to. The images
+ * are not decoded: a decoder can fail for lack of memory, and a file left out here is removed.
+ */
+export async function recoverImages({ fileStore, system }, knownOverlays) {
   const firstSortOrder = getNextSortOrder(knownOverlays);
   const overlays = [];
-  const filePaths = await listOrphanedPaths(drivers.fileStore, knownOverlays, IMAGE_DIRECTORY);
-  for (const filePath of filePaths) {
-    const fields = {
-      name: `Recovered map ${overlays.length + 1}`,
-      sortOrder: firstSortOrder + overlays.length,
-    };
-    try {
-      overlays.push(await recoverImage(drivers, filePath, fields));
-    } catch (error) {
-      console.warn(`${filePath} is not a readable image and was not recovered.`, error);
+  for (const filePath of await listOrphanedPaths(fileStore, knownOverlays, IMAGE_DIRECTORY)) {
+    const bytes = await fileStore.readBytes(fileStore.getDocumentUri(filePath));
+    const { width, height } = imageDimensionsFromData(bytes) ?? {};
+    if (![width, height].every((sidePx) => sidePx > 0 && sidePx <= RECORD_LIMITS.imageSidePx)) {
+      console.warn(`${filePath} has no valid image header and was not recovered.`);
+      continue;
     }
+    overlays.push(
+      createRecoveredOverlay({
+        id: system.createUuid(),
+        name: `Recovered map ${overlays.length + 1}`,
+        sortOrder: firstSortOrder + overlays.length,
+        filePath,
+        widthPx: width,
+        heightPx: height,
+      }),
+    );
   }
   return overlays;
 }

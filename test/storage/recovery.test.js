@@ -186,6 +186,18 @@ describe('after AsyncStorage has erased itself', () => {
     });
   });
 
+  test('an image is recovered while the decoder is failing', async () => {
+    const { drivers } = await createErasedDevice();
+    drivers.imageProcessor.decodeImage = () => Promise.reject(new Error('Out of memory.'));
+    expect((await reloadState(drivers)).overlays).toHaveLength(2);
+  });
+
+  test('a file that is not an image is not recovered', async () => {
+    const { drivers } = await createErasedDevice();
+    await drivers.fileStore.writeFile(drivers.fileStore.getDocumentUri('images/a.png'), 'text');
+    expect((await reloadState(drivers)).overlays).toHaveLength(2);
+  });
+
   test('a start that cannot write keeps the images for the next', async () => {
     const { drivers, controls } = await createErasedDevice();
     controls.setFreeByteCount(0);
