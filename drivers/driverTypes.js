@@ -23,7 +23,6 @@
  * @property {(uri: string, content: Uint8Array | string) => Promise<void>} writeFile
  * @property {(uri: string) => Promise<FileReaderHandle>} openReader
  * @property {(uri: string) => Promise<FileWriterHandle>} openWriter Truncates an existing file.
- * @property {(sourceUri: string, destinationUri: string) => Promise<void>} copyFile Overwrites.
  * @property {(sourceUri: string, destinationUri: string) => Promise<void>} moveFile Overwrites.
  * @property {(uri: string) => Promise<void>} remove A file or a whole directory, if it exists.
  * @property {() => Promise<number>} getFreeByteCount

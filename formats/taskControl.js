@@ -31,3 +31,11 @@ export function createCheckpoint(signal) {
     throwIfCancelled(signal);
   };
 }
+
+/**
+ * Returns the options for one stage of a task, whose progress covers `start` to `end` of the whole.
+ * @param {TaskOptions} taskOptions
+ */
+export function narrowProgress({ signal, onProgress }, start, end) {
+  return { signal, onProgress: (fraction) => onProgress?.(start + fraction * (end - start)) };
+}

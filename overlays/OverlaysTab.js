@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useDrivers } from '../drivers/DriversContext.js';
 import { useLocationTracking } from '../location/locationHooks.js';
 import { useRecords } from '../storage/recordHooks.js';
+import { sortOverlays } from '../storage/recordQueries.js';
 import Button from '../ui/Button.js';
 import EmptyState from '../ui/EmptyState.js';
 import HelpButton from '../ui/HelpButton.js';
@@ -15,7 +16,6 @@ import OverlayRow from './components/OverlayRow.js';
 import { useAddOverlay } from './hooks/useAddOverlay.js';
 import { useOverlayActions } from './hooks/useOverlayActions.js';
 import { useOverlayImport } from './hooks/useOverlayImport.js';
-import { sortOverlays } from './services/overlayChanges.js';
 
 function OverlayList({ overlays }) {
   const actions = useOverlayActions();

@@ -3,25 +3,28 @@ import { getImageEntryName, MANIFEST_NAME, MAX_MANIFEST_SIZE } from '../formats/
 import { formatByteCount } from '../formats/byteSize.js';
 import { encodeManifest } from '../formats/manifest.js';
 import { RefusalError } from '../formats/RefusalError.js';
+import { narrowProgress } from '../formats/taskControl.js';
 import { MAX_ENTRY_COUNT } from '../formats/zip/centralDirectory.js';
 import { computeZipSize, createZipWriter } from '../formats/zip/createZipWriter.js';
 import { withFileReader, withFileWriter } from './fileHandles.js';
 import { createImagePath, createTemporaryPath } from './overlayPaths.js';
-import { attemptCleanup, explainWriteFailure, requireFreeSpace } from './writeFailure.js';
+import {
+  attemptCleanup,
+  explainWriteFailure,
+  requireFreeSpace,
+  writeOrRemove,
+} from './writeFailure.js';
 
 // A zip's offsets have 32 bits. Its ZIP64 extension is read but not written.
 const MAX_ARCHIVE_SIZE = 4_000_000_000;
 
 // Returns a function that gives each part of a task, in turn, its share of the progress range.
-function splitProgress({ signal, onProgress }, totalSize) {
+function splitProgress(taskOptions, totalSize) {
   let nextStart = 0;
   return function getPartOptions(size) {
     const start = nextStart;
     nextStart += size;
-    return {
-      signal,
-      onProgress: (fraction) => onProgress?.((start + fraction * size) / totalSize),
-    };
+    return narrowProgress(taskOptions, start / totalSize, nextStart / totalSize);
   };
 }
 
@@ -96,9 +99,9 @@ async function writePlannedArchive(
  * @param {{ fileStore, kind: 'backup' | 'overlayPackage', records, destinationUri: string }} request
  * @returns {Promise<{ createdAt: string, byteCount: number }>}
  */
-export async function writeArchiveFile({ destinationUri, ...request }, taskOptions = {}) {
+export function writeArchiveFile({ destinationUri, ...request }, taskOptions = {}) {
   const { fileStore } = request;
-  try {
+  return writeOrRemove(fileStore, destinationUri, async () => {
     const plan = await planArchive(request, taskOptions);
     requireWithinFormatLimits(plan);
     await requireFreeSpace(fileStore, plan.byteCount);
@@ -106,10 +109,7 @@ export async function writeArchiveFile({ destinationUri, ...request }, taskOptio
       writePlannedArchive(fileStore, plan, writer, taskOptions),
     );
     return { createdAt: plan.createdAt, byteCount: plan.byteCount };
-  } catch (error) {
-    await attemptCleanup(() => fileStore.remove(destinationUri));
-    throw explainWriteFailure(error);
-  }
+  });
 }
 
 /**

@@ -22,15 +22,19 @@ export function listGroups(waypoints) {
   return [...groups].sort(new Intl.Collator(undefined, { numeric: true }).compare);
 }
 
+/** Returns a new array in list order: the overlay that is drawn on top comes first. */
+export function sortOverlays(overlays) {
+  return [...overlays].sort((first, second) => first.sortOrder - second.sortOrder).reverse();
+}
+
 /** The overlay that the opacity slider controls: the chosen one if it is drawn, else the top one. */
 export function getActiveOverlay({ overlays, settings }) {
-  let topOverlay = null;
-  for (const overlay of overlays) {
-    if (overlay.state !== 'aligned' || !overlay.visible) continue;
-    if (overlay.id === settings.activeOverlayId) return overlay;
-    if (!topOverlay || overlay.sortOrder > topOverlay.sortOrder) topOverlay = overlay;
-  }
-  return topOverlay;
+  const drawnOverlays = sortOverlays(overlays).filter(
+    ({ state, visible }) => state === 'aligned' && visible,
+  );
+  return (
+    drawnOverlays.find(({ id }) => id === settings.activeOverlayId) ?? drawnOverlays[0] ?? null
+  );
 }
 
 /** The `sortOrder` that puts a new overlay on top. */

@@ -46,3 +46,13 @@ export async function attemptCleanup(cleanUp) {
     console.warn('A cleanup step failed.', error);
   }
 }
+
+/** Runs `writeFile`. If it fails, removes the partial file at `uri` and explains the failure. */
+export async function writeOrRemove(fileStore, uri, writeFile) {
+  try {
+    return await writeFile();
+  } catch (error) {
+    await attemptCleanup(() => fileStore.remove(uri));
+    throw explainWriteFailure(error);
+  }
+}

@@ -87,8 +87,6 @@ export function createFakeFileStore({ deviceState, rootUri, infoTable, contentTa
     writeFile,
     openReader,
     openWriter,
-    copyFile: async (sourceUri, destinationUri) =>
-      writeFile(destinationUri, await loadContent(sourceUri)),
     async moveFile(sourceUri, destinationUri) {
       await storeContent(destinationUri, await loadContent(sourceUri));
       await remove(sourceUri);

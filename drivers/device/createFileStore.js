@@ -67,11 +67,11 @@ async function writeFile(uri, content) {
   }
 }
 
-async function relocateFile(methodName, sourceUri, destinationUri) {
+async function moveFile(sourceUri, destinationUri) {
   const source = new File(sourceUri);
   // `overwrite` deletes the destination before the source is opened.
   if (!source.exists) throw new Error(`No file exists at ${sourceUri}.`);
-  await source[methodName](prepareDestination(destinationUri), { overwrite: true });
+  await source.move(prepareDestination(destinationUri), { overwrite: true });
 }
 
 /** @returns {import('../driverTypes.js').FileStore} */
@@ -88,8 +88,7 @@ export function createFileStore() {
     writeFile,
     openReader,
     openWriter,
-    copyFile: (sourceUri, destinationUri) => relocateFile('copy', sourceUri, destinationUri),
-    moveFile: (sourceUri, destinationUri) => relocateFile('move', sourceUri, destinationUri),
+    moveFile,
     remove: (uri) => deleteAsync(uri, { idempotent: true }),
     getFreeByteCount: async () => Paths.availableDiskSpace,
   };

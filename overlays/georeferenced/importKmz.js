@@ -1,9 +1,9 @@
 import { readKmz } from '../../formats/kml/readKmz.js';
+import { narrowProgress } from '../../formats/taskControl.js';
 import { withFileReader } from '../../storage/fileHandles.js';
 import { addOverlays } from '../services/addOverlays.js';
 import { encodeImage } from '../services/encodeImage.js';
 import { withImportWorkspace } from '../services/importWorkspace.js';
-import { narrowProgress } from '../services/narrowProgress.js';
 import { alignImage } from './alignImage.js';
 import { composeTiles } from './composeTiles.js';
 

@@ -1,11 +1,11 @@
 import { RefusalError } from '../../formats/RefusalError.js';
+import { narrowProgress } from '../../formats/taskControl.js';
 import { withFileReader } from '../../storage/fileHandles.js';
 import { readPdfAlignment } from '../georeferenced/readPdfAlignment.js';
 import { addOverlays } from '../services/addOverlays.js';
 import { JPEG_ENCODING } from '../services/imageEncoding.js';
 import { MAX_PDF_BYTE_COUNT, requireFileWithinLimit } from '../services/importLimits.js';
 import { withImportWorkspace } from '../services/importWorkspace.js';
-import { narrowProgress } from '../services/narrowProgress.js';
 import { PageError } from './rendererConnection.js';
 import { receiveImage } from './receiveImage.js';
 

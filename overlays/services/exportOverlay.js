@@ -1,26 +1,13 @@
-// An exported file stays until the next start, because the receiving app can read it long after
-// the share sheet has closed.
-
-import { createSafeFileName } from '../../formats/fileName.js';
 import { writeKmz } from '../../formats/kml/writeKmz.js';
 import { createZipWriter } from '../../formats/zip/createZipWriter.js';
 import { writeArchiveFile } from '../../storage/archiveFiles.js';
+import { createExportUri } from '../../storage/exportFiles.js';
 import { withFileReader, withFileWriter } from '../../storage/fileHandles.js';
-import { createTemporaryPath } from '../../storage/overlayPaths.js';
-import {
-  attemptCleanup,
-  explainWriteFailure,
-  requireFreeSpace,
-} from '../../storage/writeFailure.js';
-
-function createExportUri({ fileStore, system }, overlay, extension) {
-  const fileName = createSafeFileName(overlay.name, extension);
-  return fileStore.getCacheUri(createTemporaryPath(system.createUuid(), fileName));
-}
+import { requireFreeSpace, writeOrRemove } from '../../storage/writeFailure.js';
 
 /** @returns {Promise<{ uri: string, mimeType: string }>} */
 export async function exportPackage({ drivers, recordStore }, overlay, taskOptions) {
-  const uri = createExportUri(drivers, overlay, 'zip');
+  const uri = createExportUri(drivers, overlay.name, 'zip');
   const records = { overlays: [overlay], controlPoints: recordStore.getState().controlPoints };
   await writeArchiveFile(
     { fileStore: drivers.fileStore, kind: 'overlayPackage', records, destinationUri: uri },
@@ -32,7 +19,7 @@ export async function exportPackage({ drivers, recordStore }, overlay, taskOptio
 /** As exportPackage, for an aligned overlay. */
 export async function exportKmz({ drivers }, overlay, taskOptions) {
   const { fileStore } = drivers;
-  const uri = createExportUri(drivers, overlay, 'kmz');
+  const uri = createExportUri(drivers, overlay.name, 'kmz');
 
   async function writeFile(imageSource) {
     await requireFreeSpace(fileStore, imageSource.size);
@@ -42,11 +29,8 @@ export async function exportKmz({ drivers }, overlay, taskOptions) {
     });
   }
 
-  try {
-    await withFileReader(fileStore, fileStore.getDocumentUri(overlay.filePath), writeFile);
-  } catch (error) {
-    await attemptCleanup(() => fileStore.remove(uri));
-    throw explainWriteFailure(error);
-  }
+  await writeOrRemove(fileStore, uri, () =>
+    withFileReader(fileStore, fileStore.getDocumentUri(overlay.filePath), writeFile),
+  );
   return { uri, mimeType: 'application/vnd.google-earth.kmz' };
 }

@@ -1,8 +1,8 @@
 import { RefusalError } from '../../formats/RefusalError.js';
+import { narrowProgress } from '../../formats/taskControl.js';
 import { addOverlays } from './addOverlays.js';
 import { encodeImage } from './encodeImage.js';
 import { withImportWorkspace } from './importWorkspace.js';
-import { narrowProgress } from './narrowProgress.js';
 
 // Two control points must be at least 20 px apart.
 const MIN_LONG_SIDE_PX = 32;

@@ -1,9 +1,10 @@
 // The actions of an overlay's row. Each action takes the tab's context and the overlay.
 
+import { validateName } from '../../formats/textValidation.js';
+import { sortOverlays } from '../../storage/recordQueries.js';
 import { openTab } from '../../ui/navigation.js';
 import { exportKmz, exportPackage } from './exportOverlay.js';
-import { deleteOverlay, moveOverlay, sortOverlays } from './overlayChanges.js';
-import { validateOverlayName } from './overlayNames.js';
+import { deleteOverlay, moveOverlay } from './overlayChanges.js';
 import { isImageUsable } from './overlayStatus.js';
 
 const IMAGE_ERROR_MESSAGES = {
@@ -36,7 +37,7 @@ async function renameOverlay({ dialogs, recordStore }, overlay) {
     title: 'Rename overlay',
     label: 'Name',
     initialValue: overlay.name,
-    validate: validateOverlayName,
+    validate: validateName,
   });
   if (name !== null) await recordStore.updateOverlay(overlay.id, { name });
 }

@@ -1,7 +1,4 @@
-/** Returns a new array in list order: the overlay that is drawn on top comes first. */
-export function sortOverlays(overlays) {
-  return [...overlays].sort((first, second) => first.sortOrder - second.sortOrder).reverse();
-}
+import { sortOverlays } from '../../storage/recordQueries.js';
 
 /** The record store also removes the overlay's control points, image and pyramid. */
 export function deleteOverlay(recordStore, overlayId) {

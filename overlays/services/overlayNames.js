@@ -20,11 +20,3 @@ export function createUniqueName(name, overlays) {
     if (!existingNames.has(stem + suffix)) return stem + suffix;
   }
 }
-
-/** Returns the message for a name that the user typed, or null when it is valid. */
-export function validateOverlayName(name) {
-  if (name === '') return 'Enter a name.';
-  const { nameLength } = RECORD_LIMITS;
-  const { length } = [...name];
-  return length > nameLength ? `Use at most ${nameLength} characters. This has ${length}.` : null;
-}

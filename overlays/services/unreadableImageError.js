@@ -1,4 +1,4 @@
-import { RefusalError } from '../../formats/RefusalError.js';
+import { createUnsupportedFileError } from '../../formats/RefusalError.js';
 
 const SYSTEM_DEPENDENT_TYPES = ['heic', 'avif', 'tiff'];
 
@@ -7,5 +7,5 @@ export function createUnreadableImageError(imageType, cause) {
   const detail = SYSTEM_DEPENDENT_TYPES.includes(imageType)
     ? `This phone cannot read this ${imageType.toUpperCase()} picture. Save it as JPEG or PNG and add that.`
     : 'The picture is damaged or incomplete. Get a new copy and try again.';
-  return new RefusalError('unsupportedFile', 'Unsupported file', { detail, cause });
+  return createUnsupportedFileError(detail, cause);
 }

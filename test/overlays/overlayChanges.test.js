@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { moveOverlay, sortOverlays } from '../../overlays/services/overlayChanges.js';
+import { moveOverlay } from '../../overlays/services/overlayChanges.js';
+import { sortOverlays } from '../../storage/recordQueries.js';
 import { createOverlay } from '../support/records.js';
 import { createImportContext } from './importContext.js';
 

@@ -134,9 +134,9 @@ test('an overlay restored under the same id gets the pyramid of its new file', a
   const { waitForStatus } = startScheduler();
   await waitForStatus(overlay, 'ready');
   const filePath = 'images/restored.png';
-  await fileStore.copyFile(
-    fileStore.getDocumentUri(overlay.filePath),
+  await fileStore.writeFile(
     fileStore.getDocumentUri(filePath),
+    await fileStore.readBytes(fileStore.getDocumentUri(overlay.filePath)),
   );
   await context.recordStore.replaceAllRecords({ overlays: [{ ...overlay, filePath }] });
   expect((await waitForStatus(overlay, 'ready')).directoryUri).toMatch(/pyramids\/restored$/);

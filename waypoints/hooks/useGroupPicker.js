@@ -1,8 +1,8 @@
 import { DEFAULT_GROUP } from '../../formats/records.js';
+import { validateGroupName } from '../../formats/textValidation.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { listGroups } from '../../storage/recordQueries.js';
 import { useDialogs } from '../../ui/useDialogs.js';
-import { validateGroupName } from '../services/textValidation.js';
 
 const NEW_GROUP = Symbol('new group');
 

@@ -1,4 +1,4 @@
-import { createCheckpoint } from '../../formats/taskControl.js';
+import { createCheckpoint, narrowProgress } from '../../formats/taskControl.js';
 import { readWaypointFile } from '../../formats/waypoints/readWaypointFile.js';
 import { withFileReader } from '../../storage/fileHandles.js';
 import { mergeWaypoints } from './mergeWaypoints.js';
@@ -27,12 +27,9 @@ export async function importWaypointFile(
   uri,
   taskOptions = {},
 ) {
-  const { signal, onProgress } = taskOptions;
+  const { signal } = taskOptions;
   const file = await withFileReader(fileStore, uri, (reader) =>
-    readWaypointFile(reader, {
-      signal,
-      onProgress: (fraction) => onProgress?.(fraction * READ_PROGRESS_FRACTION),
-    }),
+    readWaypointFile(reader, narrowProgress(taskOptions, 0, READ_PROGRESS_FRACTION)),
   );
 
   let merged;

@@ -1,8 +1,8 @@
 // The rules of the "Project a waypoint" form.
 
+import { validateName } from '../../formats/textValidation.js';
 import { computeDestination } from '../../geodesy/greatCircle.js';
 import { parseBearing, parseLength } from '../../geodesy/units.js';
-import { validateName } from './textValidation.js';
 
 /**
  * @param {{ name: string, distanceText: string, bearingText: string }} values

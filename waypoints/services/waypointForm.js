@@ -1,12 +1,12 @@
 // The rules of the Waypoint Edit form.
 
 import { DEFAULT_GROUP } from '../../formats/records.js';
+import { validateName, validateNote } from '../../formats/textValidation.js';
 import {
   formatCoordinateFields,
   parseCoordinateFields,
   parseCoordinates,
 } from '../../geodesy/coordinateText.js';
-import { validateName, validateNote } from './textValidation.js';
 
 /**
  * @typedef {object} FormValues

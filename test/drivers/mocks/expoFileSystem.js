@@ -109,14 +109,10 @@ export class File {
     return new TextDecoder().decode(getFile(this.path).bytes);
   }
 
-  async copy(destination, { overwrite }) {
+  async move(destination, { overwrite }) {
     if (destination.exists && !overwrite) throw new Error(`${destination.path} already exists.`);
     mockPhone.files.delete(destination.path);
     putFileInExistingDirectory(destination.path, getFile(this.path).bytes);
-  }
-
-  async move(destination, options) {
-    await this.copy(destination, options);
     mockPhone.files.delete(this.path);
   }
 }

@@ -1,6 +1,6 @@
 // Each function returns the message for text that the user typed, or null when it is valid.
 
-import { RECORD_LIMITS } from '../../formats/records.js';
+import { RECORD_LIMITS } from './records.js';
 
 function validateLength(text, maxLength) {
   const length = [...text.trim()].length;
