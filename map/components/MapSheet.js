@@ -1,15 +1,12 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SHEET_ANIMATION_MS } from '../../ui/dialogs/dialogStore.js';
 import IconButton from '../../ui/IconButton.js';
-import { mapColors, mapShadow, radii, spacing } from '../../ui/theme.js';
+import SheetSurface, { SHEET_HANDLE_HEIGHT } from '../../ui/SheetSurface.js';
+import { colors, mapColors, mapShadow, spacing } from '../../ui/theme.js';
 import { useBackHandler } from '../../ui/useBackHandler.js';
-
-const ANIMATION = { duration: SHEET_ANIMATION_MS };
-const HANDLE_HEIGHT = 16;
 
 /**
  * A white sheet that leaves the map usable. `header` sits beside the close button. With
@@ -31,7 +28,7 @@ export default function MapSheet({
   useBackHandler(true, onClose);
 
   function handleLayout({ nativeEvent }) {
-    const height = Math.min(maxHeight, nativeEvent.layout.height + HANDLE_HEIGHT);
+    const height = Math.min(maxHeight, nativeEvent.layout.height + SHEET_HANDLE_HEIGHT);
     onHeightChange(height);
     if (!hasLayoutRef.current) onFirstLayout?.(height);
     hasLayoutRef.current = true;
@@ -40,18 +37,14 @@ export default function MapSheet({
   // A hidden screen can lay out at zero size, after which BottomSheet's content stays collapsed.
   if (!isFocused) return null;
   return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+    <SheetSurface
       enablePanDownToClose={isSwipeable}
       enableContentPanningGesture={isSwipeable}
-      enableOverDrag={false}
+      // Without over-drag, BottomSheet does not call onClose for a sheet dragged fully out of view.
+      enableOverDrag={isSwipeable}
       maxDynamicContentSize={maxHeight}
-      animationConfigs={ANIMATION}
       backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={[styles.indicator, !isSwipeable && styles.hidden]}
+      handleColor={isSwipeable ? mapColors.track : colors.transparent}
       onClose={isSwipeable ? onClose : undefined}
     >
       <BottomSheetScrollView>
@@ -68,22 +61,12 @@ export default function MapSheet({
           {children}
         </View>
       </BottomSheetScrollView>
-    </BottomSheet>
+    </SheetSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  background: {
-    backgroundColor: mapColors.surface,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    ...mapShadow,
-  },
-  handle: { height: HANDLE_HEIGHT, padding: 0, paddingTop: spacing.small },
-  indicator: { width: 40, backgroundColor: mapColors.track },
-  hidden: { opacity: 0 },
+  background: { backgroundColor: mapColors.surface, ...mapShadow },
   content: { paddingHorizontal: spacing.page, paddingBottom: spacing.page },
   headerRow: { marginRight: -10, flexDirection: 'row', alignItems: 'flex-start' },
   header: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },

@@ -1,12 +1,11 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '../theme.js';
-import { SHEET_ANIMATION_MS } from './dialogStore.js';
+import SheetSurface from '../SheetSurface.js';
+import { colors, spacing } from '../theme.js';
 
-const ANIMATION = { duration: SHEET_ANIMATION_MS };
 const MIN_BACKDROP_HEIGHT = 56;
 
 function renderBackdrop(backdropProps) {
@@ -37,19 +36,15 @@ export default function SheetFrame({ isClosing, onDismiss, children }) {
       onLayout={(event) => setFrameHeight(event.nativeEvent.layout.height)}
       style={[styles.frame, isClosing && styles.closing]}
     >
-      <BottomSheet
+      <SheetSurface
         ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
         enablePanDownToClose
         maxDynamicContentSize={
           frameHeight ? frameHeight - insets.top - MIN_BACKDROP_HEIGHT : undefined
         }
-        animationConfigs={ANIMATION}
         backdropComponent={renderBackdrop}
         backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        handleColor={colors.track}
         onClose={onDismiss}
       >
         <BottomSheetScrollView>
@@ -60,7 +55,7 @@ export default function SheetFrame({ isClosing, onDismiss, children }) {
             {children}
           </View>
         </BottomSheetScrollView>
-      </BottomSheet>
+      </SheetSurface>
     </View>
   );
 }
@@ -73,11 +68,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.border,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
   },
-  handle: { width: 40, backgroundColor: colors.track },
-  content: { paddingHorizontal: spacing.page, gap: spacing.small },
+  content: { paddingTop: spacing.small, paddingHorizontal: spacing.page, gap: spacing.small },
 });
