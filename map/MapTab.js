@@ -1,11 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocationTracking } from '../location/locationHooks.js';
 import { useRecords } from '../storage/recordHooks.js';
 import { getActiveOverlay } from '../storage/recordQueries.js';
-import { mapColors, sizes, spacing } from '../ui/theme.js';
+import { mapColors } from '../ui/theme.js';
 import StatusBarScrim from './components/StatusBarScrim.js';
 import LiveMapView from './containers/LiveMapView.js';
 import MapControls from './containers/MapControls.js';
@@ -15,26 +14,8 @@ import { useFirstLocationRequest } from './hooks/useFirstLocationRequest.js';
 import { useMapCamera } from './hooks/useMapCamera.js';
 import { useMapFocus } from './hooks/useMapFocus.js';
 import { useMapInteraction } from './hooks/useMapInteraction.js';
+import { useMapLayout } from './hooks/useMapLayout.js';
 import { useOpacityPreview } from './hooks/useOpacityPreview.js';
-
-function useMapLayout(hasPanel) {
-  const insets = useSafeAreaInsets();
-  const mapHeight = useWindowDimensions().height - sizes.tabBar - insets.bottom;
-  const [measuredPanelHeight, setMeasuredPanelHeight] = useState(0);
-  const panelHeight = hasPanel ? measuredPanelHeight : 0;
-  const controlsTop = insets.top + spacing.small;
-  const padding = useMemo(
-    () => ({ top: controlsTop + sizes.button, bottom: panelHeight }),
-    [controlsTop, panelHeight],
-  );
-  return {
-    mapHeight,
-    panelHeight,
-    controlsTop,
-    padding,
-    onPanelHeightChange: setMeasuredPanelHeight,
-  };
-}
 
 export default function MapTab() {
   useLocationTracking({ hasHeading: true });
@@ -74,6 +55,7 @@ export default function MapTab() {
           camera={camera}
           interaction={interaction}
           layout={layout}
+          isSearching={isSearching}
           onSearchPress={() => setIsSearching(true)}
         />
         <MapPanel

@@ -10,8 +10,8 @@ import { useWakeLock } from '../../ui/useWakeLock.js';
 const SIZE = 52;
 const STATUSES_WITHOUT_ACCESS = ['undetermined', 'denied', 'serviceOff'];
 
-const IDLE_LOOK = { icon: 'locate', label: 'Locate me' };
-const FOLLOW_LOOKS = {
+const IDLE_BUTTON_PROPS = { icon: 'locate', label: 'Locate me' };
+const FOLLOW_BUTTON_PROPS = {
   position: { icon: 'navigate', label: 'Turn the map with my heading' },
   heading: { icon: 'compass', label: 'Stop turning the map' },
 };
@@ -28,7 +28,7 @@ export default function LocateButton({ camera }) {
   function followHeading() {
     camera.followHeading();
     if (headingStore.getState().headingDeg === null) {
-      showToast({ message: 'No compass reading yet. The map turns once you start walking.' });
+      showToast({ message: 'No compass reading. Walk to turn the map.' });
     }
   }
 
@@ -45,10 +45,10 @@ export default function LocateButton({ camera }) {
     }
   }
 
-  const look = (hasAccess && FOLLOW_LOOKS[followMode]) || IDLE_LOOK;
+  const buttonProps = (hasAccess && FOLLOW_BUTTON_PROPS[followMode]) || IDLE_BUTTON_PROPS;
   return (
     <MapButton
-      {...look}
+      {...buttonProps}
       size={26}
       isActive={hasAccess}
       onPress={handlePress}

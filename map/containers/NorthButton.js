@@ -7,11 +7,9 @@ import { mapColors, mapShadow, sizes } from '../../ui/theme.js';
 
 const NEEDLE_SIZE = 32;
 
-/** A needle that shows true north while the map is turned, and turns the map back. */
+/** A needle that shows true north, and rotates the map back to north-up. */
 export default function NorthButton({ camera }) {
   const azimuthDeg = useStore(camera, (state) => state.azimuthDeg);
-  const isHeadingUp = useStore(camera, (state) => state.followMode === 'heading');
-  if (azimuthDeg === 0 && !isHeadingUp) return null;
   return (
     <PressableSurface
       label="Turn the map to north"

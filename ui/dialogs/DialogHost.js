@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { sizes, spacing } from '../theme.js';
 import DialogLayer from './DialogLayer.js';
 import { useDialogStore } from './dialogStore.js';
 import TapShield from './TapShield.js';
@@ -8,11 +10,17 @@ import Toast from './Toast.js';
 
 const NO_LAYERS = [];
 
-/** Draws the open dialogs, sheets and toast above its children while `isActive`. */
+/**
+ * Draws the open dialogs, sheets and toast above its children while `isActive`. The toast clears
+ * the tab bar or a modal's footer.
+ */
 export default function DialogHost({ isActive, children }) {
   const { store, setToast } = useDialogStore();
   const layers = useStore(store, (state) => (isActive ? state.layers : NO_LAYERS));
-  const toast = useStore(store, (state) => (isActive ? state.toast : null));
+  const toast = useStore(store, (state) =>
+    isActive && state.toastSlotCount === 0 ? state.toast : null,
+  );
+  const toastBottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.large;
 
   return (
     <View style={styles.fill}>
@@ -23,7 +31,14 @@ export default function DialogHost({ isActive, children }) {
       >
         {children}
       </View>
-      {toast && <Toast key={toast.id} {...toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <Toast
+          key={toast.id}
+          {...toast}
+          onDismiss={() => setToast(null)}
+          style={[styles.toast, { bottom: toastBottom }]}
+        />
+      )}
       {layers.map((layer) => (
         <DialogLayer key={layer.id} layer={layer} />
       ))}
@@ -34,4 +49,5 @@ export default function DialogHost({ isActive, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  toast: { position: 'absolute', left: spacing.mapEdge, right: spacing.mapEdge },
 });

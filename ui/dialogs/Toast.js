@@ -1,14 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../AppText.js';
 import Button from '../Button.js';
-import { colors, mapShadow, radii, sizes, spacing } from '../theme.js';
+import { colors, mapShadow, radii, spacing } from '../theme.js';
 
-/** A brief message above the tab bar or a modal's footer, with an optional action such as Undo. */
-export default function Toast({ message, actionLabel, onAction, expiresAtMs, onDismiss }) {
-  const insets = useSafeAreaInsets();
+/** A brief message, with an optional action such as Undo. */
+export default function Toast({ message, actionLabel, onAction, expiresAtMs, onDismiss, style }) {
   const handleTimeout = useEffectEvent(onDismiss);
 
   useEffect(() => {
@@ -24,20 +22,21 @@ export default function Toast({ message, actionLabel, onAction, expiresAtMs, onD
   }
 
   return (
-    <View role="status" style={[styles.toast, { bottom: insets.bottom + sizes.tabBar + 24 }]}>
+    <View role="status" style={[styles.toast, style]}>
       <AppText numberOfLines={3} style={styles.message}>
         {message}
       </AppText>
-      {actionLabel && <Button variant="link" label={actionLabel} onPress={handleAction} />}
+      {actionLabel && (
+        <Button variant="link" label={actionLabel} onPress={handleAction} style={styles.action} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: spacing.mapEdge,
-    right: spacing.mapEdge,
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.small,
     flexDirection: 'row',
     alignItems: 'center',
     backgroundColor: colors.card,
@@ -49,8 +48,9 @@ const styles = StyleSheet.create({
   },
   message: {
     flex: 1,
-    paddingHorizontal: spacing.page,
-    paddingVertical: spacing.medium,
+    marginHorizontal: spacing.small,
+    marginVertical: spacing.medium,
     pointerEvents: 'none',
   },
+  action: { maxWidth: '50%', paddingHorizontal: spacing.small },
 });

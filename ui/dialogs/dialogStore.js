@@ -48,6 +48,7 @@ export function createDialogStore() {
     toast: null,
     pressPoint: null,
     screenHostCount: 0,
+    toastSlotCount: 0,
     unsavedFormCount: 0,
   }));
   let nextId = 1;
@@ -111,6 +112,7 @@ export function createDialogStore() {
     setToast,
     setPressPoint: (pressPoint) => store.setState({ pressPoint }),
     registerScreenHost: () => incrementCount('screenHostCount'),
+    registerToastSlot: () => incrementCount('toastSlotCount'),
     registerUnsavedForm: () => incrementCount('unsavedFormCount'),
   };
 }
