@@ -1,9 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
 import { colors, radii, spacing, toneStyles } from './theme.js';
+
+// Below this window width, divided by the text scale, a long word does not fit beside the action.
+const MIN_WIDTH_FOR_ONE_ROW = 320;
+
+function useIsActionBelow(message) {
+  const { width, fontScale } = useWindowDimensions();
+  return Boolean(message) || width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
+}
 
 /** A status message on a dark surface. `tone` is a key of `toneStyles`. */
 export default function Notice({
@@ -17,6 +25,16 @@ export default function Notice({
   style,
 }) {
   const toneStyle = toneStyles[tone];
+  const isActionBelow = useIsActionBelow(message);
+  const action = Boolean(actionLabel) && (
+    <Button
+      variant="link"
+      isCompact
+      label={actionLabel}
+      onPress={onAction}
+      style={isActionBelow ? styles.actionBelow : styles.actionBeside}
+    />
+  );
   return (
     <View
       aria-live="polite"
@@ -30,16 +48,9 @@ export default function Notice({
             {message}
           </AppText>
         )}
+        {isActionBelow && action}
       </View>
-      {Boolean(actionLabel) && (
-        <Button
-          variant="link"
-          isCompact
-          label={actionLabel}
-          onPress={onAction}
-          style={styles.action}
-        />
-      )}
+      {!isActionBelow && action}
     </View>
   );
 }
@@ -53,5 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   text: { flex: 1, gap: 2 },
-  action: { maxWidth: '40%', paddingHorizontal: 4 },
+  actionBeside: { maxWidth: '40%', paddingHorizontal: 4 },
+  actionBelow: { alignSelf: 'flex-start', marginBottom: -spacing.small, paddingHorizontal: 0 },
 });

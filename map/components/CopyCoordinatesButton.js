@@ -4,7 +4,7 @@ import { useDrivers } from '../../drivers/DriversContext.js';
 import { useFormatters } from '../../storage/useFormatters.js';
 import SheetDetailButton from './SheetDetailButton.js';
 
-/** Shows `coordinate` after `prefix`. It confirms in place, because a toast would cover the sheet. */
+/** Shows `coordinate` after `prefix`, and confirms a copy in the same line. */
 export default function CopyCoordinatesButton({ prefix, coordinate }) {
   const { clipboard } = useDrivers();
   const coordinateText = useFormatters().formatCoordinates(coordinate);
@@ -19,7 +19,8 @@ export default function CopyCoordinatesButton({ prefix, coordinate }) {
   return (
     <SheetDetailButton
       label="Copy coordinates"
-      text={[prefix, coordinateText, isCopied && 'Copied'].filter(Boolean).join(' · ')}
+      prefix={prefix}
+      text={isCopied ? `${coordinateText} · Copied` : coordinateText}
       icon={isCopied ? 'checkmark' : 'copy-outline'}
       aria-live={isCopied ? 'polite' : undefined}
       onPress={handlePress}

@@ -1,18 +1,34 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../ui/AppText.js';
 import Icon from '../../ui/Icon.js';
 import PressableSurface from '../../ui/PressableSurface.js';
 import { mapColors, sizes } from '../../ui/theme.js';
 
-/** A muted line of a map sheet that acts when pressed. `icon` follows the text. */
-export default function SheetDetailButton({ text, icon, color = mapColors.textMuted, ...props }) {
+/**
+ * A muted line of a map sheet that acts when pressed: `prefix`, `text`, then `icon`. A narrow line
+ * wraps after the prefix, which keeps a coordinate in one piece.
+ */
+export default function SheetDetailButton({
+  prefix,
+  text,
+  icon,
+  color = mapColors.textMuted,
+  ...surfaceProps
+}) {
   return (
-    <PressableSurface accessibilityHint={text} style={styles.button} {...props}>
-      <AppText variant="label" color={color} numberOfLines={2} isTabular style={styles.text}>
-        {text}
-      </AppText>
-      <Icon name={icon} size={15} color={color} />
+    <PressableSurface
+      accessibilityHint={[prefix, text].filter(Boolean).join(', ')}
+      style={styles.button}
+      {...surfaceProps}
+    >
+      {prefix && <AppText variant="label" color={color}>{`${prefix} ·`}</AppText>}
+      <View style={styles.value}>
+        <AppText variant="label" color={color} numberOfLines={2} isTabular style={styles.text}>
+          {text}
+        </AppText>
+        <Icon name={icon} size={15} color={color} />
+      </View>
     </PressableSurface>
   );
 }
@@ -26,8 +42,10 @@ const styles = StyleSheet.create({
     marginTop: -10,
     paddingVertical: 10,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 4,
   },
+  value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });

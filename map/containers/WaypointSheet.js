@@ -13,7 +13,7 @@ import MeasurementReadout from '../components/MeasurementReadout.js';
 import WaypointHeading from '../components/WaypointHeading.js';
 import { useMapPosition } from '../hooks/useMapPosition.js';
 
-/** The info bar of a pin. */
+/** The info bar of a pin. The note is last, so that a small phone shows the actions unscrolled. */
 export default function WaypointSheet({ waypoint, camera, ...sheetProps }) {
   const navigation = useNavigation();
   const { shareSheet } = useDrivers();
@@ -27,11 +27,6 @@ export default function WaypointSheet({ waypoint, camera, ...sheetProps }) {
       {...sheetProps}
     >
       <View style={styles.details}>
-        {waypoint.note !== '' && (
-          <AppText color={mapColors.text} numberOfLines={2}>
-            {waypoint.note}
-          </AppText>
-        )}
         {position && <MeasurementReadout from={position} to={waypoint} camera={camera} />}
       </View>
       <CopyCoordinatesButton prefix={position?.originLabel} coordinate={waypoint} />
@@ -56,12 +51,18 @@ export default function WaypointSheet({ waypoint, camera, ...sheetProps }) {
           style={styles.action}
         />
       </View>
+      {waypoint.note !== '' && (
+        <AppText color={mapColors.text} numberOfLines={2} style={styles.note}>
+          {waypoint.note}
+        </AppText>
+      )}
     </MapSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { marginTop: spacing.small, marginBottom: 4, gap: spacing.small },
+  details: { marginTop: spacing.small, marginBottom: 4 },
   actions: { marginTop: 4, flexDirection: 'row', gap: spacing.small },
   action: { flexGrow: 1, paddingHorizontal: spacing.small },
+  note: { marginTop: spacing.medium },
 });
