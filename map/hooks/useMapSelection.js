@@ -9,9 +9,11 @@ import { useWaypoint } from './useWaypoint.js';
 const NO_SELECTION = { spot: null, waypointId: null };
 
 /** Saving a spot appends a waypoint at its exact coordinates, whose pin then replaces the marker. */
-function findSavedSpot(spot, waypoints) {
-  const newest = waypoints.at(-1);
-  return spot && newest?.lat === spot.lat && newest.lon === spot.lon ? newest : null;
+function findWaypointSavedAt(spot, waypoints) {
+  const newestWaypoint = waypoints.at(-1);
+  return spot && newestWaypoint?.lat === spot.lat && newestWaypoint.lon === spot.lon
+    ? newestWaypoint
+    : null;
 }
 
 /**
@@ -23,11 +25,16 @@ export function useMapSelection(navigationTarget) {
   const [selection, setSelection] = useState(NO_SELECTION);
   const [chosenReferenceId, setChosenReferenceId] = useState(null);
   const waypoints = useRecords((state) => state.waypoints);
-  const savedSpot = findSavedSpot(selection.spot, waypoints);
-  const spot = savedSpot ? null : selection.spot;
-  const waypoint = useWaypoint(selection.waypointId) ?? savedSpot;
+  const { spot } = selection;
+  const waypoint = useWaypoint(selection.waypointId);
   const chosenReference = useWaypoint(chosenReferenceId);
   const isPositionKnown = useStore(useLocationService().store, (state) => state.position !== null);
+
+  const selectWaypoint = (id) => setSelection({ ...NO_SELECTION, waypointId: id });
+
+  // React renders again at once after a state change during render, so no frame shows both.
+  const savedWaypoint = findWaypointSavedAt(spot, waypoints);
+  if (savedWaypoint) selectWaypoint(savedWaypoint.id);
 
   const referenceWaypoint = useMemo(() => {
     if (!spot || isPositionKnown) return null;
@@ -39,7 +46,7 @@ export function useMapSelection(navigationTarget) {
     waypoint,
     referenceWaypoint,
     selectSpot: (nextSpot) => setSelection({ ...NO_SELECTION, spot: nextSpot }),
-    selectWaypoint: (id) => setSelection({ ...NO_SELECTION, waypointId: id }),
+    selectWaypoint,
     chooseReference: setChosenReferenceId,
     clearSelection() {
       setSelection(NO_SELECTION);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAlignedOverlay, createWaypoint } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { silenceWarnings } from '../support/silenceWarnings.js';
 import { getMapProps, pressButton, sendMapEvent } from './mapTabSupport.js';
 
 // On a meridian, 0.01° is 1,112 m.
@@ -60,6 +61,13 @@ describe('location status', () => {
 });
 
 describe('the sheet of a spot', () => {
+  async function saveSpot() {
+    await renderLocatedApp();
+    await sendMapEvent('onTap', { lat: 47.6123456789, lon: -122.3123456789 });
+    await pressButton('Save as waypoint');
+    await pressButton('Save');
+  }
+
   test('labels a magnetic bearing', async () => {
     await renderLocatedApp({ settings: { northReference: 'magnetic' } });
     await sendMapEvent('onTap', SPOT);
@@ -77,11 +85,24 @@ describe('the sheet of a spot', () => {
   });
 
   test('becomes the sheet of the waypoint that is saved from it', async () => {
-    await renderLocatedApp();
-    await sendMapEvent('onTap', { lat: 47.6123456789, lon: -122.3123456789 });
-    await pressButton('Save as waypoint');
-    await pressButton('Save');
+    await saveSpot();
     expect(await screen.findByLabelText('Waypoint details')).toBeOnTheScreen();
+    expect(getMapProps().markers).toEqual([]);
+  });
+
+  test('stays with the saved waypoint when another one is added', async () => {
+    await saveSpot();
+    await pressButton('Mark my position');
+    await pressButton('Save');
+    await waitFor(() => expect(getMapProps().waypoints).toHaveLength(2));
+    expect(await screen.findByLabelText('Waypoint details')).toBeOnTheScreen();
+  });
+
+  test('does not return when the saved waypoint is deleted', async () => {
+    await saveSpot();
+    await pressButton('Edit');
+    await pressButton('Delete');
+    await waitFor(() => expect(getMapProps().waypoints).toEqual([]));
     expect(getMapProps().markers).toEqual([]);
   });
 
@@ -130,11 +151,19 @@ describe('waypoints', () => {
     expect(controls.getSharedItems()[0].text).toMatch(/^Near\n47\.61200, -122\.30000\nGate/);
   });
 
-  test('navigating shows the line and a distance that follows the position', async () => {
+  async function moveWhileNavigating() {
     const settings = { navTargetId: NEAR_WAYPOINT.id };
     const { controls } = await renderLocatedApp({ waypoints, settings });
     await act(async () => controls.setPosition(SPOT));
+  }
+
+  test('the distance to the navigation target follows the position', async () => {
+    await moveWhileNavigating();
     expect(screen.getByText('222 m')).toBeOnTheScreen();
+  });
+
+  test('the navigation line follows the position', async () => {
+    await moveWhileNavigating();
     expect(getMapProps().lines).toMatchObject([
       { kind: 'navigation', points: [SPOT, { lat: 47.612 }] },
     ]);
@@ -176,21 +205,32 @@ describe('sensor updates', () => {
   });
 });
 
-describe('settings', () => {
-  test('the picker changes the base view', async () => {
-    await renderLocatedApp();
-    await pressButton('Base map');
-    await pressButton('Terrain');
-    await waitFor(() => expect(getMapProps().baseView).toBe('terrain'));
-  });
+test('the picker changes the base view', async () => {
+  await renderLocatedApp();
+  await pressButton('Base map');
+  await pressButton('Terrain');
+  await waitFor(() => expect(getMapProps().baseView).toBe('terrain'));
+});
 
-  test('an opacity that cannot be saved is reported and reverts', async () => {
+describe('an opacity that cannot be saved', () => {
+  silenceWarnings();
+
+  async function commitOpacityWithFailingWrite() {
     const { overlay, controlPoints } = createAlignedOverlay();
     const { drivers } = await renderLocatedApp({ overlays: [overlay], controlPoints });
     jest.spyOn(drivers.keyValueStore, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
     await act(async () =>
       fireEvent(screen.getByLabelText('Overlay opacity'), 'slidingComplete', 0.2),
     );
+  }
+
+  test('is reported', async () => {
+    await commitOpacityWithFailingWrite();
+    expect(await screen.findByRole('heading', { name: 'Could not save' })).toBeOnTheScreen();
+  });
+
+  test('reverts', async () => {
+    await commitOpacityWithFailingWrite();
     await pressButton('OK');
     expect(getMapProps().overlays[0].opacity).toBe(0.7);
   });
