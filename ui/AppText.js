@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
-import { colors, typography } from './theme.js';
+import { colors, MAX_FONT_SCALE, typography } from './theme.js';
 
 /** `variant` is a key of `typography`. `isTabular` keeps the width of a live number steady. */
 export default function AppText({
@@ -13,7 +13,7 @@ export default function AppText({
 }) {
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color },

@@ -8,7 +8,7 @@ import { colors, spacing } from './theme.js';
 export default function EmptyState({ illustration, icon, title, message, children }) {
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View aria-hidden style={styles.picture}>
+      <View aria-hidden style={styles.illustration}>
         {illustration ?? <Icon name={icon} size={48} color={colors.textMuted} />}
       </View>
       <AppText role="heading" variant="section" isCentered>
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.small,
   },
-  picture: { marginBottom: spacing.medium },
+  illustration: { marginBottom: spacing.medium },
   message: { maxWidth: 320 },
   actions: { width: 240, marginTop: spacing.page, marginBottom: spacing.large, gap: spacing.small },
 });

@@ -7,15 +7,15 @@ export const THUMBNAIL_SIDE = 64;
 
 /** @param {{ image?: import('../storage/overlayImageState.js').OverlayImage, size?: number }} props */
 export default function OverlayThumbnail({ image, size = THUMBNAIL_SIDE }) {
-  const tileStyle = { width: size, height: size, borderRadius: radii.control };
+  const frameStyle = { width: size, height: size, borderRadius: radii.control };
   if (image?.thumbnailUri) {
     return (
-      <Image aria-hidden source={{ uri: image.thumbnailUri }} style={[tileStyle, styles.paper]} />
+      <Image aria-hidden source={{ uri: image.thumbnailUri }} style={[frameStyle, styles.paper]} />
     );
   }
   const isLoading = !image || image.status === 'building';
   return (
-    <View aria-hidden style={[tileStyle, styles.empty]}>
+    <View aria-hidden style={[frameStyle, styles.empty]}>
       {isLoading ? (
         <ActivityIndicator color={colors.textMuted} />
       ) : (

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useDialogStore } from './dialogs/dialogStore.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
-/** The base of every control: role, label, pressed and disabled looks, and `useAsyncAction`. */
+/** The base of every control: role, label, pressed and disabled styles, and `useAsyncAction`. */
 export default function PressableSurface({
   label,
   role = 'button',

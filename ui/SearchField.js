@@ -2,35 +2,26 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
-import { colors, mapColors, mapShadow, radii, sizes, spacing, typography } from './theme.js';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from './theme.js';
 
 /** A search input with a clear button. `leading` replaces the magnifier. */
-export default function SearchField({
-  label,
-  value,
-  onChangeText,
-  isOnMap = false,
-  leading,
-  style,
-  ...inputProps
-}) {
-  const palette = isOnMap ? mapColors : colors;
+export default function SearchField({ label, value, onChangeText, leading, style, ...inputProps }) {
   return (
-    <View style={[styles.field, isOnMap ? styles.onMap : styles.onDark, style]}>
-      {leading ?? <Icon name="search" size={20} color={palette.textMuted} style={styles.icon} />}
+    <View style={[styles.field, style]}>
+      {leading ?? <Icon name="search" size={20} color={colors.textMuted} style={styles.icon} />}
       <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={palette.textMuted}
+        placeholderTextColor={colors.textMuted}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={isOnMap ? 'light' : 'dark'}
-        maxFontSizeMultiplier={1.6}
-        style={[styles.input, { color: palette.text }]}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.input}
         {...inputProps}
       />
       {value !== '' && (
@@ -38,7 +29,7 @@ export default function SearchField({
           icon="close-circle"
           label="Clear search"
           size={20}
-          color={palette.textMuted}
+          color={colors.textMuted}
           onPress={() => onChangeText('')}
         />
       )}
@@ -47,18 +38,13 @@ export default function SearchField({
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center' },
-  onDark: {
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
     backgroundColor: colors.inset,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
-  },
-  onMap: {
-    minHeight: sizes.button,
-    backgroundColor: mapColors.surface,
-    borderRadius: radii.card,
-    ...mapShadow,
   },
   icon: { marginHorizontal: spacing.medium },
   input: {
@@ -67,6 +53,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     padding: 0,
+    color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

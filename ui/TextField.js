@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import AppText from './AppText.js';
-import { colors, radii, sizes, spacing, typography } from './theme.js';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from './theme.js';
 
 /** A labelled input with its `error`, or else its `hint`, below. Other props go to TextInput. */
 export default function TextField({ label, error, hint, style, onFocus, onBlur, ...inputProps }) {
@@ -27,7 +27,7 @@ export default function TextField({ label, error, hint, style, onFocus, onBlur, 
       <TextInput
         aria-label={label}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         onFocus={handleFocus}
         onBlur={handleBlur}

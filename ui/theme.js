@@ -75,6 +75,9 @@ export const typography = {
   badge: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15 },
 };
 
+// The largest factor of the system's text size that is applied.
+export const MAX_FONT_SCALE = 1.6;
+
 export const radii = { control: 10, card: 12, sheet: 16, chip: 20 };
 
 export const spacing = { page: 16, mapEdge: 12, small: 8, medium: 12, large: 24 };
@@ -83,7 +86,7 @@ export const sizes = { touchTarget: 44, button: 48, tabBar: 56 };
 
 export const mapShadow = { boxShadow: `0 2px 8px ${mapColors.shadow}` };
 
-/** Status looks on dark surfaces. `icon` is an Ionicons name. */
+/** Status styles on dark surfaces. `icon` is an Ionicons name. */
 export const toneStyles = {
   info: { color: colors.link, surface: colors.selected, icon: 'information-circle' },
   success: { color: colors.success, surface: colors.successSurface, icon: 'checkmark-circle' },

@@ -17,11 +17,6 @@ function createDialogs({ openLayer, reportError, setToast }) {
     return openLayer({ kind: 'dialog', render, isDismissible }).result;
   }
 
-  /** As `showDialog`, in a dark bottom sheet. Keep text inputs out of it. */
-  function showSheet(render) {
-    return openLayer({ kind: 'sheet', render }).result;
-  }
-
   function showMessage({ tone, title, message }) {
     return showDialog(({ close }) => (
       <DialogCard
@@ -62,7 +57,8 @@ function createDialogs({ openLayer, reportError, setToast }) {
 
   /** Takes OptionList's props. Resolves to the chosen option's value, or to null. */
   function chooseOption(listProps) {
-    return showSheet(({ close }) => <OptionList {...listProps} onSelect={close} />);
+    const render = ({ close }) => <OptionList {...listProps} onSelect={close} />;
+    return openLayer({ kind: 'sheet', render }).result;
   }
 
   /**
@@ -105,7 +101,6 @@ function createDialogs({ openLayer, reportError, setToast }) {
 
   return {
     showDialog,
-    showSheet,
     showMessage,
     confirm,
     promptText,

@@ -1,9 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { computeDistance } from '../../geodesy/greatCircle.js';
 import { useFormatters } from '../../storage/useFormatters.js';
-import Icon from '../../ui/Icon.js';
+import IconBadge from '../../ui/IconBadge.js';
 import ListRow from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
 
@@ -24,9 +23,11 @@ function PlaceResultRow({ place, subtitle = place.region, origin, onSelect }) {
   return (
     <ListRow
       leading={
-        <View style={styles.badge}>
-          <Icon name={KIND_ICONS[place.kind]} size={20} color={colors.link} />
-        </View>
+        <IconBadge
+          icon={KIND_ICONS[place.kind]}
+          color={colors.link}
+          backgroundColor={colors.selected}
+        />
       }
       title={place.name}
       subtitle={subtitle}
@@ -38,14 +39,3 @@ function PlaceResultRow({ place, subtitle = place.region, origin, onSelect }) {
 }
 
 export default memo(PlaceResultRow);
-
-const styles = StyleSheet.create({
-  badge: {
-    width: 40,
-    height: 40,
-    borderRadius: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.selected,
-  },
-});

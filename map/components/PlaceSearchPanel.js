@@ -35,10 +35,11 @@ function createWaypointResult({ id, name, lat, lon }) {
  * @param {{ onSelect(result: SearchResult): void }} props
  */
 export default function PlaceSearchPanel({ origin, position, onSelect, onClose }) {
-  const [initial] = useState({ origin, position });
+  const [initialOrigin] = useState(origin);
+  const [initialPosition] = useState(position);
   const [text, setText] = useState('');
   const query = text.trim();
-  const search = usePlaceSearch(query, initial.origin);
+  const search = usePlaceSearch(query, initialOrigin);
   const { formatCoordinates } = useFormatters();
   useBackHandler(true, onClose);
 
@@ -85,7 +86,7 @@ export default function PlaceSearchPanel({ origin, position, onSelect, onClose }
           <PlaceResultRow
             place={coordinateResult}
             subtitle="Go to these coordinates"
-            origin={initial.position}
+            origin={initialPosition}
             onSelect={selectResult}
           />
         )}
@@ -93,7 +94,7 @@ export default function PlaceSearchPanel({ origin, position, onSelect, onClose }
           <WaypointResultRow
             key={waypoint.id}
             waypoint={waypoint}
-            origin={initial.position}
+            origin={initialPosition}
             onSelect={selectWaypoint}
           />
         ))}
@@ -101,7 +102,7 @@ export default function PlaceSearchPanel({ origin, position, onSelect, onClose }
           <PlaceResultRow
             key={index}
             place={place}
-            origin={initial.position}
+            origin={initialPosition}
             onSelect={selectResult}
           />
         ))}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatWaypointSummary } from '../../formats/waypoints/geocacheText.js';
 import AppText from '../../ui/AppText.js';
-import Icon from '../../ui/Icon.js';
+import IconBadge from '../../ui/IconBadge.js';
 import { mapColors, spacing, symbolStyles } from '../../ui/theme.js';
 
 /** A waypoint's symbol, name and summary on a white surface. */
@@ -10,9 +10,7 @@ export default function WaypointHeading({ waypoint }) {
   const { icon, color } = symbolStyles[waypoint.symbol];
   return (
     <View style={styles.row}>
-      <View style={[styles.symbol, { backgroundColor: color }]}>
-        <Icon name={icon} size={20} color={mapColors.text} />
-      </View>
+      <IconBadge icon={icon} color={mapColors.text} backgroundColor={color} />
       <View style={styles.text}>
         <AppText role="heading" variant="section" color={mapColors.text} numberOfLines={2}>
           {waypoint.name}
@@ -27,12 +25,5 @@ export default function WaypointHeading({ waypoint }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
-  symbol: {
-    width: 40,
-    height: 40,
-    borderRadius: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   text: { flex: 1 },
 });

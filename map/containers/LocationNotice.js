@@ -8,13 +8,13 @@ import MapNotice from '../../ui/MapNotice.js';
 // The sensors restart whenever the tab returns, and a fix usually follows within this time.
 const FIX_GRACE_PERIOD_MS = 2500;
 
-function WaitingNotice(noticeProps) {
-  const [isDue, setIsDue] = useState(false);
+function DelayedNotice(noticeProps) {
+  const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsDue(true), FIX_GRACE_PERIOD_MS);
+    const timer = setTimeout(() => setIsVisible(true), FIX_GRACE_PERIOD_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isDue && <MapNotice {...noticeProps} />;
+  return isVisible && <MapNotice {...noticeProps} />;
 }
 
 /** Says why the position is missing or unreliable. `isCompact` leaves out the advice. */
@@ -25,6 +25,6 @@ export default function LocationNotice({ isCompact }) {
 
   const { icon, title, advice, actionLabel } = LOCATION_STATUS_TEXT[status];
   const noticeProps = { icon, title, message: isCompact ? undefined : advice };
-  if (!actionLabel) return <WaitingNotice {...noticeProps} />;
+  if (!actionLabel) return <DelayedNotice {...noticeProps} />;
   return <MapNotice {...noticeProps} onPress={resolveLocationProblem} />;
 }

@@ -38,8 +38,9 @@ export default function MapPanel({ camera, interaction, activeOverlay, opacityPr
     onClose: closeSheet,
   };
   if (selection.spot) return <SpotSheet selection={selection} {...selectionProps} />;
-  if (selection.waypoint)
+  if (selection.waypoint) {
     return <WaypointSheet waypoint={selection.waypoint} {...selectionProps} />;
+  }
   return (
     activeOverlay && (
       <OpacityCard

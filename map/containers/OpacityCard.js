@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOverlayImage } from '../../storage/overlayImageState.js';
 import AppText from '../../ui/AppText.js';
+import { formatOpacity } from '../../ui/formatOpacity.js';
 import Icon from '../../ui/Icon.js';
 import OpacitySlider from '../../ui/OpacitySlider.js';
 import OverlayThumbnail from '../../ui/OverlayThumbnail.js';
@@ -35,7 +36,7 @@ export default function OpacityCard({ overlay, preview, camera, onHeightChange }
             <Icon name="chevron-down" size={16} color={mapColors.textMuted} />
           </PressableSurface>
           <AppText variant="label" color={mapColors.textMuted} isTabular>
-            {`${Math.round(opacity * 100)}%`}
+            {formatOpacity(opacity)}
           </AppText>
         </View>
         <OpacitySlider

@@ -15,7 +15,7 @@ export function useBaseMapOffline() {
   );
 }
 
-/** True while downloaded tiles cannot be stored, and so cannot be shown: the phone is full. */
+/** True while downloaded tiles cannot be stored, and so cannot be shown: the disk is full. */
 export function useTileStorageFailure() {
   const { tileCache } = useDrivers();
   return useStore(tileCache.availabilityStore, (state) => state.isStorageFailing);

@@ -2,6 +2,7 @@ import { computeCorners, computeDistanceToOverlay } from '../../geodesy/transfor
 import { useOverlayImageStore } from '../../storage/overlayImageState.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { getActiveOverlay } from '../../storage/recordQueries.js';
+import { formatOpacity } from '../../ui/formatOpacity.js';
 import OverlayThumbnail from '../../ui/OverlayThumbnail.js';
 import { useDialogs } from '../../ui/useDialogs.js';
 
@@ -19,7 +20,7 @@ export function useOverlayChooser(camera) {
       .map((overlay) => ({
         value: overlay,
         label: overlay.name,
-        subtitle: overlay.visible ? `${Math.round(overlay.opacity * 100)}% opacity` : 'Hidden',
+        subtitle: overlay.visible ? `${formatOpacity(overlay.opacity)} opacity` : 'Hidden',
         leading: <OverlayThumbnail image={imageStore.getState()[overlay.id]} size={44} />,
         isSelected: overlay === activeOverlay,
       }));

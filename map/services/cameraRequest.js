@@ -1,29 +1,23 @@
+import { computeBoundingRectangle, listRectangleCorners } from '../../geodesy/rectangles.js';
+
 // Above this count only the bounding box crosses the bridge.
 const MAX_FIT_POINT_COUNT = 64;
 
-function measureBounds(coordinates) {
-  const bounds = { south: 90, north: -90, west: Infinity, east: -Infinity };
-  for (const { lat, lon } of coordinates) {
-    if (lat < bounds.south) bounds.south = lat;
-    if (lat > bounds.north) bounds.north = lat;
-    if (lon < bounds.west) bounds.west = lon;
-    if (lon > bounds.east) bounds.east = lon;
-  }
-  return bounds;
+/** A point's `x` is its longitude and its `y` its latitude. */
+function chooseNarrowerLongitudes(points) {
+  const { width } = computeBoundingRectangle(points);
+  if (width <= 180) return points;
+  const shiftedPoints = points.map(({ x, y }) => ({ x: x < 0 ? x + 360 : x, y }));
+  return computeBoundingRectangle(shiftedPoints).width < width ? shiftedPoints : points;
 }
 
 function reduceFitCoordinates(coordinates) {
-  const candidates = [{ coordinates, ...measureBounds(coordinates) }];
-  if (candidates[0].east - candidates[0].west > 180) {
-    const shifted = coordinates.map(({ lat, lon }) => ({ lat, lon: lon < 0 ? lon + 360 : lon }));
-    candidates.push({ coordinates: shifted, ...measureBounds(shifted) });
-  }
-  const [narrowest] = candidates.sort((a, b) => a.east - a.west - (b.east - b.west));
-  if (coordinates.length <= MAX_FIT_POINT_COUNT) {
-    return narrowest.coordinates.map(({ lat, lon }) => ({ lat, lon }));
-  }
-  const { south, north, west, east } = narrowest;
-  return [south, north].flatMap((lat) => [west, east].map((lon) => ({ lat, lon })));
+  const points = chooseNarrowerLongitudes(coordinates.map(({ lat, lon }) => ({ x: lon, y: lat })));
+  const fitPoints =
+    points.length > MAX_FIT_POINT_COUNT
+      ? listRectangleCorners(computeBoundingRectangle(points))
+      : points;
+  return fitPoints.map(({ x, y }) => ({ lat: y, lon: x }));
 }
 
 /**

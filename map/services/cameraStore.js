@@ -16,7 +16,7 @@ export const STREET_ZOOM = 16;
 const APPROXIMATE_POSITION_ZOOM = 12;
 const PLACE_ZOOMS = { town: 13, park: 10, lake: 10, peak: 13, landmark: 15 };
 const MAX_FIT_ZOOM = 18;
-// Locating keeps the user's own zoom unless it is this many levels too wide to walk by.
+// Locating keeps the user's own zoom unless it is more than this many levels below the default.
 const ZOOM_TOLERANCE = 2;
 
 export function getSearchResultZoom({ kind }) {
@@ -32,21 +32,21 @@ function createViewRequest({ lat, lon, zoom }) {
 }
 
 function choosePositionZoom({ isApproximate }, currentZoom) {
-  const idealZoom = isApproximate ? APPROXIMATE_POSITION_ZOOM : STREET_ZOOM;
-  return currentZoom < idealZoom - ZOOM_TOLERANCE ? idealZoom : currentZoom;
+  const defaultZoom = isApproximate ? APPROXIMATE_POSITION_ZOOM : STREET_ZOOM;
+  return currentZoom < defaultZoom - ZOOM_TOLERANCE ? defaultZoom : currentZoom;
 }
 
 /** The camera of the Map tab. It lives outside React so that a heading re-renders little. */
 export function createCameraStore(lastMapView) {
-  const openingView = lastMapView ?? WORLD_VIEW;
+  const initialView = lastMapView ?? WORLD_VIEW;
   const store = createStore(() => ({
-    cameraRequest: createViewRequest(openingView),
+    cameraRequest: createViewRequest(initialView),
     azimuthDeg: 0,
     followMode: 'firstFix',
   }));
   const { getState, setState } = store;
-  let view = openingView;
-  let restingCamera = null;
+  let view = initialView;
+  let idleCamera = null;
   let position = null;
   let isZoomPending = true;
   let canRepeatRequest = false;
@@ -81,7 +81,7 @@ export function createCameraStore(lastMapView) {
   }
 
   function requestCamera(request) {
-    restingCamera = null;
+    idleCamera = null;
     canRepeatRequest = true;
     setState({ followMode: 'off', cameraRequest: { ...request, isAnimated: true } });
   }
@@ -95,19 +95,19 @@ export function createCameraStore(lastMapView) {
     showCoordinate,
     showPoints: (fitPoints) => requestCamera({ fitPoints, maxZoom: MAX_FIT_ZOOM }),
 
-    /** Aims again at what was last shown, whose panel has only now got its height. */
+    /** Repeats the last request, which was made before the panel's height was measured. */
     repeatRequest() {
       if (canRepeatRequest) requestCamera(getState().cameraRequest);
     },
 
     /** Centres on `coordinate` only when the view hides it. A movement under way has priority. */
     revealCoordinate(coordinate, coveredFraction) {
-      if (restingCamera && !isCoordinateInView(restingCamera, coordinate, coveredFraction)) {
+      if (idleCamera && !isCoordinateInView(idleCamera, coordinate, coveredFraction)) {
         showCoordinate(coordinate);
       }
     },
 
-    /** Turns the map by hand, which ends heading-up. */
+    /** Sets the user's own rotation, which ends heading-up. */
     setBearing(azimuthDeg) {
       const followMode = isLockedToPosition(getState()) ? 'position' : 'off';
       setState({ azimuthDeg, followMode });
@@ -129,11 +129,11 @@ export function createCameraStore(lastMapView) {
       }
     },
 
-    /** Records where MapView came to rest. */
+    /** Records MapView's camera at the end of a movement. */
     receiveCamera(mapCamera) {
       // A pinch in place is not reported as a pan.
-      if (restingCamera && restingCamera.zoom !== mapCamera.zoom) keepView();
-      restingCamera = mapCamera;
+      if (idleCamera && idleCamera.zoom !== mapCamera.zoom) keepView();
+      idleCamera = mapCamera;
       view = { ...mapCamera.center, zoom: mapCamera.zoom };
     },
 

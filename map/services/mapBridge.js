@@ -70,7 +70,9 @@ export function createMapBridge({ tileCache, system }) {
 
     handleMessage(text) {
       const message = JSON.parse(text);
-      (messageHandlers[message.type] ?? connection?.messageHandlers[message.type])?.(message);
+      const handler = messageHandlers[message.type] ?? connection?.messageHandlers[message.type];
+      // A tile message has no handler once the page that sent it is disconnected.
+      handler?.(message);
     },
 
     getCamera() {

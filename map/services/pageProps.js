@@ -21,7 +21,10 @@ const DEFAULT_PAGE_PROPS = {
 export function selectPageProps(props) {
   return {
     ...Object.fromEntries(
-      Object.entries(DEFAULT_PAGE_PROPS).map(([name, fallback]) => [name, props[name] ?? fallback]),
+      Object.entries(DEFAULT_PAGE_PROPS).map(([name, defaultValue]) => [
+        name,
+        props[name] ?? defaultValue,
+      ]),
     ),
     // Without a handler, a pin or marker lets taps through to the map.
     isWaypointPressEnabled: Boolean(props.onWaypointPress),

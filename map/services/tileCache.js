@@ -6,7 +6,7 @@ import { createTileDirectory } from './tileDirectory.js';
 
 const MAX_BYTE_COUNT = 200_000_000;
 // An expired copy is shown after this long, while its refresh continues.
-const REFRESH_WAIT_MS = 2000;
+const REFRESH_TIMEOUT_MS = 2000;
 
 /**
  * @typedef {{ z: number, x: number, y: number }} TileAddress
@@ -18,10 +18,10 @@ function getFileName(template, { z, x, y }) {
   return `${(CRC32.str(template) >>> 0).toString(36)}_${z}_${x}_${y}.tile`;
 }
 
-async function waitWithLimit(promise, limitMs) {
+async function waitWithTimeout(promise, timeoutMs) {
   let timeoutId;
   const timeout = new Promise((resolve) => {
-    timeoutId = setTimeout(resolve, limitMs);
+    timeoutId = setTimeout(resolve, timeoutMs);
   });
   await Promise.race([promise, timeout]).finally(() => clearTimeout(timeoutId));
 }
@@ -51,8 +51,9 @@ export function createTileCache(platformDrivers, { maxByteCount = MAX_BYTE_COUNT
         console.warn(`Could not store a tile: ${error.message}`);
         return null;
       });
-    if (availabilityStore.getState().isStorageFailing === Boolean(uri)) {
-      availabilityStore.setState({ isStorageFailing: !uri });
+    const isStorageFailing = uri === null;
+    if (isStorageFailing !== availabilityStore.getState().isStorageFailing) {
+      availabilityStore.setState({ isStorageFailing });
     }
     return uri ? { uri } : { uri: null, canRetry: true };
   }
@@ -62,7 +63,7 @@ export function createTileCache(platformDrivers, { maxByteCount = MAX_BYTE_COUNT
     const cachedTile = await directory.findTile(getFileName(template, tile));
     if (!cachedTile) return downloadIntoCache(template, tile, signal);
     if (Date.now() >= cachedTile.expiresAtMs) {
-      await waitWithLimit(downloadIntoCache(template, tile, signal), REFRESH_WAIT_MS);
+      await waitWithTimeout(downloadIntoCache(template, tile, signal), REFRESH_TIMEOUT_MS);
     }
     return { uri: cachedTile.uri };
   }

@@ -17,7 +17,7 @@ function computeLifetimeMs(cacheControl) {
   return maxAge ? Number(maxAge[1]) * 1000 : DEFAULT_LIFETIME_MS;
 }
 
-// A captive portal answers 200 with HTML, and some servers mislabel images: only the bytes tell.
+// A captive portal answers 200 with HTML, and some servers mislabel images: only the bytes identify one.
 function isTileImage({ status, bytes }) {
   return status === 200 && bytes.length <= MAX_TILE_BYTE_COUNT && detectImageType(bytes) !== null;
 }
@@ -68,13 +68,13 @@ export function createTileClient({ tileDownloader, networkMonitor }, availabilit
 
   async function sendRequest(template, tile, signal) {
     if (signal.aborted || !availabilityStore.getState().isConnected) return { outcome: 'failed' };
-    if (Date.now() < pauseEndTimesMs.get(template)) return recordFailure(template);
+    if (Date.now() < (pauseEndTimesMs.get(template) ?? 0)) return recordFailure(template);
+    const url = createTileUrl(template, tile);
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
     const timeoutId = setTimeout(abortRequest, DOWNLOAD_TIMEOUT_MS);
     signal.addEventListener('abort', abortRequest);
     try {
-      const url = createTileUrl(template, tile);
       const response = await tileDownloader.downloadTile(url, { signal: controller.signal });
       return interpretResponse(template, response);
     } catch {

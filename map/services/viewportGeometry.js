@@ -16,7 +16,7 @@ export function isCoordinateInView({ center, viewportCorners }, coordinate, cove
   const [point, topLeft, topRight, , bottomLeft] = [coordinate, ...viewportCorners].map(
     ({ lat, lon }) => projectToMercator({ lat, lon: unwrapLongitude(lon, center.lon) }),
   );
-  const across = computeFractionAlong(topLeft, topRight, point);
-  const down = computeFractionAlong(topLeft, bottomLeft, point);
-  return across >= 0 && across <= 1 && down >= 0 && down <= 1 - coveredFraction;
+  const xFraction = computeFractionAlong(topLeft, topRight, point);
+  const yFraction = computeFractionAlong(topLeft, bottomLeft, point);
+  return xFraction >= 0 && xFraction <= 1 && yFraction >= 0 && yFraction <= 1 - coveredFraction;
 }

@@ -11,9 +11,14 @@ function diffWaypoints(previousWaypoints, nextWaypoints) {
   for (let index = 0; index < previousWaypoints.length; index += 1) {
     const previous = previousWaypoints[index];
     const next = nextWaypoints[nextIndex];
-    if (previous === next) nextIndex += 1;
-    else if (previous.id === next?.id) changedWaypoints.push(nextWaypoints[nextIndex++]);
-    else removedIds.push(previous.id);
+    if (previous === next) {
+      nextIndex += 1;
+    } else if (previous.id === next?.id) {
+      changedWaypoints.push(next);
+      nextIndex += 1;
+    } else {
+      removedIds.push(previous.id);
+    }
   }
   return { removedIds, putWaypoints: changedWaypoints.concat(nextWaypoints.slice(nextIndex)) };
 }

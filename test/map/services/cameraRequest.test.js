@@ -15,7 +15,14 @@ test('fits across the prime meridian when that is narrower', () => {
 });
 
 test('reduces many points to their bounding box', () => {
-  expect(encodeLongitudes(Array.from({ length: 1001 }, (_, index) => index / 100))).toEqual([
-    0, 10, 0, 10,
+  const fitPoints = Array.from({ length: 101 }, (_, index) => ({
+    lat: index / 20,
+    lon: index / 10,
+  }));
+  expect(encodeCameraRequest({ fitPoints }, 'map').fitPoints).toEqual([
+    { lat: 0, lon: 0 },
+    { lat: 0, lon: 10 },
+    { lat: 5, lon: 10 },
+    { lat: 5, lon: 0 },
   ]);
 });
