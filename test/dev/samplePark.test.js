@@ -11,7 +11,7 @@ test('the top of the paper map points 14° west of north', () => {
   expect(computeBearing(bottomLeft, topLeft)).toBeCloseTo(346, 1);
 });
 
-test("a landmark's coordinate leads back to its pixel", () => {
+test('findPaperPixel returns the pixel that defines a landmark', () => {
   const { imgX, imgY } = findPaperPixel(LANDMARKS.oldOak);
   expect([imgX, imgY]).toEqual([expect.closeTo(400, 3), expect.closeTo(640, 3)]);
 });

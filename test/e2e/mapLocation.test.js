@@ -27,14 +27,27 @@ test('acceptance check 9: Location denied', async () => {
   expect(await readSheet(app, 'Spot details')).toMatch(/^3(0[7-9]|1[0-3]) m .* To Heron Hide/);
 });
 
-test('a permission revoked while running removes the dot and measures to a waypoint', async () => {
-  const app = await openApp({ records: createParkRecords() });
-  const map = await findLocatedMap(app);
-  await map.tap(LANDMARKS.boathouse);
-  await denyLocation(app);
-  await app.waitForText('Location access is off');
-  await map.frame.locator('.position-dot').waitFor({ state: 'hidden' });
-  expect(await readSheet(app, 'Spot details')).toContain('To Old Oak');
+describe('a permission revoked while running', () => {
+  async function revokeWithSpotSelected() {
+    const app = await openApp({ records: createParkRecords() });
+    const map = await findLocatedMap(app);
+    await map.tap(LANDMARKS.boathouse);
+    await denyLocation(app);
+    await app.waitForText('Location access is off');
+    return { app, map };
+  }
+
+  test('removes the position dot', async () => {
+    const { map } = await revokeWithSpotSelected();
+    await waitUntil(async () =>
+      expect(await map.frame.locator('.position-dot').isVisible()).toBe(false),
+    );
+  });
+
+  test('measures the spot to a waypoint', async () => {
+    const { app } = await revokeWithSpotSelected();
+    expect(await readSheet(app, 'Spot details')).toContain('To Old Oak');
+  });
 });
 
 test('acceptance check 10: Offline', async () => {

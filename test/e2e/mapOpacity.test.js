@@ -27,7 +27,15 @@ test('acceptance check 5: Opacity', async () => {
   expect(await (await findLocatedMap(app)).getOverlayOpacity()).toBe(0);
 });
 
-test('a drag shows at once and writes the overlay once, on release', async () => {
+test('the map follows the slider during a drag', async () => {
+  const app = await openApp({ records: createParkRecords() });
+  const map = await findLocatedMap(app);
+  await map.waitForOverlay();
+  await dragOpacityToZero(app);
+  await waitUntil(async () => expect(await map.getOverlayOpacity()).toBe(0));
+});
+
+test('a drag writes the overlay once, on release', async () => {
   const countOverlayWrites = ({ page }) =>
     page.evaluate(() => {
       const { keyValueStore } = window.previewDrivers;
@@ -45,7 +53,7 @@ test('a drag shows at once and writes the overlay once, on release', async () =>
   const initialCount = await getWriteCount();
 
   await dragOpacityToZero(app);
-  await waitUntil(async () => expect(await map.getOverlayOpacity()).toBe(0));
+  await app.waitForText('0%');
   expect(await getWriteCount()).toBe(initialCount);
 
   await app.page.mouse.up();
@@ -53,7 +61,7 @@ test('a drag shows at once and writes the overlay once, on release', async () =>
   expect(await getWriteCount()).toBe(initialCount + 1);
 });
 
-test('the chooser gives the slider to another overlay', async () => {
+test('choosing a hidden overlay makes it the active, visible one', async () => {
   const records = createParkRecords();
   const other = createParkOverlay({ name: 'Survey', opacity: 0.3, visible: false, sortOrder: 1 });
   records.overlays.push(other.overlay);

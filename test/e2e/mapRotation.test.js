@@ -5,10 +5,15 @@ import { waitUntil } from './support/waitUntil.js';
 const waitForBearing = (map, expectedDeg) =>
   waitUntil(async () => expect((await map.getCamera()).azimuthDeg).toBeCloseTo(expectedDeg, 0));
 
-test('the north needle appears after a rotation and undoes it', async () => {
+test('the north needle is absent while north is up', async () => {
+  const app = await openApp();
+  await findLocatedMap(app);
+  expect(await app.findButton('Turn the map to north').count()).toBe(0);
+});
+
+test('the north needle undoes a rotation', async () => {
   const app = await openApp();
   const map = await findLocatedMap(app);
-  expect(await app.findButton('Turn the map to north').count()).toBe(0);
   await map.rotateTo(37);
   await app.pressButton('Turn the map to north');
   await waitForBearing(map, 0);

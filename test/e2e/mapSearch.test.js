@@ -20,12 +20,23 @@ test('Enter goes to typed coordinates', async () => {
   await waitForCenter(await findMap(app.page, 'Map view'), { lat: -33.857, lon: 151.215 });
 });
 
-test('a found waypoint opens with its sheet', async () => {
-  const app = await openApp({ records: createParkRecords() });
-  await searchFor(app, 'heron');
-  await app.pressButton('Heron Hide');
-  expect(await readSheet(app, 'Waypoint details')).toMatch(/^Heron Hide Lake caches/);
-  await waitForCenter(await findMap(app.page, 'Map view'), LANDMARKS.heronHide);
+describe('a found waypoint', () => {
+  async function chooseWaypointResult() {
+    const app = await openApp({ records: createParkRecords() });
+    await searchFor(app, 'heron');
+    await app.pressButton('Heron Hide');
+    return app;
+  }
+
+  test('opens with its sheet', async () => {
+    const app = await chooseWaypointResult();
+    expect(await readSheet(app, 'Waypoint details')).toMatch(/^Heron Hide Lake caches/);
+  });
+
+  test('recentres the map', async () => {
+    const app = await chooseWaypointResult();
+    await waitForCenter(await findMap(app.page, 'Map view'), LANDMARKS.heronHide);
+  });
 });
 
 test('an overlay sent to the map fits between the search field and the opacity card', async () => {

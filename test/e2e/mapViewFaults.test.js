@@ -1,16 +1,12 @@
 import { LANDMARKS } from '../../dev/sample/samplePark.js';
 import { findMap } from './support/mapProbe.js';
+import { findLocatedMap, terminateMap } from './support/mapTab.js';
 import { openApp } from './support/openApp.js';
 import { createParkRecords } from './support/parkRecords.js';
 import { waitUntil } from './support/waitUntil.js';
 
 const waitForTiles = (map) =>
   waitUntil(async () => expect(await map.countBaseTiles()).toBeGreaterThan(0));
-
-async function terminateMap(app) {
-  await findMap(app.page);
-  await app.control('terminateWebViews');
-}
 
 test.each(['forbidden', 'rateLimited', 'html', 'slow'])(
   'a tile server that is %s leaves the base map blank and says so',
@@ -36,8 +32,7 @@ test('missing tiles load when the connection returns', async () => {
 
 test('viewed tiles show after an offline restart', async () => {
   const app = await openApp();
-  await (await findMap(app.page)).locatePositionDot();
-  await waitForTiles(await findMap(app.page));
+  await waitForTiles(await findLocatedMap(app));
 
   await app.restart(({ control }) => control('setConnected', false));
 
@@ -46,8 +41,7 @@ test('viewed tiles show after an offline restart', async () => {
 
 test('a pinch ends although the pins under the fingers have merged into a cluster', async () => {
   const app = await openApp({ records: createParkRecords() });
-  const map = await findMap(app.page);
-  await map.locatePositionDot();
+  const map = await findLocatedMap(app);
   const { x, y } = await map.locatePoint(LANDMARKS.carPark);
   const { zoom } = await map.getCamera();
 
@@ -59,8 +53,7 @@ test('a pinch ends although the pins under the fingers have merged into a cluste
 test('a killed map returns with its view and its overlay', async () => {
   const records = createParkRecords();
   const app = await openApp({ records });
-  const map = await findMap(app.page);
-  await map.locatePositionDot();
+  const map = await findLocatedMap(app);
   await map.drag({ x: 150, y: 300 }, { x: 200, y: 380 });
   const { center } = await map.getCamera();
 
@@ -74,7 +67,7 @@ test('a killed map returns with its view and its overlay', async () => {
   });
 });
 
-test('a map that keeps being killed says so and can be reloaded', async () => {
+test('"Reload map" restarts a map that was killed repeatedly', async () => {
   const app = await openApp();
   for (let count = 0; count < 4; count += 1) await terminateMap(app);
   await app.waitForText('The map could not be shown');
@@ -84,7 +77,7 @@ test('a map that keeps being killed says so and can be reloaded', async () => {
   await waitForTiles(await findMap(app.page));
 });
 
-test('a full phone says why the base map is blank', async () => {
+test('a full disk is named as the cause of a blank base map', async () => {
   const app = await openApp();
   const map = await findMap(app.page);
   await app.control('setFreeByteCount', 0);

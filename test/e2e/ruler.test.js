@@ -21,8 +21,8 @@ async function openRuler(points, records = {}) {
   return { app, map };
 }
 
-/** Waits for the sheet's main figure to be within 1.5% of `expected`, which a finger can reach. */
-function waitForFigure(app, expected, unit) {
+/** Waits for the sheet's main value to be within 1.5% of `expected`, the precision of a tap. */
+function waitForMainValue(app, expected, unit) {
   return waitUntil(async () => {
     const [value, shownUnit] = (await readSheet(app, 'Ruler')).split(' ');
     expect(shownUnit).toBe(unit);
@@ -30,10 +30,15 @@ function waitForFigure(app, expected, unit) {
   });
 }
 
-test('tapped points give each leg and the total length', async () => {
+test('tapped points give the total length', async () => {
   const { app } = await openRuler([FIRST, SECOND, THIRD]);
-  await waitForFigure(app, 500, 'm');
-  // The sheet is turned 14° anticlockwise, so its rows run at 76° and its columns at 166°.
+  await waitForMainValue(app, 500, 'm');
+});
+
+test('each leg shows its length and bearing', async () => {
+  const { app } = await openRuler([FIRST, SECOND, THIRD]);
+  await app.waitForText('Total length · 3 points');
+  // The paper map is rotated 14° anticlockwise, so its rows run at 76° and its columns at 166°.
   expect(await readSheet(app, 'Ruler')).toMatch(
     /1–2 (29\d|30\d) m 7[5-7]° E true 2–3 (19\d|20\d) m 16[5-7]° S true/,
   );
@@ -41,14 +46,14 @@ test('tapped points give each leg and the total length', async () => {
 
 test('tapping the first point closes the shape and gives its area', async () => {
   const { app } = await openRuler([FIRST, SECOND, THIRD, FOURTH, FIRST]);
-  await waitForFigure(app, 6, 'ha');
+  await waitForMainValue(app, 6, 'ha');
   expect(await readSheet(app, 'Ruler')).toMatch(/Perimeter (99\d m|1\.0[01] km)/);
 });
 
 test('imperial units give the area in acres', async () => {
   const { app } = await openRuler([FIRST, SECOND, THIRD], { settings: { units: 'imperial' } });
   await app.pressButton('Close shape');
-  await waitForFigure(app, 30_000 / 4046.856, 'acres');
+  await waitForMainValue(app, 30_000 / 4046.856, 'acres');
 });
 
 test('a self-crossing outline says so and shows no area', async () => {
@@ -61,9 +66,9 @@ test('a self-crossing outline says so and shows no area', async () => {
 test('one Undo reverts a whole drag', async () => {
   const { app, map } = await openRuler([FIRST, SECOND]);
   await map.drag(SECOND, FOURTH);
-  await waitForFigure(app, 200, 'm');
+  await waitForMainValue(app, 200, 'm');
   await app.pressButton('Undo');
-  await waitForFigure(app, 300, 'm');
+  await waitForMainValue(app, 300, 'm');
 });
 
 test('the current position and a waypoint can be points', async () => {
@@ -76,14 +81,18 @@ test('the current position and a waypoint can be points', async () => {
     .getByRole('button', { name: 'Car Park' })
     .click();
   // From pixel (760, 1600) to pixel (380, 2040).
-  await waitForFigure(app, Math.hypot(380, 440) / 2, 'm');
+  await waitForMainValue(app, Math.hypot(380, 440) / 2, 'm');
 });
 
-test('closing a measurement of three points asks first', async () => {
-  const { app, map } = await openRuler([FIRST, SECOND, THIRD]);
+test('"Keep measuring" cancels closing a measurement of three points', async () => {
+  const { app } = await openRuler([FIRST, SECOND, THIRD]);
   await app.pressButton('Close ruler');
   await app.pressButton('Keep measuring');
-  await waitForFigure(app, 500, 'm');
+  await waitForMainValue(app, 500, 'm');
+});
+
+test('"Discard" removes a measurement of three points', async () => {
+  const { app, map } = await openRuler([FIRST, SECOND, THIRD]);
   await app.pressButton('Close ruler');
   await app.pressButton('Discard');
   await waitUntil(async () => expect(await map.listLineKinds()).toEqual([]));

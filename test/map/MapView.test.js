@@ -52,10 +52,15 @@ const terminatePage = () => firePageEvent('terminate');
 
 afterEach(() => jest.restoreAllMocks());
 
-test('holds its state back until the page is ready', async () => {
+test('sends nothing before the page is ready', async () => {
   const map = await renderMapView({ cameraRequest: { center: CENTER } });
   map.setProps({ units: 'imperial' });
   expect(map.takeMessages()).toEqual([]);
+});
+
+test('sends its latest state when the page is ready', async () => {
+  const map = await renderMapView({ cameraRequest: { center: CENTER } });
+  map.setProps({ units: 'imperial' });
   await startPage();
   expect(map.takeMessages()).toMatchObject([
     { props: { units: 'imperial' }, cameraRequest: { center: CENTER } },
@@ -111,12 +116,22 @@ test('answers getCamera from the page that replaces a killed one', async () => {
   expect(await camera).toEqual(CAMERA);
 });
 
-test('stops restarting after four terminations in a minute, and refuses getCamera', async () => {
-  const ref = createRef();
-  await renderMapView({ ref });
-  for (let count = 0; count < 4; count += 1) await terminatePage();
-  expect(screen.getByText('The map could not be shown')).toBeTruthy();
-  await expect(ref.current.getCamera()).rejects.toMatchObject({ code: 'mapUnavailable' });
+describe('after four terminations in a minute', () => {
+  async function renderFailedMapView(props) {
+    await renderMapView(props);
+    for (let count = 0; count < 4; count += 1) await terminatePage();
+  }
+
+  test('shows a failure instead of restarting', async () => {
+    await renderFailedMapView();
+    expect(screen.getByText('The map could not be shown')).toBeOnTheScreen();
+  });
+
+  test('rejects getCamera', async () => {
+    const ref = createRef();
+    await renderFailedMapView({ ref });
+    await expect(ref.current.getCamera()).rejects.toMatchObject({ code: 'mapUnavailable' });
+  });
 });
 
 test('keeps restarting after terminations that are far apart', async () => {
@@ -125,12 +140,12 @@ test('keeps restarting after terminations that are far apart', async () => {
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61_000);
     await terminatePage();
   }
-  expect(await screen.findByLabelText('Map')).toBeTruthy();
+  expect(await screen.findByLabelText('Map')).toBeOnTheScreen();
 });
 
 test('names a full disk that prevents installing the page', async () => {
   await renderMapView({}, (controls) => controls.setFreeByteCount(0));
-  expect(await screen.findByText(/Free some storage space/)).toBeTruthy();
+  expect(await screen.findByText(/Free some storage space/)).toBeOnTheScreen();
 });
 
 test('tells the page to retry its tiles when the connection returns', async () => {

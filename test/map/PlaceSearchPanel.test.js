@@ -54,7 +54,7 @@ test('a slow geocoder shows a spinner until its places arrive', async () => {
   expect(screen.getByText('Alderton')).toBeOnTheScreen();
 });
 
-test('a late answer to an earlier query is dropped', async () => {
+test('a late result of an earlier query is dropped', async () => {
   const geocoder = createFakeGeocoder();
   await openSearch(geocoder);
   const endDelay = geocoder.delayNextSearch();

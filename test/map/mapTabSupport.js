@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-const getMap = () => screen.getByLabelText('Map view', { includeHiddenElements: true });
+export function getMapView() {
+  return screen.getByLabelText('Map view', { includeHiddenElements: true });
+}
 
 export function getMapProps() {
-  return getMap().props.mapProps;
+  return getMapView().props.mapProps;
 }
 
 export function sendMapEvent(handlerName, ...parameters) {

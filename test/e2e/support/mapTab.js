@@ -13,6 +13,11 @@ export function denyLocation(app) {
   return app.control('setLocationAccess', { permission: 'denied', canAskAgain: false });
 }
 
+export async function terminateMap(app) {
+  await findMap(app.page);
+  await app.control('terminateWebViews');
+}
+
 export async function openTool(app, name) {
   await app.pressButton('Tools');
   await app.pressButton(name);

@@ -93,6 +93,7 @@ export async function openApp({
 export async function closeApps() {
   const errors = uncaughtErrors.splice(0);
   await Promise.all(openContexts.splice(0).map((context) => context.close()));
+  // Closing a page aborts its pending work; those errors must not count against the next test.
   uncaughtErrors.length = 0;
   return errors;
 }

@@ -1,7 +1,7 @@
 import { LANDMARKS, PAPER_MAP } from '../../../dev/sample/samplePark.js';
 import { createAlignedOverlay, createWaypoint } from '../../support/records.js';
 
-/** Returns `{ overlay, controlPoints }` for the sample park's paper map, truly aligned. */
+/** Returns `{ overlay, controlPoints }` for the sample park's paper map, aligned without error. */
 export function createParkOverlay(fields = {}) {
   const { widthPx, heightPx } = PAPER_MAP;
   const points = [LANDMARKS.oldOak, LANDMARKS.picnicMeadow].map(({ imgX, imgY, lat, lon }) => ({

@@ -22,8 +22,8 @@ export async function writeRecords(page, records, sampleNames = {}) {
   const { listKeys, getItem } = drivers.keyValueStore;
   const items = await Promise.all((await listKeys()).map(async (key) => [key, await getItem(key)]));
   await page.evaluate(async (entries) => {
-    for (const [key, value] of entries)
-      await window.previewDrivers.keyValueStore.setItem(key, value);
+    const { keyValueStore } = window.previewDrivers;
+    for (const [key, value] of entries) await keyValueStore.setItem(key, value);
   }, items);
   await writeOverlayImages(page, records.overlays ?? [], sampleNames);
 }

@@ -55,31 +55,31 @@ describe('opening', () => {
     ['a rotation', (camera) => camera.setBearing(20)],
     ['a search', (camera) => camera.showCoordinate(LAST_VIEW)],
     ['a pinch', (camera) => camera.receiveCamera({ center: LAST_VIEW, zoom: 10 })],
-  ])('ignores a first fix that arrives after %s', (_, interact) => {
+  ])('ignores a first fix that arrives after %s', (_, applyInput) => {
     const camera = createCameraStore(LAST_VIEW);
     camera.receiveCamera({ center: LAST_VIEW, zoom: LAST_VIEW.zoom });
-    interact(camera);
+    applyInput(camera);
     camera.receivePosition(HOME);
     expect(getRequest(camera).center.lat).toBe(LAST_VIEW.lat);
   });
 });
 
 describe('when the panel changes height', () => {
-  function showAndRepeat(interact) {
+  function isRequestRepeatedAfter(applyInput) {
     const camera = createCameraStore(null);
     camera.showCoordinate(HOME, 15);
     const request = getRequest(camera);
-    interact?.(camera);
+    applyInput?.(camera);
     camera.repeatRequest();
     return getRequest(camera) !== request;
   }
 
-  test('a place that was just shown is centred again', () => {
-    expect(showAndRepeat()).toBe(true);
+  test('a coordinate that was just shown is centred again', () => {
+    expect(isRequestRepeatedAfter()).toBe(true);
   });
 
   test.each(['stopFollowing', 'keepView'])('the view stays after %s', (actionName) => {
-    expect(showAndRepeat((camera) => camera[actionName]())).toBe(false);
+    expect(isRequestRepeatedAfter((camera) => camera[actionName]())).toBe(false);
   });
 });
 

@@ -8,7 +8,7 @@ const PARIS_TEXAS_OUTSKIRTS = { lat: 33.7, lon: -95.6 };
 
 const geocoder = createGeocoder();
 
-async function findBest(text, options) {
+async function findFirstPlaceText(text, options) {
   const [place] = await geocoder.search(text, options);
   return `${place.name}; ${place.region}`;
 }
@@ -52,7 +52,7 @@ describe('matching', () => {
     ['a country after the name', 'London, Canada', 'London; Ontario, Canada'],
     ['a state code after the name', 'springfield il', 'Springfield; Illinois, United States'],
   ])('allows %s', async (_, text, expected) => {
-    expect(await findBest(text)).toBe(expected);
+    expect(await findFirstPlaceText(text)).toBe(expected);
   });
 
   test.each(['', ' ', 'a', '.*', '| |', 'qqqzzz'])('finds nothing for "%s"', async (text) => {
@@ -61,18 +61,20 @@ describe('matching', () => {
 });
 
 describe('ranking', () => {
-  test('prefers the larger of two distant namesakes', async () => {
-    expect(await findBest('Paris', { origin: { lat: 40.7, lon: -74 } })).toBe('Paris; France');
+  test('prefers the larger of two distant towns of one name', async () => {
+    expect(await findFirstPlaceText('Paris', { origin: { lat: 40.7, lon: -74 } })).toBe(
+      'Paris; France',
+    );
   });
 
-  test('prefers a smaller namesake that is close by', async () => {
-    expect(await findBest('Paris', { origin: PARIS_TEXAS_OUTSKIRTS })).toBe(
+  test('prefers a smaller town of the same name that is nearby', async () => {
+    expect(await findFirstPlaceText('Paris', { origin: PARIS_TEXAS_OUTSKIRTS })).toBe(
       'Paris; Texas, United States',
     );
   });
 
   test('prefers the whole name to a larger town that contains it', async () => {
-    expect(await findBest('York')).toBe('York; England, United Kingdom');
+    expect(await findFirstPlaceText('York')).toBe('York; England, United Kingdom');
   });
 
   test('returns at most 20 places', async () => {

@@ -32,7 +32,7 @@ test('a leg takes the short way across the antimeridian', () => {
 test.each([
   ['northern', 45, 46, 0],
   ['southern', -45, -46, 180],
-])('a degree of meridian in the %s hemisphere', (_, startLat, endLat, expectedDeg) => {
+])('measures a degree of meridian in the %s hemisphere', (_, startLat, endLat, expectedDeg) => {
   const ruler = createRuler([startLat, endLat].map((lat) => ({ lat, lon: -70 })));
   const { legs, totalM } = measureRulerLegs(ruler);
   expect(totalM).toBeCloseTo(DEGREE_M, 1);
@@ -54,20 +54,22 @@ test('a repeated point is added once', () => {
 });
 
 test('Undo visits each earlier state in reverse order', () => {
-  const point = fc.record({ lat: fc.integer({ min: -3, max: 3 }), lon: fc.nat(3) });
-  const drag = (ruler, path) =>
+  const pointArbitrary = fc.record({ lat: fc.integer({ min: -3, max: 3 }), lon: fc.nat(3) });
+  const dragFirstPoint = (ruler, path) =>
     path.reduce(
       (current, step, index) =>
         moveRulerPoint(current, 0, step, { isFinal: index === path.length - 1 }),
       ruler,
     );
-  const edit = fc.oneof(
-    point.map((value) => (ruler) => addRulerPoint(ruler, value)),
+  const editArbitrary = fc.oneof(
+    pointArbitrary.map((value) => (ruler) => addRulerPoint(ruler, value)),
     fc.boolean().map((isClosed) => (ruler) => setRulerClosed(ruler, isClosed)),
-    fc.array(point, { minLength: 1, maxLength: 4 }).map((path) => (ruler) => drag(ruler, path)),
+    fc
+      .array(pointArbitrary, { minLength: 1, maxLength: 4 })
+      .map((path) => (ruler) => dragFirstPoint(ruler, path)),
   );
   fc.assert(
-    fc.property(fc.array(edit), (edits) => {
+    fc.property(fc.array(editArbitrary), (edits) => {
       const states = [createRuler([OCTANT[0]])];
       for (const applyEdit of edits) {
         const next = applyEdit(states.at(-1));

@@ -45,11 +45,20 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-test('stores a downloaded tile under a name without the API key', async () => {
-  const { cache, downloadTile, fileStore } = setUpCache();
-  const { uri } = await cache.loadColumn(5);
+test("requests the template's URL for the tile", async () => {
+  const { cache, downloadTile } = setUpCache();
+  await cache.loadColumn(5);
   expect(downloadTile.mock.calls[0][0]).toBe('https://tiles.example/12/5/7?key=secret');
+});
+
+test('stores the downloaded bytes', async () => {
+  const { cache, fileStore } = setUpCache();
+  const { uri } = await cache.loadColumn(5);
   expect(await fileStore.readBytes(uri)).toEqual(createResponse().bytes);
+});
+
+test('leaves the API key out of the file name', async () => {
+  const { uri } = await setUpCache().cache.loadColumn(5);
   expect(uri).not.toContain('secret');
 });
 
@@ -76,15 +85,28 @@ describe.each([
   ['429', async () => createResponse({ status: 429 })],
   ['HTML', async () => createResponse({ bytes: new TextEncoder().encode('<!doctype html>') })],
   ['a network error', () => Promise.reject(new Error('Network request failed'))],
-  ['nothing in time', waitForAbort],
-])('a server that answers %s', (_name, answer) => {
-  test('leaves tiles blank and counts as failing', async () => {
+  ['nothing before the timeout', waitForAbort],
+])('a server that responds with %s', (_name, sendResponse) => {
+  async function loadThreeTiles() {
     const { cache, downloadTile } = setUpCache();
-    downloadTile.mockImplementation(answer);
+    downloadTile.mockImplementation(sendResponse);
     const results = Promise.all([1, 2, 3].map((x) => cache.loadColumn(x)));
     await jest.advanceTimersByTimeAsync(15_000);
-    expect(await results).toEqual(Array(3).fill({ uri: null, canRetry: true }));
+    return { cache, results: await results };
+  }
+
+  test('leaves tiles blank', async () => {
+    const { results } = await loadThreeTiles();
+    expect(results).toEqual(Array(3).fill({ uri: null, canRetry: true }));
+  });
+
+  test('counts as failing', async () => {
+    const { cache } = await loadThreeTiles();
     expect(cache.isFailing()).toBe(true);
+  });
+
+  test('adds nothing to the cache', async () => {
+    const { cache } = await loadThreeTiles();
     expect(await cache.getByteCount()).toBe(0);
   });
 
@@ -92,7 +114,7 @@ describe.each([
     const { cache, downloadTile, fileStore } = setUpCache();
     await cache.loadColumn(1);
     jest.setSystemTime(Date.now() + 30 * DAY_MS);
-    downloadTile.mockImplementation(answer);
+    downloadTile.mockImplementation(sendResponse);
     const result = cache.loadColumn(1);
     await jest.advanceTimersByTimeAsync(2000);
     expect(await fileStore.readBytes((await result).uri)).toEqual(createResponse().bytes);
@@ -133,18 +155,29 @@ test('sends no request without a connection', async () => {
   expect(downloadTile).not.toHaveBeenCalled();
 });
 
-test('cancelled requests are not failures, and queued ones are never sent', async () => {
-  const { cache, downloadTile } = setUpCache();
-  downloadTile.mockImplementation(waitForAbort);
-  const controller = new AbortController();
-  const results = Array.from({ length: 20 }, (_, x) =>
-    cache.loadColumn(x, { signal: controller.signal }),
-  );
-  await jest.advanceTimersByTimeAsync(0);
-  controller.abort();
-  await Promise.all(results);
-  expect(downloadTile).toHaveBeenCalledTimes(6);
-  expect(cache.isFailing()).toBe(false);
+describe('twenty cancelled requests', () => {
+  async function startAndCancelRequests() {
+    const { cache, downloadTile } = setUpCache();
+    downloadTile.mockImplementation(waitForAbort);
+    const controller = new AbortController();
+    const results = Array.from({ length: 20 }, (_, x) =>
+      cache.loadColumn(x, { signal: controller.signal }),
+    );
+    await jest.advanceTimersByTimeAsync(0);
+    controller.abort();
+    await Promise.all(results);
+    return { cache, downloadTile };
+  }
+
+  test('are not failures', async () => {
+    const { cache } = await startAndCancelRequests();
+    expect(cache.isFailing()).toBe(false);
+  });
+
+  test('are not sent if they were queued behind the first six', async () => {
+    const { downloadTile } = await startAndCancelRequests();
+    expect(downloadTile).toHaveBeenCalledTimes(6);
+  });
 });
 
 test('reports a full disk', async () => {
@@ -160,19 +193,19 @@ test('keeps exactly the most recently viewed tiles, across restarts', async () =
     maxLength: 30,
   });
   const property = fc.asyncProperty(steps, async (sequence) => {
-    const setUp = setUpCache({ maxByteCount: 4 * TILE_BYTE_COUNT });
-    let { cache } = setUp;
+    const { openCache, fileStore } = setUpCache({ maxByteCount: 4 * TILE_BYTE_COUNT });
+    let cache = openCache();
     let expectedColumns = [];
     for (const step of sequence) {
       if (step === 'restart') {
         await jest.advanceTimersByTimeAsync(10_000);
-        cache = setUp.openCache();
+        cache = openCache();
       } else {
         await cache.loadColumn(step);
         expectedColumns = [...expectedColumns.filter((x) => x !== step), step].slice(-4);
       }
     }
-    const files = await setUp.fileStore.listDirectory(setUp.fileStore.getDocumentUri('tiles'));
+    const files = await fileStore.listDirectory(fileStore.getDocumentUri('tiles'));
     const storedColumns = files
       .filter(({ name }) => name.endsWith('.tile'))
       .map(({ name }) => Number(name.split('_')[2]));

@@ -12,12 +12,12 @@ const EAST_UP_CAMERA = {
 };
 
 test.each([
-  ['near the top', { lat: 0, lon: -179.1 }, true],
-  ['just above the panel', { lat: 0, lon: 179.6 }, true],
-  ['behind the panel', { lat: 0, lon: 179.4 }, false],
-  ['beyond the top', { lat: 0, lon: -178 }, false],
-  ['beyond the left edge', { lat: 1.5, lon: 180 }, false],
-  ['beyond the right edge', { lat: -1.5, lon: 180 }, false],
-])('a point %s of a turned view', (_, coordinate, expected) => {
+  ['near the top', true, { lat: 0, lon: -179.1 }],
+  ['just above the panel', true, { lat: 0, lon: 179.6 }],
+  ['behind the panel', false, { lat: 0, lon: 179.4 }],
+  ['beyond the top', false, { lat: 0, lon: -178 }],
+  ['beyond the left edge', false, { lat: 1.5, lon: 180 }],
+  ['beyond the right edge', false, { lat: -1.5, lon: 180 }],
+])('a point %s of a rotated view is in view: %s', (_, expected, coordinate) => {
   expect(isCoordinateInView(EAST_UP_CAMERA, coordinate, 0.25)).toBe(expected);
 });

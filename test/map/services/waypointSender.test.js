@@ -46,14 +46,14 @@ test('sends only the edited, removed and added waypoints', () => {
 });
 
 test('the page ends with the last list after any sequence of lists', () => {
-  const pool = createWaypoints(8);
-  const lists = fc.tuple(fc.shuffledSubarray(pool), fc.nat(8), fc.boolean());
-  const property = fc.property(fc.array(lists, { minLength: 1 }), (steps) => {
+  const allWaypoints = createWaypoints(8);
+  const stepArbitrary = fc.tuple(fc.shuffledSubarray(allWaypoints), fc.nat(8), fc.boolean());
+  const property = fc.property(fc.array(stepArbitrary, { minLength: 1 }), (steps) => {
     const { messages, sender } = setUpSender();
     let waypoints;
     for (const [subset, editedIndex, shouldWait] of steps) {
-      waypoints = subset.map((each, index) =>
-        index === editedIndex ? { ...each, name: 'Edited' } : each,
+      waypoints = subset.map((waypoint, index) =>
+        index === editedIndex ? { ...waypoint, name: 'Edited' } : waypoint,
       );
       sender.setWaypoints(waypoints);
       if (shouldWait) jest.runAllTimers();
