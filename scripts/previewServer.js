@@ -13,8 +13,9 @@ function exportPreview() {
     ['scripts/expo.js', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, 'dev'],
     { encoding: 'utf8', env: { ...process.env, NODE_ENV: 'production' } },
   );
-  if (status !== 0)
+  if (status !== 0) {
     throw new Error(`expo export exited with status ${status}.\n${stdout}${stderr}`);
+  }
 }
 
 /**

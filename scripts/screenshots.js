@@ -7,7 +7,7 @@ import { closeApps, closeBrowser, openApp } from '../test/e2e/support/openApp.js
 import { startPreviewServer } from './previewServer.js';
 
 const SCENES_URL = new URL('./screenshots/', import.meta.url);
-const SETTLE_MS = 900;
+const RENDER_DELAY_MS = 900;
 
 const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,
@@ -29,8 +29,9 @@ async function loadScenes() {
 
 // Runs in the page. It imitates the system's text size, which a browser does not apply.
 function scaleText(factor) {
-  const textElements = [...document.querySelectorAll('[dir="auto"], input, textarea')].filter(
-    (element) => getComputedStyle(element).fontFamily.includes('Inter'),
+  const selector = '[dir="auto"], [dir="auto"] span, input, textarea';
+  const textElements = [...document.querySelectorAll(selector)].filter((element) =>
+    getComputedStyle(element).fontFamily.includes('Inter'),
   );
   const styles = textElements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
@@ -49,27 +50,30 @@ async function captureScene(name, prepareScene, size) {
     openApp: (appOptions) =>
       openApp({ viewport: { width, height }, deviceScaleFactor: 2, ...appOptions }),
   });
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(RENDER_DELAY_MS);
   if (textScale) {
     await page.evaluate(scaleText, Number(textScale));
-    await page.waitForTimeout(SETTLE_MS);
+    await page.waitForTimeout(RENDER_DELAY_MS);
   }
   const outputPath = `screenshots/${size}${textScale ? `-text-${textScale}` : ''}/${name}.png`;
   await page.screenshot({ path: outputPath });
   console.log(outputPath);
 }
 
+function reportFailure(name, size, errorText) {
+  console.error(`Scene ${name} at ${size} failed: ${errorText}`);
+  process.exitCode = 1;
+}
+
 const stopServer = await startPreviewServer();
 for (const [name, prepareScene] of await loadScenes()) {
   for (const size of options.size) {
-    const failures = await captureScene(name, prepareScene, size).then(
-      () => [],
-      (error) => [error.stack],
-    );
-    for (const failure of [...failures, ...(await closeApps())]) {
-      console.error(`Scene ${name} at ${size} failed: ${failure}`);
-      process.exitCode = 1;
+    try {
+      await captureScene(name, prepareScene, size);
+    } catch (error) {
+      reportFailure(name, size, error.stack);
     }
+    for (const uncaughtError of await closeApps()) reportFailure(name, size, uncaughtError);
   }
 }
 await closeBrowser();

@@ -14,11 +14,11 @@ const COLOR_VARIABLES = Object.fromEntries(
 /** The app in a phone frame, beside the panel that operates the simulated phone. */
 export default function DesktopPreview() {
   const [screenSize, setScreenSize] = useState('390x844');
-  const [phone, setPhone] = useState(null);
+  const [simulator, setSimulator] = useState(null);
   const [width, height] = screenSize.split('x').map(Number);
 
   useEffect(() => {
-    const handleStart = (event) => setPhone({ ...event.detail, startedAtMs: event.timeStamp });
+    const handleStart = (event) => setSimulator({ ...event.detail, startedAtMs: event.timeStamp });
     window.addEventListener('previewstart', handleStart);
     return () => window.removeEventListener('previewstart', handleStart);
   }, []);
@@ -36,11 +36,11 @@ export default function DesktopPreview() {
             onChange={setScreenSize}
           />
         </header>
-        {phone && (
+        {simulator && (
           <ControlPanel
-            key={phone.startedAtMs}
-            controls={phone.controls}
-            deviceState={phone.deviceState}
+            key={simulator.startedAtMs}
+            controls={simulator.controls}
+            deviceState={simulator.deviceState}
           />
         )}
       </aside>

@@ -8,15 +8,18 @@ const VERTICAL_MARGIN = 64;
 export default function PhoneFrame({ width, height }) {
   const insets = getSafeAreaInsets(height);
   const scale = Math.min(1, (useWindowDimensions().height - VERTICAL_MARGIN) / height);
-  const hasHomeBar = insets.bottom > 0;
+  const hasHomeIndicator = insets.bottom > 0;
   return (
     <div className="phone-slot" style={{ width: width * scale, height: height * scale }}>
-      <div className="phone" style={{ width, height, scale, borderRadius: hasHomeBar ? 44 : 6 }}>
+      <div
+        className="phone"
+        style={{ width, height, scale, borderRadius: hasHomeIndicator ? 44 : 6 }}
+      >
         <iframe src={window.location.href} title="Groundsheet" />
         <div className="phone-clock" style={{ height: insets.top }} aria-hidden>
           9:41
         </div>
-        {hasHomeBar && <div className="phone-home-bar" />}
+        {hasHomeIndicator && <div className="phone-home-indicator" />}
       </div>
     </div>
   );

@@ -39,7 +39,7 @@
 }
 
 .phone-clock,
-.phone-home-bar {
+.phone-home-indicator {
   position: absolute;
   mix-blend-mode: difference;
   pointer-events: none;
@@ -54,7 +54,7 @@
   font-weight: 600;
 }
 
-.phone-home-bar {
+.phone-home-indicator {
   bottom: 8px;
   left: 33%;
   width: 34%;

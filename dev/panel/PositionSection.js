@@ -20,7 +20,7 @@ export default function PositionSection({ controls, state: { position, heading }
     controls.setHeading(heading && { ...heading, headingDeg: step.courseDeg });
   });
 
-  function standAt(coordinate) {
+  function setStationaryPosition(coordinate) {
     setIsWalking(false);
     if (coordinate) updatePosition({ ...coordinate, courseDeg: null, speedMps: 0 });
     else controls.setPosition(null);
@@ -29,18 +29,18 @@ export default function PositionSection({ controls, state: { position, heading }
   function handleCoordinateText(text) {
     const { error, lat, lon } = parseCoordinates(text);
     setCoordinateError(error);
-    if (!error) standAt({ lat, lon });
+    if (!error) setStationaryPosition({ lat, lon });
   }
 
   return (
     <section>
       <h2>Position</h2>
-      <ParkLocator controls={controls} position={position} onSelect={standAt} />
+      <ParkLocator controls={controls} position={position} onSelect={setStationaryPosition} />
       <div className="panel-row">
         <span>Click the map, or</span>
         <button
           aria-pressed={isWalking}
-          onClick={() => (isWalking ? standAt(position) : setIsWalking(true))}
+          onClick={() => (isWalking ? setStationaryPosition(position) : setIsWalking(true))}
         >
           Walk the Lake Loop
         </button>
@@ -50,7 +50,7 @@ export default function PositionSection({ controls, state: { position, heading }
       <CheckboxControl
         label="GPS fix"
         isChecked={position !== null}
-        onChange={(hasFix) => standAt(hasFix ? START_COORDINATE : null)}
+        onChange={(hasFix) => setStationaryPosition(hasFix ? START_COORDINATE : null)}
       />
       {position && (
         <>

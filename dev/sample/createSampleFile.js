@@ -8,10 +8,10 @@ import { drawPaperMap } from './drawing/drawPaperMap.js';
 import { drawTiltedPhoto } from './drawing/drawTiltedPhoto.js';
 import { LANDMARKS } from './samplePark.js';
 
-async function createJpeg(drawPicture) {
+async function createJpeg(drawImage) {
   // A sample can be requested before the app has loaded its fonts.
   await loadAsync({ Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold });
-  return encodeCanvas(drawPicture().canvas, 'image/jpeg', 0.9);
+  return encodeCanvas(drawImage().canvas, 'image/jpeg', 0.9);
 }
 
 function createLandmarkGpx() {

@@ -3,6 +3,7 @@
 import { convertToRadians } from '../../geodesy/angles.js';
 import { applyHomography, computeHomography } from '../../geodesy/homography.js';
 import { projectToMercator, unprojectFromMercator } from '../../geodesy/mercator.js';
+import { listRectangleCorners } from '../../geodesy/rectangles.js';
 
 export const PARK_CENTER = { lat: 50.92, lon: -114.62 };
 
@@ -10,12 +11,10 @@ const PAPER_SIZE = { widthPx: 1800, heightPx: 2400 };
 const GROUND_METRES_PER_PIXEL = 0.5;
 const PAPER_ROTATION_DEG = 14;
 
-const PAPER_CORNER_PIXELS = [
-  { x: 0, y: 0 },
-  { x: PAPER_SIZE.widthPx, y: 0 },
-  { x: PAPER_SIZE.widthPx, y: PAPER_SIZE.heightPx },
-  { x: 0, y: PAPER_SIZE.heightPx },
-];
+const PAPER_CORNER_PIXELS = listRectangleCorners({
+  width: PAPER_SIZE.widthPx,
+  height: PAPER_SIZE.heightPx,
+});
 const PHOTO_CORNER_PIXELS = [
   { x: 370, y: 210 },
   { x: 1490, y: 290 },
@@ -56,7 +55,7 @@ function createLandmark(name, imgX, imgY) {
   return { name, imgX, imgY, ...locatePaperPixel({ imgX, imgY }) };
 }
 
-function moveLandmarkToPhoto(landmark) {
+function projectLandmarkToPhoto(landmark) {
   const { x, y } = applyHomography(paperToPhotoMatrix, { x: landmark.imgX, y: landmark.imgY });
   return { ...landmark, imgX: x, imgY: y };
 }
@@ -88,7 +87,7 @@ export const TILTED_PHOTO = {
   paperToPhotoMatrix,
   sheetCorners: PHOTO_CORNER_PIXELS.map(({ x, y }) => ({ imgX: x, imgY: y })),
   landmarks: Object.fromEntries(
-    Object.entries(LANDMARKS).map(([key, landmark]) => [key, moveLandmarkToPhoto(landmark)]),
+    Object.entries(LANDMARKS).map(([key, landmark]) => [key, projectLandmarkToPhoto(landmark)]),
   ),
 };
 

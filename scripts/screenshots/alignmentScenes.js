@@ -14,8 +14,8 @@ import { createAlignedOverlay } from '../../test/support/records.js';
 const { oldOak, picnicMeadow, lookoutTower, carPark, boathouse, stoneBridge } = LANDMARKS;
 const LONG_NAME = 'Alder Lake Provincial Park and Wildlife Sanctuary, summer trails and facilities';
 
-const keepPixel = ({ imgX, imgY }) => ({ imgX, imgY });
-const displace = (point, distanceM, azimuthDeg) => ({
+const getImagePoint = ({ imgX, imgY }) => ({ imgX, imgY });
+const displacePoint = (point, distanceM, azimuthDeg) => ({
   ...point,
   ...computeDestination(point, distanceM, azimuthDeg),
 });
@@ -39,7 +39,7 @@ async function openDraft(openApp, points, { fields, sampleName, setUp, isRefused
 
 function createMatchingScene(buttonLabel, options) {
   return async ({ openApp }) => {
-    const app = await openDraft(openApp, [oldOak, keepPixel(picnicMeadow)], options);
+    const app = await openDraft(openApp, [oldOak, getImagePoint(picnicMeadow)], options);
     if (buttonLabel) await app.pressButton(buttonLabel);
     return app;
   };
@@ -48,7 +48,7 @@ function createMatchingScene(buttonLabel, options) {
 async function openCorrectionPreview(openApp, records) {
   const app = await openApp({
     records,
-    setUp: ({ control }) => control('setPosition', displace(lookoutTower, 70, 200)),
+    setUp: ({ control }) => control('setPosition', displacePoint(lookoutTower, 70, 200)),
   });
   await openCorrection(app);
   await moveUnderCrosshair(app, IMAGE_PANE, lookoutTower);
@@ -108,11 +108,11 @@ export default {
     }),
   'align-preview-mismatch': ({ openApp }) =>
     openDraft(openApp, [
-      displace(oldOak, 3, 20),
-      displace(picnicMeadow, 2, 140),
-      displace(lookoutTower, 4, 250),
-      displace(carPark, 3, 300),
-      displace(boathouse, 41, 90),
+      displacePoint(oldOak, 3, 20),
+      displacePoint(picnicMeadow, 2, 140),
+      displacePoint(lookoutTower, 4, 250),
+      displacePoint(carPark, 3, 300),
+      displacePoint(boathouse, 41, 90),
     ]),
   'align-point-actions': async ({ openApp }) => {
     const app = await openDraft(openApp, [oldOak, picnicMeadow, stoneBridge]);

@@ -1,8 +1,7 @@
 import { PARK_CENTER, START_COORDINATE } from '../../dev/sample/samplePark.js';
 import { createSeededRandom } from '../../dev/seededRandom.js';
 import { SYMBOLS } from '../../formats/records.js';
-import { findMap } from '../../test/e2e/support/mapProbe.js';
-import { findLocatedMap } from '../../test/e2e/support/mapTab.js';
+import { findLocatedMap, terminateMap } from '../../test/e2e/support/mapTab.js';
 import { createWaypoints } from '../../test/support/records.js';
 
 function createScatteredWaypoints(count, spreadDeg) {
@@ -14,7 +13,7 @@ function createScatteredWaypoints(count, spreadDeg) {
   }));
 }
 
-function defineScene({ settings, waypoints, act }) {
+function createScene({ settings, waypoints, act }) {
   return async ({ openApp }) => {
     const app = await openApp({
       records: { settings, waypoints },
@@ -27,24 +26,21 @@ function defineScene({ settings, waypoints, act }) {
 }
 
 async function terminateRepeatedly(app) {
-  for (let count = 0; count < 4; count += 1) {
-    await findMap(app.page);
-    await app.control('terminateWebViews');
-  }
+  for (let count = 0; count < 4; count += 1) await terminateMap(app);
   await app.waitForText('The map could not be shown');
 }
 
 export default {
-  'page-satellite': defineScene({ settings: { baseView: 'satellite' } }),
-  'page-hybrid': defineScene({ settings: { baseView: 'hybrid' } }),
-  'page-terrain': defineScene({ settings: { baseView: 'terrain', units: 'imperial' } }),
-  'page-pins-rotated': defineScene({
+  'page-satellite': createScene({ settings: { baseView: 'satellite' } }),
+  'page-hybrid': createScene({ settings: { baseView: 'hybrid' } }),
+  'page-terrain': createScene({ settings: { baseView: 'terrain', units: 'imperial' } }),
+  'page-pins-rotated': createScene({
     waypoints: createScatteredWaypoints(40, 0.006),
     act: (_app, map) => map.rotateTo(37),
   }),
-  'page-clusters': defineScene({
+  'page-clusters': createScene({
     waypoints: createScatteredWaypoints(3000, 0.06),
     act: (_app, map) => map.pinch({ x: 160, y: 280 }, { scale: 0.2 }),
   }),
-  'page-failure': defineScene({ act: terminateRepeatedly }),
+  'page-failure': createScene({ act: terminateRepeatedly }),
 };

@@ -38,7 +38,7 @@ function createListOptions() {
   };
 }
 
-function defineScene(createOptions, prepare) {
+function createScene(createOptions, prepare) {
   return async ({ openApp }) => {
     const app = await openApp(createOptions());
     await app.openTab('Overlays');
@@ -47,32 +47,32 @@ function defineScene(createOptions, prepare) {
   };
 }
 
-const defineEmptyScene = (prepare) => defineScene(() => ({}), prepare);
+const createEmptyScene = (prepare) => createScene(() => ({}), prepare);
 
-const defineListScene = (prepare) =>
-  defineScene(createListOptions, async (app) => {
+const createListScene = (prepare) =>
+  createScene(createListOptions, async (app) => {
     await app.page.locator('img[src*="thumbnail"]').nth(3).waitFor({ state: 'attached' });
     await prepare?.(app);
   });
 
-const definePickerScene = (pageCount) =>
-  defineEmptyScene(async (app) => {
+const createPickerScene = (pageCount) =>
+  createEmptyScene(async (app) => {
     await addFile(app, { name: 'County atlas.pdf', bytes: await createColorPdf({ pageCount }) });
     await app.findButton('Page 3').locator('img').waitFor({ state: 'attached' });
   });
 
 export default {
-  'overlays-empty': defineEmptyScene(),
-  'overlays-add': defineEmptyScene((app) => app.pressButton('Add')),
-  'overlays-list': defineListScene(),
-  'overlays-actions': defineListScene((app) => app.pressButton('Actions for Ridge trails')),
-  'overlays-missing-image': defineListScene((app) =>
+  'overlays-empty': createEmptyScene(),
+  'overlays-add': createEmptyScene((app) => app.pressButton('Add')),
+  'overlays-list': createListScene(),
+  'overlays-actions': createListScene((app) => app.pressButton('Actions for Ridge trails')),
+  'overlays-missing-image': createListScene((app) =>
     app.pressButton(`Actions for ${LONG_NAME.slice(0, 80)}`),
   ),
-  'overlays-rename': defineListScene((app) => chooseRowAction(app, 'Ridge trails', 'Rename')),
-  'overlays-delete': defineListScene((app) => chooseRowAction(app, 'Ridge trails', 'Delete')),
-  'overlays-share': defineListScene((app) => chooseRowAction(app, 'Ridge trails', 'Share')),
-  'overlays-progress': defineEmptyScene(async (app) => {
+  'overlays-rename': createListScene((app) => chooseRowAction(app, 'Ridge trails', 'Rename')),
+  'overlays-delete': createListScene((app) => chooseRowAction(app, 'Ridge trails', 'Delete')),
+  'overlays-share': createListScene((app) => chooseRowAction(app, 'Ridge trails', 'Share')),
+  'overlays-progress': createEmptyScene(async (app) => {
     await app.page.evaluate(() => {
       window.previewDrivers.imageProcessor.decodeImage = () => new Promise(() => {});
     });
@@ -80,17 +80,17 @@ export default {
     await app.pressButton('Add');
     await app.pressButton('Pick image or PDF');
   }),
-  'overlays-unsupported-file': defineEmptyScene((app) =>
+  'overlays-unsupported-file': createEmptyScene((app) =>
     addFile(app, { name: 'map.jpg', bytes: [0xff, 0xd8, 0xff, 0xe0] }),
   ),
-  'overlays-camera-denied': defineEmptyScene(async (app) => {
+  'overlays-camera-denied': createEmptyScene(async (app) => {
     await app.control('setCameraAccess', 'denied');
     await app.pressButton('Add');
     await app.pressButton('Take photo');
   }),
-  'overlays-pdf-pages': definePickerScene(3),
-  'overlays-pdf-many-pages': definePickerScene(200),
-  'overlays-pdf-password': defineEmptyScene(async (app) => {
+  'overlays-pdf-pages': createPickerScene(3),
+  'overlays-pdf-many-pages': createPickerScene(200),
+  'overlays-pdf-password': createEmptyScene(async (app) => {
     await addFile(app, { name: 'Survey.pdf', bytes: await createEncryptedPdf() });
     await app.findButton('OK').waitFor();
   }),

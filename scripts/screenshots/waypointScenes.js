@@ -1,5 +1,6 @@
 import { PARK_CENTER } from '../../dev/sample/samplePark.js';
 import { computeDestination } from '../../geodesy/greatCircle.js';
+import { denyLocation } from '../../test/e2e/support/mapTab.js';
 import { importFile, openWaypointsTab, pressRow } from '../../test/e2e/support/waypointScreens.js';
 import { createWaypoint } from '../../test/support/records.js';
 import {
@@ -58,9 +59,6 @@ function createScene(prepare, { waypoints = WAYPOINTS, settings, setUp } = {}) {
     return app;
   };
 }
-
-const denyLocation = (app) =>
-  app.control('setLocationAccess', { permission: 'denied', canAskAgain: false });
 
 async function selectTwoRows(app) {
   await app.pressButton('Select');

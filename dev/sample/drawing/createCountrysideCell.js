@@ -1,5 +1,6 @@
 // The land around the park is an endless grid of generated cells. The park fills cell (0, 0).
 
+import { listRectangleCorners } from '../../../geodesy/rectangles.js';
 import { createBlob, createPath, smoothCurve } from './curves.js';
 import { createRandomSequence, hashIntegers } from './noise.js';
 
@@ -50,10 +51,10 @@ function createFields(column, row, nextRandom) {
   };
   return Array.from({ length: count * count }, (_, index) => {
     const [x, y] = [index % count, Math.floor(index / count)];
-    const outline = [0, 1, 1, 0, 0].map((dx, corner) =>
-      locateVertex(x + dx, y + [0, 0, 1, 1, 0][corner]),
+    const corners = listRectangleCorners({ x, y, width: 1, height: 1 }).map((corner) =>
+      locateVertex(corner.x, corner.y),
     );
-    return { path: createPath([outline]), shade: nextRandom() };
+    return { path: createPath([[...corners, corners[0]]]), shade: nextRandom() };
   });
 }
 

@@ -2,7 +2,7 @@ import { createCanvasContext } from '../../browser/canvasBytes.js';
 import { LANDMARKS } from '../samplePark.js';
 import { sampleNoise } from './noise.js';
 
-function computeBump(x, y, { imgX, imgY }, radius) {
+function computeGaussian(x, y, { imgX, imgY }, radius) {
   return Math.exp(-((x - imgX) ** 2 + (y - imgY) ** 2) / radius ** 2);
 }
 
@@ -11,13 +11,13 @@ export function computeElevation(x, y) {
   const rollingGround =
     130 * sampleNoise((0.8 * x + 0.6 * y) / 3100, (0.8 * y - 0.6 * x) / 3100) +
     48 * sampleNoise((0.6 * x - 0.8 * y) / 1100, (0.6 * y + 0.8 * x) / 1100);
-  const basin = computeBump(x, y, { imgX: 980, imgY: 1300 }, 1000);
+  const basin = computeGaussian(x, y, { imgX: 980, imgY: 1300 }, 1000);
   return (
     rollingGround * (1 - basin) +
     13 * sampleNoise((0.9 * x + 0.4 * y) / 380, (0.9 * y - 0.4 * x) / 380) -
     20 * basin +
-    58 * computeBump(x, y, LANDMARKS.lookoutTower, 340) +
-    30 * computeBump(x, y, LANDMARKS.oldOak, 380)
+    58 * computeGaussian(x, y, LANDMARKS.lookoutTower, 340) +
+    30 * computeGaussian(x, y, LANDMARKS.oldOak, 380)
   );
 }
 
@@ -53,10 +53,13 @@ function addCellContours(path, corners) {
     let crossingCount = 0;
     corners.forEach(([x, y, start], index) => {
       const [nextX, nextY, end] = corners[(index + 1) % 4];
-      if (start <= level === end <= level) return;
+      const isCrossed = Math.min(start, end) <= level && level < Math.max(start, end);
+      if (!isCrossed) return;
       const t = (level - start) / (end - start);
-      const method = crossingCount++ % 2 === 0 ? 'moveTo' : 'lineTo';
-      path[method](x + t * (nextX - x), y + t * (nextY - y));
+      const crossing = [x + t * (nextX - x), y + t * (nextY - y)];
+      if (crossingCount % 2 === 0) path.moveTo(...crossing);
+      else path.lineTo(...crossing);
+      crossingCount += 1;
     });
   }
 }
