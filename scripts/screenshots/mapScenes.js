@@ -86,6 +86,7 @@ async function deleteLongWaypoint(app) {
   await openLongWaypoint(app);
   await app.pressButton('Edit');
   await app.pressButton('Delete');
+  await app.findButton('Choose overlay').waitFor();
 }
 
 export default {
