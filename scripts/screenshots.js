@@ -30,9 +30,9 @@ async function loadScenes() {
 // Runs in the page. It imitates the system's text size, which a browser does not apply.
 function scaleText(factor) {
   const selector = '[dir="auto"], [dir="auto"] span, input, textarea';
-  const textElements = [...document.querySelectorAll(selector)].filter((element) =>
-    getComputedStyle(element).fontFamily.includes('Inter'),
-  );
+  const textElements = [...document.querySelectorAll(selector)]
+    .filter((element) => getComputedStyle(element).fontFamily.includes('Inter'))
+    .filter((element) => !element.closest('[role="tablist"]'));
   const styles = textElements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return {
@@ -47,8 +47,16 @@ async function captureScene(name, prepareScene, size) {
   const [width, height] = size.split('x').map(Number);
   const textScale = options['text-scale'];
   const { page } = await prepareScene({
-    openApp: (appOptions) =>
-      openApp({ viewport: { width, height }, deviceScaleFactor: 2, ...appOptions }),
+    openApp: ({ setUp, ...appOptions } = {}) =>
+      openApp({
+        viewport: { width, height },
+        deviceScaleFactor: 2,
+        ...appOptions,
+        async setUp(app) {
+          if (textScale) await app.control('setFontScale', Number(textScale));
+          await setUp?.(app);
+        },
+      }),
   });
   await page.waitForTimeout(RENDER_DELAY_MS);
   if (textScale) {

@@ -1,6 +1,13 @@
+import { Dimensions } from 'react-native';
+
 import { addAppDrivers } from '../../shell/addAppDrivers.js';
 import { createPreviewDrivers } from './createPreviewDrivers.js';
 import { startFileServiceWorker } from './startFileServiceWorker.js';
+
+/** Switches the layouts that depend on the text size. Call it before the app mounts. */
+function setFontScale(fontScale) {
+  Dimensions.get('window').fontScale = fontScale;
+}
 
 /** Resolves to the app's drivers, after publishing them for the panel and the end-to-end tests. */
 export async function startPreview() {
@@ -18,7 +25,7 @@ export async function startPreview() {
     await drivers.tileCache.clear();
   }
 
-  const controls = { ...deviceControls, setTileSource };
+  const controls = { ...deviceControls, setTileSource, setFontScale };
   Object.assign(window, { previewDrivers: drivers, previewControls: controls });
   window.parent.dispatchEvent(
     new CustomEvent('previewstart', { detail: { controls, deviceState } }),
