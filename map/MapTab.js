@@ -24,7 +24,10 @@ export default function MapTab() {
   const interaction = useMapInteraction(camera);
   const opacityPreview = useOpacityPreview();
   const activeOverlay = useRecords(getActiveOverlay);
-  const layout = useMapLayout(interaction.hasSheet || activeOverlay !== null);
+  const layout = useMapLayout({
+    hasSheet: interaction.hasSheet,
+    hasOpacityCard: activeOverlay !== null,
+  });
   const [isSearching, setIsSearching] = useState(false);
   const closeSearch = () => setIsSearching(false);
   const showSearchResult = useMapFocus({
@@ -33,7 +36,7 @@ export default function MapTab() {
     onFocus: closeSearch,
   });
 
-  useEffect(() => camera.repeatRequest(), [camera, layout.panelHeight]);
+  useEffect(() => camera.repeatRequest(), [camera, layout.padding]);
 
   function handleSearchSelect(result) {
     closeSearch();

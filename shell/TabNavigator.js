@@ -41,6 +41,8 @@ export default function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textMuted,
+        // The bar's height is fixed, so larger labels would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: sizes.tabBar + insets.bottom },

@@ -24,6 +24,7 @@ export default function MapControls({ camera, interaction, layout, isSearching, 
           hasSheet={hasSheet}
           isCompact={isCompact}
           isSearching={isSearching}
+          onHeightChange={layout.onNoticesHeightChange}
         />
         <MapButtonColumn
           camera={camera}

@@ -12,11 +12,20 @@ import NavigationCard from './NavigationCard.js';
  * The navigation card, then the toast or else the notices. With `isCompact` there is room for one
  * item: the toast, else the location notice, else the base map notice.
  */
-export default function MapNotices({ navigationTarget, hasSheet, isCompact, isSearching }) {
+export default function MapNotices({
+  navigationTarget,
+  hasSheet,
+  isCompact,
+  isSearching,
+  onHeightChange,
+}) {
   const isFocused = useIsFocused();
   const hasLocationProblem = useLocationStatus() !== 'ready';
   return (
-    <View style={styles.column}>
+    <View
+      style={styles.column}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+    >
       {navigationTarget && !isCompact && <NavigationCard target={navigationTarget} />}
       <ToastSlot isActive={isFocused && !isSearching}>
         {!(isCompact && hasLocationProblem) && <BaseMapOfflineNotice />}
@@ -27,5 +36,11 @@ export default function MapNotices({ navigationTarget, hasSheet, isCompact, isSe
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignItems: 'flex-start', gap: spacing.small, pointerEvents: 'box-none' },
+  column: {
+    flex: 1,
+    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
+    gap: spacing.small,
+    pointerEvents: 'box-none',
+  },
 });

@@ -1,5 +1,6 @@
 import { PARK_CENTER } from '../../dev/sample/samplePark.js';
 import { intersectRectangles } from '../../geodesy/rectangles.js';
+import { findMap } from './support/mapProbe.js';
 import { findLocatedMap, searchFor } from './support/mapTab.js';
 import { openApp } from './support/openApp.js';
 import { createLandmarkWaypoint, createParkRecords } from './support/parkRecords.js';
@@ -69,6 +70,18 @@ describe('on a small phone', () => {
     await openWaypointSheet(app);
     const notice = app.findButton('Approximate location only');
     expect(await listOverlappedLabels(app, notice)).toEqual([]);
+  });
+});
+
+test('a notice does not cover the pin that a sheet centres', async () => {
+  const { app } = await openSmallPhone();
+  await app.control('setConnected', false);
+  await openWaypointSheet(app);
+  const map = await findMap(app.page);
+  const notice = await app.page.getByText('Base map offline').boundingBox();
+  await waitUntil(async () => {
+    const pin = await map.frame.locator('.pin.selected .pin-head').boundingBox();
+    expect(pin.y + pin.height / 2).toBeGreaterThan(notice.y + notice.height);
   });
 });
 
