@@ -1,12 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useDrivers } from '../drivers/DriversContext.js';
 import { formatCount } from '../formats/countText.js';
 import { describeDamage } from '../storage/damageText.js';
 import { useRecords } from '../storage/recordHooks.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
-import { useFileRouter } from '../ui/FileRouterContext.js';
+import { useFilePicker } from '../ui/FileRouterContext.js';
 import HelpButton from '../ui/HelpButton.js';
 import ModalScreen from '../ui/ModalScreen.js';
 import { useRouteParam } from '../ui/navigation.js';
@@ -36,8 +35,7 @@ function getButtonProps(isMain) {
 }
 
 export default function BackupModal() {
-  const { filePicker } = useDrivers();
-  const routeFile = useFileRouter();
+  const pickFile = useFilePicker();
   const state = useRecords((wholeState) => wholeState);
   const summary = useBackupSummary();
   const { outcome, createBackup, restoreFile, repairData } = useBackupActions();
@@ -47,18 +45,13 @@ export default function BackupModal() {
   const isEmpty = state.overlays.length + state.waypoints.length === 0;
   const isRestoreMain = isEmpty || isDamaged;
 
-  async function handleRestore() {
-    const file = await filePicker.pickFile();
-    if (file) await routeFile(file);
-  }
-
   return (
     <ModalScreen
       title="Backup and restore"
       actions={<HelpButton page="backup" />}
       footer={
         <>
-          <Button label="Restore" {...getButtonProps(isRestoreMain)} onPress={handleRestore} />
+          <Button label="Restore" {...getButtonProps(isRestoreMain)} onPress={pickFile} />
           <Button
             label="Create backup"
             {...getButtonProps(!isRestoreMain)}

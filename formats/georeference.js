@@ -1,4 +1,8 @@
-import { isConvexQuadrilateral, measurePlaneDistance } from '../geodesy/fitting/planeGeometry.js';
+import {
+  computeCrossProduct,
+  isConvexQuadrilateral,
+  measurePlaneDistance,
+} from '../geodesy/fitting/planeGeometry.js';
 import { unwrapLongitude, wrapLongitude } from '../geodesy/angles.js';
 import { computeDistance } from '../geodesy/greatCircle.js';
 import { projectToMercator } from '../geodesy/mercator.js';
@@ -56,8 +60,7 @@ export function isUnmirrored(corners) {
     return projectToMercator({ lat: corner.lat, lon });
   });
   const [first, second, third] = vertices;
-  const turn =
-    (second.x - first.x) * (third.y - second.y) - (second.y - first.y) * (third.x - second.x);
+  const turn = computeCrossProduct(first, second, third);
   return measurePlaneDistance(first, third) > 0 && turn < 0 && isConvexQuadrilateral(vertices);
 }
 

@@ -8,7 +8,7 @@ import { LOCATION_STATUS_TEXT } from './locationStatusText.js';
  * Returns the function that asks for the permission, or explains the current problem and offers
  * the settings page that solves it. It does nothing when the status is 'ready'.
  */
-export function useLocationRemedy() {
+export function useLocationProblemResolver() {
   const { system } = useDrivers();
   const dialogs = useDialogs();
   const service = useLocationService();

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useDialogs } from '../ui/useDialogs.js';
 import AveragingDialog from './AveragingDialog.js';
 import { useLocationService } from './locationHooks.js';
-import { useLocationRemedy } from './useLocationRemedy.js';
+import { useLocationProblemResolver } from './useLocationProblemResolver.js';
 
 function hasPreciseAccess({ permission, isServiceEnabled, isApproximate }) {
   return permission === 'granted' && isServiceEnabled && !isApproximate;
@@ -15,7 +15,7 @@ function hasPreciseAccess({ permission, isServiceEnabled, isApproximate }) {
 export function usePositionCapture() {
   const dialogs = useDialogs();
   const service = useLocationService();
-  const resolveLocationProblem = useLocationRemedy();
+  const resolveLocationProblem = useLocationProblemResolver();
 
   return useCallback(
     async ({ title }) => {

@@ -1,3 +1,4 @@
+import { memoizeByRecord } from '../formats/memoizeByRecord.js';
 import {
   MATCH_LEVELS,
   computeDistancePenalty,
@@ -12,17 +13,9 @@ import { computeDistance } from '../geodesy/greatCircle.js';
 const DISTANCE_FLOOR_M = 1000;
 const WAYPOINTS_PER_CHECKPOINT = 250;
 
-// Records are immutable, so a key stays valid for as long as its record lives.
-const searchKeyCache = new WeakMap();
-
-function getSearchKey(waypoint) {
-  let searchKey = searchKeyCache.get(waypoint);
-  if (searchKey === undefined) {
-    searchKey = createSearchKey([waypoint.name, waypoint.externalCode].filter(Boolean));
-    searchKeyCache.set(waypoint, searchKey);
-  }
-  return searchKey;
-}
+const getSearchKey = memoizeByRecord(({ name, externalCode }) =>
+  createSearchKey([name, externalCode].filter(Boolean)),
+);
 
 /**
  * Finds the `limit` best waypoints by how well their name or code matches `text`, and by distance

@@ -76,7 +76,7 @@
  * @property {(id: string) => void} [onMarkerPress]
  * @property {(id: string, point: MapPoint, details: { isFinal: boolean }) => void} [onMarkerDrag]
  * @property {() => void} [onUserPan] A gesture has moved the camera away from its centre.
- * @property {(azimuthDeg: number) => void} [onBearingChange] During the rotation gesture.
+ * @property {(azimuthDeg: number) => void} [onAzimuthChange] During the rotation gesture.
  * @property {(camera: MapCamera) => void} [onCameraChange] When a movement ends.
  * @property {import('react').Ref<{ getCamera(): Promise<MapCamera> }>} [ref] `getCamera` first
  *   stops inertia or completes a requested movement.

@@ -2,6 +2,11 @@ import { RefusalError } from '../formats/RefusalError.js';
 import { fitTransform } from '../geodesy/transform.js';
 import { listControlPoints } from './recordQueries.js';
 
+/** The fields of a control point that the user chose. */
+export function pickPointFields({ imgX, imgY, lat, lon, accuracyM }) {
+  return { imgX, imgY, lat, lon, ...(typeof accuracyM === 'number' && { accuracyM }) };
+}
+
 /**
  * Returns the change that gives `overlay` exactly these control points, derives its transform and
  * state from them and clears its draft. No points make it unaligned. `overlay` may be new.
@@ -9,15 +14,11 @@ import { listControlPoints } from './recordQueries.js';
  * @throws {RefusalError} When the points do not fit.
  */
 export function createAlignmentChange(state, overlay, points, createUuid) {
-  const controlPoints = points.map(({ imgX, imgY, lat, lon, accuracyM }, index) => ({
+  const controlPoints = points.map((point, index) => ({
     id: createUuid(),
     overlayId: overlay.id,
     index,
-    imgX,
-    imgY,
-    lat,
-    lon,
-    ...(typeof accuracyM === 'number' && { accuracyM }),
+    ...pickPointFields(point),
   }));
   const fit = points.length > 0 ? fitTransform(controlPoints, overlay) : { transform: null };
   if (fit.error) throw new RefusalError('invalidAlignment', fit.error);

@@ -1,11 +1,16 @@
 import { createContext, useContext } from 'react';
 
+import { useDrivers } from '../drivers/DriversContext.js';
+
+/** Holds the function that identifies an InputFile and opens the screen that imports it. */
 export const FileRouterContext = createContext(null);
 
-/**
- * @returns {(file: import('../drivers/driverTypes.js').InputFile) => Promise<void>} Identifies the
- *   file by its content and opens the screen that imports it. Rejects for an unsupported file.
- */
-export function useFileRouter() {
-  return useContext(FileRouterContext);
+/** Returns the function that lets the user pick a file to import. It rejects for an unsupported one. */
+export function useFilePicker() {
+  const { filePicker } = useDrivers();
+  const routeFile = useContext(FileRouterContext);
+  return async function pickAndRouteFile() {
+    const file = await filePicker.pickFile();
+    if (file) await routeFile(file);
+  };
 }

@@ -1,16 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
 import { colors, radii, spacing, toneStyles } from './theme.js';
+import { useTextWidth } from './useTextWidth.js';
 
 // Below this window width, divided by the text scale, a long word does not fit beside the action.
 const MIN_WIDTH_FOR_ONE_ROW = 320;
 
 function useIsActionBelow(message) {
-  const { width, fontScale } = useWindowDimensions();
-  return Boolean(message) || width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
+  const textWidth = useTextWidth();
+  return Boolean(message) || textWidth < MIN_WIDTH_FOR_ONE_ROW;
 }
 
 /** A status message on a dark surface. `tone` is a key of `toneStyles`. */

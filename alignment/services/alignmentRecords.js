@@ -1,15 +1,9 @@
-import { createAlignmentChange } from '../../storage/alignmentChange.js';
+import { createAlignmentChange, pickPointFields } from '../../storage/alignmentChange.js';
 import { findOverlay, listControlPoints } from '../../storage/recordQueries.js';
 
 /** @returns {import('./controlPoints.js').DraftPoint[]} */
 export function listSavedPoints(state, overlayId) {
-  return listControlPoints(state, overlayId).map(({ imgX, imgY, lat, lon, accuracyM }) => ({
-    imgX,
-    imgY,
-    lat,
-    lon,
-    ...(typeof accuracyM === 'number' && { accuracyM }),
-  }));
+  return listControlPoints(state, overlayId).map(pickPointFields);
 }
 
 /** Stores unsaved points apart from the saved ones. No points remove the draft. */

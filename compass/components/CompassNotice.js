@@ -1,6 +1,6 @@
 import { useHeadingState } from '../../location/locationHooks.js';
 import { LOCATION_STATUS_TEXT } from '../../location/locationStatusText.js';
-import { useLocationRemedy } from '../../location/useLocationRemedy.js';
+import { useLocationProblemResolver } from '../../location/useLocationProblemResolver.js';
 import { useFormatters } from '../../storage/useFormatters.js';
 import Notice from '../../ui/Notice.js';
 
@@ -33,7 +33,7 @@ function selectHeadingNotice({ needsCalibration, isSensorMissing, source }) {
 /** Shows the most important of: a location problem, the arrival, a heading problem. */
 export default function CompassNotice({ status, guidance }) {
   const { formatLength } = useFormatters();
-  const resolveLocationProblem = useLocationRemedy();
+  const resolveLocationProblem = useLocationProblemResolver();
   const headingNotice = useHeadingState(selectHeadingNotice);
 
   if (status !== 'ready') {

@@ -1,14 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../ui/Button.js';
 import { spacing } from '../../ui/theme.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 
 // Below this width, the two labels fit on one line only without their icons.
 const MIN_WIDTH_FOR_ICONS = 360;
 
 export default function SpotActions({ onSave, onOpenCompass }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = useTextWidth() >= MIN_WIDTH_FOR_ICONS;
   return (
     <View style={styles.actions}>
       <Button

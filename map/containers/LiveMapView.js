@@ -50,7 +50,7 @@ export default function LiveMapView({ camera, interaction, ...mapViewProps }) {
       markers={markers}
       lines={lines}
       onUserPan={camera.stopFollowing}
-      onBearingChange={camera.setBearing}
+      onAzimuthChange={camera.setAzimuth}
       style={styles.map}
       {...mapHandlers}
       {...mapViewProps}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useLocationService, useLocationStatus } from '../../location/locationHooks.js';
-import { useLocationRemedy } from '../../location/useLocationRemedy.js';
+import { useLocationProblemResolver } from '../../location/useLocationProblemResolver.js';
 import MapButton from '../../ui/MapButton.js';
 import { useDialogs } from '../../ui/useDialogs.js';
 import { useWakeLock } from '../../ui/useWakeLock.js';
@@ -21,7 +21,7 @@ export default function LocateButton({ camera }) {
   const followMode = useStore(camera, (state) => state.followMode);
   const hasAccess = !STATUSES_WITHOUT_ACCESS.includes(useLocationStatus());
   const { getPosition, headingStore } = useLocationService();
-  const resolveLocationProblem = useLocationRemedy();
+  const resolveLocationProblem = useLocationProblemResolver();
   const { showToast } = useDialogs();
   useWakeLock(followMode === 'heading');
 
@@ -37,7 +37,7 @@ export default function LocateButton({ camera }) {
       camera.followPosition();
       await resolveLocationProblem();
     } else if (followMode === 'heading') {
-      camera.setBearing(0);
+      camera.setAzimuth(0);
     } else if (followMode === 'position') {
       followHeading();
     } else {

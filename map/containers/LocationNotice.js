@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useLocationStatus } from '../../location/locationHooks.js';
 import { LOCATION_STATUS_TEXT } from '../../location/locationStatusText.js';
-import { useLocationRemedy } from '../../location/useLocationRemedy.js';
+import { useLocationProblemResolver } from '../../location/useLocationProblemResolver.js';
 import MapNotice from '../../ui/MapNotice.js';
 
 // The sensors restart whenever the tab returns, and a fix usually follows within this time.
@@ -20,7 +20,7 @@ function DelayedNotice(noticeProps) {
 /** Says why the position is missing or unreliable. `isCompact` leaves out the advice. */
 export default function LocationNotice({ isCompact }) {
   const status = useLocationStatus();
-  const resolveLocationProblem = useLocationRemedy();
+  const resolveLocationProblem = useLocationProblemResolver();
   if (status === 'ready') return null;
 
   const { icon, title, advice, actionLabel } = LOCATION_STATUS_TEXT[status];

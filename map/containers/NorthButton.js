@@ -13,7 +13,7 @@ export default function NorthButton({ camera }) {
   return (
     <PressableSurface
       label="Turn the map to north"
-      onPress={() => camera.setBearing(0)}
+      onPress={() => camera.setAzimuth(0)}
       style={styles.button}
     >
       <View style={{ transform: [{ rotate: `${-azimuthDeg}deg` }] }}>

@@ -1,10 +1,10 @@
 import { useLocationService } from '../../location/locationHooks.js';
-import { useLocationRemedy } from '../../location/useLocationRemedy.js';
+import { useLocationProblemResolver } from '../../location/useLocationProblemResolver.js';
 
 /** The function resolves to a fresh, precise position, or explains why not and resolves to null. */
 export function useCurrentPosition() {
   const { store } = useLocationService();
-  const resolveLocationProblem = useLocationRemedy();
+  const resolveLocationProblem = useLocationProblemResolver();
 
   return async function requireCurrentPosition() {
     if (store.getState().status !== 'ready') await resolveLocationProblem();

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useOverlayImages } from '../../storage/overlayImageState.js';
 import { useRecords } from '../../storage/recordHooks.js';
+import { sortOverlays } from '../../storage/recordQueries.js';
 import { computeUnwrappedCorners } from '../services/overlayCorners.js';
 
 /** @returns {import('../mapViewTypes.js').MapOverlay} */
@@ -21,9 +22,9 @@ export function useMapOverlays() {
   const images = useOverlayImages();
   return useMemo(
     () =>
-      overlays
+      sortOverlays(overlays)
+        .reverse()
         .filter((overlay) => overlay.visible && overlay.transform)
-        .sort((first, second) => first.sortOrder - second.sortOrder)
         .map((overlay) => createMapOverlay(overlay, images[overlay.id])),
     [overlays, images],
   );

@@ -1,7 +1,7 @@
 import { computeCorners, computeDistanceToOverlay } from '../../geodesy/transform.js';
 import { useOverlayImageStore } from '../../storage/overlayImageState.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
-import { getActiveOverlay } from '../../storage/recordQueries.js';
+import { getActiveOverlay, sortOverlays } from '../../storage/recordQueries.js';
 import { formatOpacity } from '../../ui/formatOpacity.js';
 import OverlayThumbnail from '../../ui/OverlayThumbnail.js';
 import { useDialogs } from '../../ui/useDialogs.js';
@@ -14,9 +14,8 @@ export function useOverlayChooser(camera) {
 
   function listOptions(state) {
     const activeOverlay = getActiveOverlay(state);
-    return state.overlays
+    return sortOverlays(state.overlays)
       .filter((overlay) => overlay.transform)
-      .sort((first, second) => second.sortOrder - first.sortOrder)
       .map((overlay) => ({
         value: overlay,
         label: overlay.name,

@@ -95,7 +95,7 @@ export function createCameraStore(lastMapView) {
     showCoordinate,
     showPoints: (fitPoints) => requestCamera({ fitPoints, maxZoom: MAX_FIT_ZOOM }),
 
-    /** Repeats the last request, which was made before the panel's height was measured. */
+    /** Repeats the last request, which was made before the padding was measured. */
     repeatRequest() {
       if (canRepeatRequest) requestCamera(getState().cameraRequest);
     },
@@ -108,7 +108,7 @@ export function createCameraStore(lastMapView) {
     },
 
     /** Sets the user's own rotation, which ends heading-up. */
-    setBearing(azimuthDeg) {
+    setAzimuth(azimuthDeg) {
       const followMode = isLockedToPosition(getState()) ? 'position' : 'off';
       setState({ azimuthDeg, followMode });
     },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../ui/AppText.js';
+import { formatOpacity } from '../../ui/formatOpacity.js';
 import OpacitySlider from '../../ui/OpacitySlider.js';
 import { colors, spacing } from '../../ui/theme.js';
 
@@ -28,7 +29,7 @@ export default function OverlayOpacityRow({ overlay, onCommit, style }) {
         style={styles.slider}
       />
       <AppText variant="label" color={colors.textMuted} isTabular style={styles.percent}>
-        {`${Math.round(opacity * 100)}%`}
+        {formatOpacity(opacity)}
       </AppText>
     </View>
   );

@@ -1,17 +1,12 @@
 import { useDrivers } from '../../drivers/DriversContext.js';
-import { useFileRouter } from '../../ui/FileRouterContext.js';
+import { useFilePicker } from '../../ui/FileRouterContext.js';
 import { useDialogs } from '../../ui/useDialogs.js';
 
 /** Returns the function that asks for a source and passes a photo to `importFile`. */
 export function useAddOverlay(importFile) {
   const { camera, filePicker, system } = useDrivers();
   const { chooseOption, confirm } = useDialogs();
-  const routeFile = useFileRouter();
-
-  async function addFile() {
-    const file = await filePicker.pickFile();
-    if (file) await routeFile(file);
-  }
+  const addFile = useFilePicker();
 
   async function addLibraryPhoto() {
     const file = await filePicker.pickPhoto();

@@ -1,6 +1,6 @@
 import { START_COORDINATE } from '../../dev/sample/samplePark.js';
 import {
-  offsetFromStart,
+  computeOffsetCoordinate,
   openAveragingDialog,
   openCompass,
   openCompassAtMapSpot,
@@ -18,7 +18,7 @@ function createCompassScene(text, options) {
 export default {
   compass: createCompassScene('354° N'),
   'compass-arrived': createCompassScene('Arrived', {
-    controls: { setPosition: offsetFromStart(480, 29) },
+    controls: { setPosition: computeOffsetCoordinate(480, 29) },
   }),
   'compass-stale': createCompassScene('GPS signal lost', {
     controls: { setPosition: { ...START_COORDINATE, ageMs: 60_000 } },
@@ -57,14 +57,14 @@ export default {
   async averaging({ openApp }) {
     const app = await openAveragingDialog(openApp);
     for (let index = 1; index <= 24; index += 1) {
-      await app.control('setPosition', offsetFromStart(0.6 * (index % 7), 137 * index));
+      await app.control('setPosition', computeOffsetCoordinate(0.6 * (index % 7), 137 * index));
     }
     return app;
   },
   async 'averaging-moved'({ openApp }) {
     const app = await openAveragingDialog(openApp);
     for (const distanceM of [0, 1, 2, 1, 0, 1, 40]) {
-      await app.control('setPosition', offsetFromStart(distanceM, 50));
+      await app.control('setPosition', computeOffsetCoordinate(distanceM, 50));
     }
     return app;
   },

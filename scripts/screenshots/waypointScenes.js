@@ -50,7 +50,7 @@ function createScene(prepare, { waypoints = WAYPOINTS, settings, setUp } = {}) {
   return async ({ openApp }) => {
     const records = { waypoints, settings };
     const app = await openWaypointsTab({
-      openScreen: openApp,
+      launchApp: openApp,
       position: PARK_CENTER,
       records,
       setUp,

@@ -1,6 +1,6 @@
 import { START_COORDINATE } from '../../dev/sample/samplePark.js';
 import { computeDistance } from '../../geodesy/greatCircle.js';
-import { offsetFromStart, openAveragingDialog } from './support/compassFlow.js';
+import { computeOffsetCoordinate, openAveragingDialog } from './support/compassFlow.js';
 import { openApp } from './support/openApp.js';
 import { waitUntil } from './support/waitUntil.js';
 
@@ -31,7 +31,7 @@ async function averageFourFixes() {
 
   await reportFixes(
     app,
-    [0, 90, 180, 270].map((azimuthDeg) => offsetFromStart(3, azimuthDeg)),
+    [0, 90, 180, 270].map((azimuthDeg) => computeOffsetCoordinate(3, azimuthDeg)),
   );
   await app.findByRole('group', 'Samples: 4').waitFor();
   await app.findByRole('group', 'Spread: 3 m').waitFor();
@@ -48,7 +48,7 @@ test('the stored accuracy is no better than the fixes support', async () => {
 
 test('after moving, "Restart" drops the earlier fixes', async () => {
   const app = await openAveragingDialog(openApp, WITHOUT_FIX);
-  const newCoordinate = offsetFromStart(60, 90);
+  const newCoordinate = computeOffsetCoordinate(60, 90);
   await reportFixes(app, [START_COORDINATE, START_COORDINATE, newCoordinate]);
 
   await app.pressButton('Restart');

@@ -1,4 +1,8 @@
-import { offsetFromStart, openCompass, openCompassAtMapSpot } from './support/compassFlow.js';
+import {
+  computeOffsetCoordinate,
+  openCompass,
+  openCompassAtMapSpot,
+} from './support/compassFlow.js';
 import { openApp } from './support/openApp.js';
 import { waitUntil } from './support/waitUntil.js';
 
@@ -40,7 +44,7 @@ test('acceptance check 8: Compass', async () => {
     await waitForReading(app, 'Bearing, true: 29° NE');
   }
 
-  await app.control('setPosition', offsetFromStart(120, 270, app.waypoint));
+  await app.control('setPosition', computeOffsetCoordinate(120, 270, app.waypoint));
   await waitForReading(app, 'Distance: 120 m');
   await waitForArrow(app, -160);
 });
@@ -66,7 +70,7 @@ test('the dial takes the shorter arc across north', async () => {
 
 async function walkToDistances(app, distancesM) {
   for (const distanceM of distancesM) {
-    await app.control('setPosition', offsetFromStart(distanceM, 180, app.waypoint));
+    await app.control('setPosition', computeOffsetCoordinate(distanceM, 180, app.waypoint));
     await waitForReading(app, `Distance: ${distanceM} m`);
   }
 }
@@ -105,7 +109,11 @@ test('without a sensor it steers by the GPS course and says so', async () => {
   const app = await openCompass(openApp, { controls: { setHeading: null } });
   await app.waitForText('Walk to get a direction');
 
-  await app.control('setPosition', { ...offsetFromStart(0, 0), courseDeg: 89, speedMps: 1.4 });
+  await app.control('setPosition', {
+    ...computeOffsetCoordinate(0, 0),
+    courseDeg: 89,
+    speedMps: 1.4,
+  });
 
   await app.waitForText('Steering by GPS course');
   await waitForReading(app, 'GPS course: 89° E');

@@ -80,7 +80,7 @@ test('a twist reports the bearing', async () => {
   const map = await openRotatedMap();
   await map.pinch(SCREEN_POINT, { angleDeg: -70 });
   const { azimuthDeg } = await map.getCamera();
-  expect(await waitForEvent(map, 'onBearingChange')).toEqual([azimuthDeg]);
+  expect(await waitForEvent(map, 'onAzimuthChange')).toEqual([azimuthDeg]);
 });
 
 test('a twist does nothing while rotation is disabled', async () => {

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import FakeMapView from '../../dev/fakes/FakeMapView.js';
 import { openTab, renderApp } from '../support/renderApp.js';
 
 function FaultyMapView() {
@@ -22,4 +23,12 @@ test('a tab that throws while rendering leaves the other tabs usable', async () 
   await renderApp({ drivers: { MapView: FaultyMapView } });
   await openTab('Waypoints');
   expect(await screen.findByText('Add your first waypoint')).toBeOnTheScreen();
+});
+
+test('a retry renders the tab again', async () => {
+  let MapImplementation = FaultyMapView;
+  await renderApp({ drivers: { MapView: (props) => <MapImplementation {...props} /> } });
+  MapImplementation = FakeMapView;
+  fireEvent.press(screen.getByLabelText('Try again'));
+  expect(await screen.findByLabelText('Search')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { useRecordStore, useSetting } from '../../storage/recordHooks.js';
 import HelpButton from '../../ui/HelpButton.js';
 import SearchField from '../../ui/SearchField.js';
 import { colors, spacing } from '../../ui/theme.js';
-import { useTextWidth } from '../hooks/useTextWidth.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 import { setGroupsHidden } from '../services/waypointChanges.js';
 import FilterChips from './FilterChips.js';
 import GroupVisibilityBar from './GroupVisibilityBar.js';

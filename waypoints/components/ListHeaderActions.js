@@ -4,7 +4,7 @@ import Button from '../../ui/Button.js';
 import HelpButton from '../../ui/HelpButton.js';
 import IconButton from '../../ui/IconButton.js';
 import { colors } from '../../ui/theme.js';
-import { useTextWidth } from '../hooks/useTextWidth.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 
 // Below these widths the title would be truncated. The Add sheet also offers the import.
 const MIN_ADD_LABEL_WIDTH = 345;

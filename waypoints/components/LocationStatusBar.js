@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocationStatus } from '../../location/locationHooks.js';
 import { LOCATION_STATUS_TEXT } from '../../location/locationStatusText.js';
-import { useLocationRemedy } from '../../location/useLocationRemedy.js';
+import { useLocationProblemResolver } from '../../location/useLocationProblemResolver.js';
 import AppText from '../../ui/AppText.js';
 import Icon from '../../ui/Icon.js';
 import PressableSurface from '../../ui/PressableSurface.js';
@@ -11,7 +11,7 @@ import { colors, sizes, spacing } from '../../ui/theme.js';
 /** Shows why distances are missing or unreliable. It is below the list, so no row moves. */
 export default function LocationStatusBar() {
   const text = LOCATION_STATUS_TEXT[useLocationStatus()];
-  const resolveLocationProblem = useLocationRemedy();
+  const resolveLocationProblem = useLocationProblemResolver();
   if (!text) return null;
 
   return (

@@ -1,6 +1,6 @@
 import { useLocationStatus, usePosition } from '../../location/locationHooks.js';
 import { LOCATION_STATUS_TEXT } from '../../location/locationStatusText.js';
-import { useLocationRemedy } from '../../location/useLocationRemedy.js';
+import { useLocationProblemResolver } from '../../location/useLocationProblemResolver.js';
 import { useWaypointPicker } from '../../location/useWaypointPicker.js';
 import { useFormatters } from '../../storage/useFormatters.js';
 import Notice from '../../ui/Notice.js';
@@ -12,7 +12,7 @@ export default function OriginField({ waypoint, error, onChange }) {
   const { chooseOption } = useDialogs();
   const { formatAccuracy } = useFormatters();
   const pickWaypoint = useWaypointPicker();
-  const resolveLocationProblem = useLocationRemedy();
+  const resolveLocationProblem = useLocationProblemResolver();
   const accuracyM = usePosition()?.accuracyM;
   const statusText = LOCATION_STATUS_TEXT[useLocationStatus()];
   const positionLabel =

@@ -4,7 +4,7 @@ import { useFormatters } from '../../storage/useFormatters.js';
 import AppText from '../../ui/AppText.js';
 import Chip from '../../ui/Chip.js';
 import { colors, spacing } from '../../ui/theme.js';
-import { useTextWidth } from '../hooks/useTextWidth.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 import { createPositionValues } from '../services/waypointForm.js';
 import NotationField from './NotationField.js';
 

@@ -7,7 +7,7 @@ import { useFormatters } from '../../storage/useFormatters.js';
 import AppText from '../../ui/AppText.js';
 import Icon from '../../ui/Icon.js';
 import { colors, spacing } from '../../ui/theme.js';
-import { useTextWidth } from '../hooks/useTextWidth.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 
 // Below this width, the arrow goes under the distance and leaves its space to the name.
 const MIN_INLINE_ARROW_WIDTH = 300;

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import Button from '../../ui/Button.js';
 import IconButton from '../../ui/IconButton.js';
-import { useTextWidth } from '../hooks/useTextWidth.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 
 // Below this width, text buttons would truncate the count in the title.
 const MIN_TEXT_BUTTON_WIDTH = 310;

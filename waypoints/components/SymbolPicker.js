@@ -5,7 +5,7 @@ import AppText from '../../ui/AppText.js';
 import Icon from '../../ui/Icon.js';
 import PressableSurface from '../../ui/PressableSurface.js';
 import { colors, radii, spacing, symbolStyles } from '../../ui/theme.js';
-import { useTextWidth } from '../hooks/useTextWidth.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 
 // Below this, "Parking" does not fit a sixth of the screen.
 const MIN_ONE_ROW_WIDTH = 360;

@@ -2,14 +2,12 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useLocationStatus } from '../../location/locationHooks.js';
-import { typography } from '../../ui/theme.js';
+import { MAX_FONT_SCALE, typography } from '../../ui/theme.js';
 import { useSharedHeading } from '../hooks/useSharedHeading.js';
 import WaypointRow from './WaypointRow.js';
 
 const ROW_TEXT_HEIGHT = typography.rowTitle.lineHeight + typography.label.lineHeight;
 const ROW_PADDING_HEIGHT = 26;
-// AppText's maxFontSizeMultiplier.
-const MAX_FONT_SCALE = 1.6;
 
 function getRowKey(waypoint) {
   return waypoint.id;

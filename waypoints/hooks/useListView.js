@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import { useLocationRemedy } from '../../location/useLocationRemedy.js';
+import { useLocationProblemResolver } from '../../location/useLocationProblemResolver.js';
 import { listGroups } from '../../storage/recordQueries.js';
 import { useSortOrigin } from './useSortOrigin.js';
 
 /** The list's sort order, group filter and search text. */
 export function useListView(waypoints, { isOrderFrozen }) {
-  const resolveLocationProblem = useLocationRemedy();
+  const resolveLocationProblem = useLocationProblemResolver();
   const origin = useSortOrigin(isOrderFrozen);
   const groups = useMemo(() => listGroups(waypoints), [waypoints]);
   const [sortMode, setSortMode] = useState('distance');

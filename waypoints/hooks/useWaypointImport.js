@@ -1,7 +1,7 @@
 import { useDrivers } from '../../drivers/DriversContext.js';
 import { useRecordStore } from '../../storage/recordHooks.js';
 import { attemptCleanup } from '../../storage/writeFailure.js';
-import { useFileRouter } from '../../ui/FileRouterContext.js';
+import { useFilePicker } from '../../ui/FileRouterContext.js';
 import { useRouteParam } from '../../ui/navigation.js';
 import { useDialogs } from '../../ui/useDialogs.js';
 import ImportResultDialog from '../components/ImportResultDialog.js';
@@ -12,9 +12,8 @@ import { useWaypointActions } from './useWaypointActions.js';
  * function that lets the user pick a file.
  */
 export function useWaypointImport(onImported) {
-  const { filePicker, fileStore, system } = useDrivers();
+  const { fileStore, system } = useDrivers();
   const recordStore = useRecordStore();
-  const routeFile = useFileRouter();
   const { runWithProgress, showDialog } = useDialogs();
   const { moveToGroup, showOnMap } = useWaypointActions();
 
@@ -48,8 +47,5 @@ export function useWaypointImport(onImported) {
     await showResult(result, file.name);
   });
 
-  return async function pickImportFile() {
-    const file = await filePicker.pickFile();
-    if (file) await routeFile(file);
-  };
+  return useFilePicker();
 }

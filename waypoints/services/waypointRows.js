@@ -1,21 +1,9 @@
 import { forEachInBatches } from '../../formats/batches.js';
+import { memoizeByRecord } from '../../formats/memoizeByRecord.js';
 import { foldSearchText } from '../../formats/searchText.js';
 import { createCheckpoint } from '../../formats/taskControl.js';
 import { createDistanceRanker } from '../../geodesy/nearest.js';
 import { sortByKey } from './sortByKey.js';
-
-/** Records are immutable, so a value derived from one stays valid for the record's lifetime. */
-function memoizeByRecord(computeValue) {
-  const cache = new WeakMap();
-  return function getValue(waypoint) {
-    let value = cache.get(waypoint);
-    if (value === undefined) {
-      value = computeValue(waypoint);
-      cache.set(waypoint, value);
-    }
-    return value;
-  };
-}
 
 // The digit count goes before a number, so that plain string comparison puts 2 before 10.
 // Intl.Collator can do that too, but on Hermes each comparison calls into the platform.

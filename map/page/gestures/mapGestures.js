@@ -120,7 +120,7 @@ export function attachMapGestures(element, { camera, getProps, emitEvent }) {
     const anchor = gesture.computeAnchor(listPoints());
     camera.followGesture(anchor);
     reportPan();
-    if ('azimuthDeg' in anchor) emitEvent('onBearingChange', anchor.azimuthDeg);
+    if ('azimuthDeg' in anchor) emitEvent('onAzimuthChange', anchor.azimuthDeg);
   }
 
   function handlePointerEnd(event) {

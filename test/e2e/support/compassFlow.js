@@ -5,7 +5,7 @@ import { waitUntil } from './waitUntil.js';
 const METRES_PER_DEGREE = 111195.08;
 
 /** A planar offset, exact to a few centimetres within a kilometre. */
-export function offsetFromStart(distanceM, azimuthDeg, start = START_COORDINATE) {
+export function computeOffsetCoordinate(distanceM, azimuthDeg, start = START_COORDINATE) {
   const bearingRad = (azimuthDeg * Math.PI) / 180;
   const metresPerLonDegree = METRES_PER_DEGREE * Math.cos((start.lat * Math.PI) / 180);
   return {
@@ -19,7 +19,11 @@ export async function openCompass(
   openApp,
   { start = START_COORDINATE, name = 'Hilltop Cache', settings, controls } = {},
 ) {
-  const waypoint = createWaypoint({ name, symbol: 'cache', ...offsetFromStart(486, 29, start) });
+  const waypoint = createWaypoint({
+    name,
+    symbol: 'cache',
+    ...computeOffsetCoordinate(486, 29, start),
+  });
   const controlValues = {
     setPosition: { ...start, accuracyM: 4 },
     setHeading: { headingDeg: 354 },

@@ -12,7 +12,7 @@ const FINGER_OFFSET_PX = 50;
 const TAP_DELAY_MS = 300;
 const LONG_PRESS_MS = 600;
 // A finger that rests this long before it lifts leaves no inertia.
-const REST_MS = 150;
+const RELEASE_DELAY_MS = 150;
 
 // Runs in the page: asks for the camera as the app does, and intercepts the answer.
 function queryCamera() {
@@ -75,16 +75,16 @@ function listFingerPoints(midpoint, { scale = 1, angleDeg = 0 } = {}) {
 }
 
 function createReaders(frame) {
-  const waitForRest = () => frame.locator('.scene[aria-busy="false"]').waitFor();
+  const waitForIdle = () => frame.locator('.scene[aria-busy="false"]').waitFor();
 
   async function getCamera() {
-    await waitForRest();
+    await waitForIdle();
     return frame.evaluate(queryCamera);
   }
 
   async function locateElement(selector) {
     await frame.locator(selector).waitFor();
-    await waitForRest();
+    await waitForIdle();
     return frame.locator(selector).evaluate(locateAnchor);
   }
 
@@ -94,7 +94,7 @@ function createReaders(frame) {
   }
 
   return {
-    waitForRest,
+    waitForIdle,
     waitForOverlay,
     /** Resolves to the MapCamera plus the view's `width` and `height`. */
     getCamera,
@@ -132,7 +132,7 @@ function createReaders(frame) {
   };
 }
 
-function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
+function createGestures(frame, { locatePoint, getCamera, waitForIdle }) {
   const locateMiddle = async () => locatePoint((await getCamera()).center);
 
   // The page's own timers keep their order with this one, however busy the computer is.
@@ -164,9 +164,9 @@ function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
       await runTouches(async (touchscreen) => {
         // Queued together, so that a busy computer cannot turn the press into a long press.
         await Promise.all([touchscreen.press([start]), touchscreen.move([end])]);
-        await waitInPage(REST_MS);
+        await waitInPage(RELEASE_DELAY_MS);
       });
-      await waitForRest();
+      await waitForIdle();
     },
 
     /** Spreads two fingers by `scale` and twists them clockwise by `angleDeg` around `point`. */
@@ -176,7 +176,7 @@ function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
         await touchscreen.press(listFingerPoints(midpoint));
         await touchscreen.move(listFingerPoints(midpoint, { scale, angleDeg }));
       });
-      await waitForRest();
+      await waitForIdle();
     },
 
     /** Sets the bearing with the two-finger gesture, about the middle of the map. */
@@ -194,7 +194,7 @@ function createGestures(frame, { locatePoint, getCamera, waitForRest }) {
         const remainingDeg = computeAngleDifference(azimuthDeg, currentDeg);
         for (let step = 0; step < 4; step += 1) await twistBy(remainingDeg / 4);
       });
-      await waitForRest();
+      await waitForIdle();
     },
   };
 }
@@ -210,6 +210,6 @@ export async function findMap(page, accessibilityLabel) {
   const selector = accessibilityLabel ? `[title="${accessibilityLabel}"]` : '[src*="map-page"]';
   const iframe = page.locator(`iframe${selector}`).filter({ visible: true }).last();
   const probe = createMapProbe(await (await iframe.elementHandle()).contentFrame());
-  await probe.waitForRest();
+  await probe.waitForIdle();
   return probe;
 }

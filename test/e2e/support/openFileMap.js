@@ -20,7 +20,7 @@ const EVENT_NAMES = [
   'onMarkerPress',
   'onMarkerDrag',
   'onUserPan',
-  'onBearingChange',
+  'onAzimuthChange',
 ];
 
 // Runs in Chromium.
@@ -119,7 +119,7 @@ export function setUpFileMaps() {
     await setProps(initialProps);
     await page.goto(pathToFileURL(path.join(directory, 'map-page/page.html')).href);
     const probe = createMapProbe(page.mainFrame());
-    await probe.waitForRest();
+    await probe.waitForIdle();
     return { ...probe, ...log, page, bridge, events, setProps, capturePixels };
   }
 

@@ -1,8 +1,8 @@
 import { openApp } from './openApp.js';
 
 /** Opens the Waypoints tab with the simulated GPS at `position`. */
-export async function openWaypointsTab({ position, setUp, openScreen = openApp, ...options } = {}) {
-  const app = await openScreen({
+export async function openWaypointsTab({ position, setUp, launchApp = openApp, ...options } = {}) {
+  const app = await launchApp({
     ...options,
     async setUp(startingApp) {
       if (position) await startingApp.control('setPosition', { accuracyM: 4, ...position });

@@ -52,7 +52,7 @@ describe('opening', () => {
   test.each([
     ['a pan', (camera) => camera.stopFollowing()],
     ['a tap', (camera) => camera.keepView()],
-    ['a rotation', (camera) => camera.setBearing(20)],
+    ['a rotation', (camera) => camera.setAzimuth(20)],
     ['a search', (camera) => camera.showCoordinate(LAST_VIEW)],
     ['a pinch', (camera) => camera.receiveCamera({ center: LAST_VIEW, zoom: 10 })],
   ])('ignores a first fix that arrives after %s', (_, applyInput) => {
@@ -117,7 +117,7 @@ describe('following', () => {
 
   test('follows only the position after the map is turned by hand', () => {
     const camera = createHeadingUpCamera(90);
-    camera.setBearing(0);
+    camera.setAzimuth(0);
     expect(camera.getState()).toMatchObject({ followMode: 'position', azimuthDeg: 0 });
   });
 });
