@@ -11,7 +11,13 @@ const EXECUTABLE_NAMES = [
   'google-chrome',
 ];
 
-function findChromium() {
+// Chromium then resolves no host name, so nothing can leave this computer.
+export const OFFLINE_ARGUMENTS = [
+  '--disable-quic',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+];
+
+export function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap((name) =>
@@ -23,14 +29,10 @@ function findChromium() {
   return executablePath;
 }
 
-/** Starts headless Chromium. It resolves no host name, so nothing can leave this computer. */
-export function launchChromium(extraArguments = []) {
+/** Starts headless Chromium. */
+export function launchChromium() {
   return chromium.launch({
     executablePath: findChromium(),
-    args: [
-      '--disable-quic',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-      ...extraArguments,
-    ],
+    args: OFFLINE_ARGUMENTS,
   });
 }
