@@ -47,7 +47,7 @@ export default function BackupModal() {
 
   return (
     <ModalScreen
-      title="Backup and restore"
+      title="Backup"
       actions={<HelpButton page="backup" />}
       footer={
         <>

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   text: { flex: 1, gap: 2 },
-  actionBeside: { maxWidth: '40%', paddingHorizontal: 4 },
+  actionBeside: { maxWidth: '50%', paddingHorizontal: 4 },
   actionBelow: { alignSelf: 'flex-start', marginBottom: -spacing.small, paddingHorizontal: 0 },
 });

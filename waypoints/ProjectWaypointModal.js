@@ -49,7 +49,7 @@ export default function ProjectWaypointModal({ navigation, route: { params = {} 
     navigation.goBack();
     showToast({
       message: `Added “${waypoint.name}”`,
-      actionLabel: 'Show on map',
+      actionLabel: 'Show',
       onAction: () => showOnMap([waypoint]),
     });
   });

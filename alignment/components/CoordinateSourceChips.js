@@ -19,13 +19,13 @@ export default function CoordinateSourceChips({ pointLabel, onPick }) {
 
   async function promptCoordinates() {
     const text = await promptText({
-      title: `Coordinates of point ${pointLabel}`,
+      title: `Coordinates of point\u00a0${pointLabel}`,
       label: 'Coordinates',
       hint: 'Latitude and longitude, UTM or MGRS',
       placeholder: 'N 47° 29.700 E 10° 35.100',
       autoCapitalize: 'characters',
       autoCorrect: false,
-      confirmLabel: `Set point ${pointLabel}`,
+      confirmLabel: `Set point\u00a0${pointLabel}`,
       validate: (value) => parseCoordinates(value).error ?? null,
     });
     return text === null ? null : parseCoordinates(text);
@@ -35,13 +35,13 @@ export default function CoordinateSourceChips({ pointLabel, onPick }) {
     {
       label: 'My position',
       icon: 'locate',
-      requestCoordinate: () => capturePosition({ title: `Stand at point ${pointLabel}` }),
+      requestCoordinate: () => capturePosition({ title: `Stand at point\u00a0${pointLabel}` }),
     },
     { label: 'Type', icon: 'keypad', requestCoordinate: promptCoordinates },
     {
       label: 'Waypoint',
       icon: 'location-outline',
-      requestCoordinate: () => pickWaypoint({ title: `Waypoint at point ${pointLabel}` }),
+      requestCoordinate: () => pickWaypoint({ title: `Waypoint at point\u00a0${pointLabel}` }),
     },
   ];
 

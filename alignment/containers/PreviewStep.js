@@ -10,6 +10,7 @@ import Notice from '../../ui/Notice.js';
 import { colors, radii, sizes, spacing } from '../../ui/theme.js';
 import { useAsyncAction } from '../../ui/useAsyncAction.js';
 import { useDialogs } from '../../ui/useDialogs.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 import OverlayPreviewPane from '../components/OverlayPreviewPane.js';
 import PointList from '../components/PointList.js';
 import { usePaneCamera } from '../hooks/usePaneCamera.js';
@@ -24,6 +25,9 @@ import {
   startAddingPoint,
   startMovingPoint,
 } from '../services/wizard.js';
+
+// Below this width, "Add point" fits on one line only without its icon.
+const MIN_ADD_ICON_WIDTH = 320;
 
 const MOVE_OPTIONS = [
   { value: 'image', icon: 'image-outline', label: 'Move on the image' },
@@ -70,6 +74,7 @@ export default function PreviewStep({ overlay, image, wizard, screenProps, onCha
     if (isConfirmed) await onChange(createWizard([]));
   }
 
+  const hasAddIcon = useTextWidth() >= MIN_ADD_ICON_WIDTH;
   const footer = (
     <>
       {canGoBack(wizard) && (
@@ -82,7 +87,7 @@ export default function PreviewStep({ overlay, image, wizard, screenProps, onCha
       )}
       <Button
         label="Add point"
-        icon="add"
+        icon={hasAddIcon && 'add'}
         variant="outline"
         isDisabled={points.length >= MAX_CONTROL_POINT_COUNT}
         onPress={() => onChange(startAddingPoint(wizard))}

@@ -4,9 +4,13 @@ import AppText from '../../ui/AppText.js';
 import Button from '../../ui/Button.js';
 import DialogCard from '../../ui/dialogs/DialogCard.js';
 import { colors, radii, spacing } from '../../ui/theme.js';
+import { useTextWidth } from '../../ui/useTextWidth.js';
 import { formatBackupDate } from '../backupDate.js';
 
-function CountRow({ label, currentCount, backupCount }) {
+// Below this width, a label and two counts do not fit on one line.
+const MIN_ONE_LINE_WIDTH = 300;
+
+function CountRow({ label, labelStyle, currentCount, backupCount }) {
   return (
     <View
       accessible
@@ -14,7 +18,7 @@ function CountRow({ label, currentCount, backupCount }) {
       aria-label={`${label}: ${currentCount} now, ${backupCount} in the backup`}
       style={[styles.row, styles.separated]}
     >
-      <AppText numberOfLines={1} style={styles.label}>
+      <AppText numberOfLines={1} style={labelStyle}>
         {label}
       </AppText>
       <AppText isTabular color={colors.textMuted} style={styles.count}>
@@ -35,6 +39,7 @@ function CountRow({ label, currentCount, backupCount }) {
 /** Shows the backup's counts beside the `current` ones. Calls `onClose(true)` to restore. */
 export default function RestoreDialog({ archive, current, onClose }) {
   const { createdAt, records } = archive;
+  const labelStyle = useTextWidth() >= MIN_ONE_LINE_WIDTH ? styles.label : styles.labelAbove;
   const hasData =
     current.overlays.length + current.waypoints.length > 0 || current.status !== 'ready';
   return (
@@ -54,7 +59,7 @@ export default function RestoreDialog({ archive, current, onClose }) {
     >
       <View style={styles.table}>
         <View aria-hidden style={styles.row}>
-          <View style={styles.label} />
+          <View style={labelStyle} />
           {['Now', 'Backup'].map((heading) => (
             <AppText key={heading} variant="label" color={colors.textMuted} style={styles.count}>
               {heading}
@@ -62,11 +67,13 @@ export default function RestoreDialog({ archive, current, onClose }) {
           ))}
         </View>
         <CountRow
+          labelStyle={labelStyle}
           label="Overlays"
           currentCount={current.overlays.length}
           backupCount={records.overlays.length}
         />
         <CountRow
+          labelStyle={labelStyle}
           label="Waypoints"
           currentCount={current.waypoints.length}
           backupCount={records.waypoints.length}
@@ -88,8 +95,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.inset,
   },
-  row: { paddingVertical: 10, flexDirection: 'row', alignItems: 'center' },
+  row: { paddingVertical: 10, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   separated: { borderTopWidth: 1, borderColor: colors.border },
   label: { flex: 4 },
+  labelAbove: { width: '100%' },
   count: { flex: 3, textAlign: 'right' },
 });

@@ -1,7 +1,7 @@
 import { PARK_CENTER } from '../../dev/sample/samplePark.js';
 import { computeDestination } from '../../geodesy/greatCircle.js';
 import { denyLocation } from '../../test/e2e/support/mapTab.js';
-import { importFile, openWaypointsTab, pressRow } from '../../test/e2e/support/waypointScreens.js';
+import { openWaypointsTab, pressRow } from '../../test/e2e/support/waypointScreens.js';
 import { createWaypoint } from '../../test/support/records.js';
 import {
   createGpx,
@@ -72,6 +72,13 @@ async function openAddOption(app, label) {
 }
 
 const openCache = (app) => pressRow(app, 'Hilltop Cache');
+
+// With large text, the header has no room for its import button.
+async function importFile(app, file) {
+  await app.queueFile(file);
+  await app.pressButton('Add waypoint');
+  await app.pressButton('Import a file');
+}
 
 export default {
   'waypoints-empty': createScene(null, { waypoints: [] }),

@@ -208,7 +208,7 @@ describe('projection', () => {
     await app.fillField('Distance', '100');
     await app.fillField('Bearing, true', '90');
     const { id } = await saveWaypoint(app);
-    await app.pressButton('Show on map');
+    await app.pressButton('Show');
     expect(await (await findMap(app.page)).locatePin(id)).toMatchObject({ x: expect.any(Number) });
   });
 

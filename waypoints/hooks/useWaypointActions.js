@@ -62,7 +62,7 @@ export function useWaypointActions() {
     await moveWaypoints(recordStore, collectIds(waypoints), group);
     showToast({
       message: `Moved ${describeWaypoints(waypoints)} to ${group}`,
-      actionLabel: 'Show on map',
+      actionLabel: 'Show',
       onAction: () => showOnMap(waypoints.map((waypoint) => ({ ...waypoint, group }))),
     });
     return true;
