@@ -38,7 +38,7 @@ export default function ProjectWaypointModal({ navigation, route: { params = {} 
   const finishWith = useDiscardGuard(form.hasChanges);
 
   const saveAndLeave = (leaveScreen) => async () => {
-    const fields = form.submit();
+    const fields = form.submitForm();
     if (!fields) return;
     const group = params.group ?? form.originWaypoint?.group ?? DEFAULT_GROUP;
     const record = { ...fields, group, note: '', symbol: 'pin' };

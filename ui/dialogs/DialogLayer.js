@@ -12,7 +12,7 @@ export default function DialogLayer({ layer }) {
   const { kind, render, errorText, isDismissible, isClosing, close, onBack } = layer;
   const insets = useSafeAreaInsets();
 
-  function handleDismiss() {
+  function handleDismissal() {
     if (isDismissible) close();
   }
 
@@ -21,7 +21,7 @@ export default function DialogLayer({ layer }) {
 
   if (kind === 'sheet') {
     return (
-      <SheetFrame isClosing={isClosing} onDismiss={handleDismiss}>
+      <SheetFrame isClosing={isClosing} onDismiss={handleDismissal}>
         {render({ close })}
       </SheetFrame>
     );
@@ -31,7 +31,7 @@ export default function DialogLayer({ layer }) {
       <Pressable
         accessible={false}
         aria-hidden
-        onPress={handleDismiss}
+        onPress={handleDismissal}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>

@@ -29,7 +29,7 @@ export function useEditActions(form, openedWaypoint) {
   }
 
   const bindToFields = (action) => async () => {
-    const fields = form.submit();
+    const fields = form.submitForm();
     if (fields) await action(fields);
   };
   const saveAndLeave = (leaveScreen) =>

@@ -54,7 +54,7 @@ export function useProjectionForm(originWaypointId) {
     }),
 
     /** Returns the name and the coordinate, or shows the errors and returns null. */
-    submit() {
+    submitForm() {
       if (projection && !errors.name) return { name: values.name.trim(), ...projection.coordinate };
       fieldErrors.revealAllErrors();
       return null;

@@ -63,7 +63,7 @@ export function useWaypointForm(waypoint, params) {
   }
 
   /** Returns the record's fields, or shows the errors and returns null. */
-  function submit() {
+  function submitForm() {
     if (!fields) revealAllErrors();
     return fields;
   }
@@ -80,6 +80,6 @@ export function useWaypointForm(waypoint, params) {
     setPosition,
     setPositionText,
     finishPositionText,
-    submit,
+    submitForm,
   };
 }
