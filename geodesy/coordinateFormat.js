@@ -2,6 +2,7 @@ import { formatMgrs, formatUtm, isInsideGrid } from './gridReference.js';
 
 /** @typedef {'decimal' | 'degreesMinutes' | 'degreesMinutesSeconds' | 'utm' | 'mgrs'} CoordinateFormat */
 
+// Settings and backups store these values, so renaming or removing one needs a migration.
 export const COORDINATE_FORMATS = [
   'decimal',
   'degreesMinutes',

@@ -82,12 +82,11 @@ function areCornersInRange(corners) {
   return corners?.every(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 540);
 }
 
-/** `color` is aabbggrr. A fully transparent overlay would look like a failed import. */
+/** `color` is aabbggrr. */
 function readOpacity(element) {
   const match = /^#?([\da-f]{2})[\da-f]{6}$/i.exec(getChildText(element, 'color'));
   if (!match) return undefined;
-  const opacity = Math.round((parseInt(match[1], 16) / 255) * 100) / 100;
-  return opacity > 0 ? opacity : undefined;
+  return Math.round((parseInt(match[1], 16) / 255) * 100) / 100;
 }
 
 function readCropPolygon(element) {

@@ -1,6 +1,6 @@
 import { formatByteCount } from '../byteSize.js';
 import { createInvalidPositionError, isUnmirrored } from '../georeference.js';
-import { DEFAULT_OPACITY, RECORD_LIMITS } from '../records.js';
+import { RECORD_LIMITS } from '../records.js';
 import { RefusalError } from '../RefusalError.js';
 import { createCheckpoint } from '../taskControl.js';
 import { cleanLine } from '../fieldValues.js';
@@ -15,7 +15,7 @@ import { groupTiles } from './tileGroups.js';
 /**
  * @typedef {object} KmzOverlay
  * @property {string} name Empty when the file gives none.
- * @property {number} opacity
+ * @property {number | undefined} opacity Undefined when the file gives none.
  * @property {import('../georeference.js').Georeference} georeference
  * @property {import('../georeference.js').FractionPoint[]} [cropPolygon]
  * @property {Array<{ readBytes(): Promise<Uint8Array>, region: import('../georeference.js').FractionRegion }>} tiles
@@ -106,7 +106,7 @@ function createKmzOverlay(zip, tiles, signal) {
   const { regions, georeference } = computeMosaic(tiles);
   return {
     name: cleanLine(chooseName(tiles).replace(/\.km[lz]$/i, ''), RECORD_LIMITS.nameLength),
-    opacity: tiles[0].opacity ?? DEFAULT_OPACITY,
+    opacity: tiles[0].opacity,
     georeference,
     cropPolygon: tiles.length === 1 ? tiles[0].cropPolygon : undefined,
     tiles: tiles.map(({ imageEntry }, index) => ({

@@ -5,6 +5,11 @@ import { getLevelSize, getOverviewLevel, getTileRegion, listTiles } from '../../
 const sideArbitrary = fc.integer({ min: 1, max: 8000 });
 const sizeArbitrary = fc.record({ widthPx: sideArbitrary, heightPx: sideArbitrary });
 
+function getLongSidePx(size, level) {
+  const { widthPx, heightPx } = getLevelSize(size, level);
+  return Math.max(widthPx, heightPx);
+}
+
 test('a level rounds an odd size up', () => {
   expect(getLevelSize({ widthPx: 8000, heightPx: 5657 }, 3)).toEqual({
     widthPx: 1000,
@@ -27,6 +32,16 @@ test.each([
     { widthPx: 1, heightPx: sidePx },
   ];
   expect(sizes.map(getOverviewLevel)).toEqual([expectedLevel, expectedLevel]);
+});
+
+test('the overview is the first level whose long side is at most 1,024 px', () => {
+  fc.assert(
+    fc.property(sizeArbitrary, (size) => {
+      const expectedLevel = [0, 1, 2, 3].find((level) => getLongSidePx(size, level) <= 1024);
+      expect(getOverviewLevel(size)).toBe(expectedLevel);
+    }),
+    { seed: 1 },
+  );
 });
 
 test('the tiles of a level add up to its area', () => {

@@ -18,7 +18,8 @@ test('an unwrapped longitude projects beyond the edge', () => {
 });
 
 test('a point beyond the edge unprojects to a wrapped longitude', () => {
-  expect(unprojectFromMercator({ x: (HALF_WORLD_M * 181) / 180, y: 0 }).lon).toBeCloseTo(-179, 6);
+  const point = projectToMercator({ lat: 0, lon: 181 });
+  expect(unprojectFromMercator(point).lon).toBeCloseTo(-179, 9);
 });
 
 test('unprojecting inverts projecting', () => {

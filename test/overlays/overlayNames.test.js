@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { validateName } from '../../formats/textValidation.js';
 import { createNameFromFile, createUniqueName } from '../../overlays/services/overlayNames.js';
 
 test.each([
@@ -28,6 +29,12 @@ describe('any text, used twice,', () => {
   test('gives names of 1 to 80 characters', () => {
     const validName = expect.stringMatching(/^.{1,80}$/su);
     assertForNamePairs((names) => expect(names).toEqual([validName, validName]));
+  });
+
+  test('gives names that the name field accepts', () => {
+    assertForNamePairs((names) =>
+      expect(names.map((name) => validateName(name))).toEqual([null, null]),
+    );
   });
 
   test('gives two different names', () => {

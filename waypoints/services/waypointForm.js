@@ -25,7 +25,8 @@ const DEFAULT_NAME_PATTERN = /^Waypoint (\d{1,9})$/;
 export function proposeName(waypoints) {
   let highestNumber = 0;
   for (const { name } of waypoints) {
-    const match = DEFAULT_NAME_PATTERN.exec(name);
+    // The prefix test is cheaper than the pattern, and most names fail it.
+    const match = name.startsWith('Waypoint ') && DEFAULT_NAME_PATTERN.exec(name);
     if (match) highestNumber = Math.max(highestNumber, Number(match[1]));
   }
   return `Waypoint ${highestNumber + 1}`;

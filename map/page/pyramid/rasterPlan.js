@@ -1,4 +1,5 @@
 import { getLevelSize, getOverviewLevel, listTiles } from '../../../formats/pyramid.js';
+import { measurePlaneDistance } from '../../../geodesy/fitting/planeGeometry.js';
 import {
   applyHomography,
   invertHomography,
@@ -159,10 +160,8 @@ export function listPlanTiles(imageSize, { extension, finestReadyLevel }, { basi
     const rasterBounds = intersectRectangles(bounds, rectangle);
     if (rasterBounds) tiles.push({ fileName: tile.fileName, region, rasterBounds });
   }
-  const measureOffset = ({ rasterBounds: { x, y, width, height } }) =>
-    Math.hypot(
-      x + width / 2 - rectangle.x - rectangle.width / 2,
-      y + height / 2 - rectangle.y - rectangle.height / 2,
-    );
+  const center = computeRectangleCenter(rectangle);
+  const measureOffset = ({ rasterBounds }) =>
+    measurePlaneDistance(center, computeRectangleCenter(rasterBounds));
   return tiles.sort((first, second) => measureOffset(first) - measureOffset(second));
 }
